@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { byId, page, type Routes } from '../core';
+import {
+  codeRequest,
+  credentials,
+  me,
+  passwordChange,
+  passwordReset,
+  profileChange,
+  signedInDevice,
+  tokens,
+} from './schemas';
+
+export const accountsRoutes = {
+  requestCode: {
+    method: 'POST',
+    path: '/auth/code',
+    summary: 'E-mail a sign-in code',
+    access: 'public',
+    body: codeRequest,
+    response: z.object({ expiresInSeconds: z.int() }),
+  },
+  signIn: {
+    method: 'POST',
+    path: '/auth/sign-in',
+    summary: 'Sign in with a code or a password',
+    access: 'public',
+    body: credentials,
+    response: tokens,
+  },
+  refresh: {
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Trade a refresh token for new tokens',
+    access: 'public',
+    body: z.object({ refreshToken: z.string().min(1).max(200) }),
+    response: tokens,
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/reset-password',
+    summary: 'Set a new password with a code, end other sign-ins, and sign in',
+    access: 'public',
+    body: passwordReset,
+    response: tokens,
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'End this sign-in',
+    access: 'signedIn',
+  },
+  getMe: {
+    method: 'GET',
+    path: '/me',
+    summary: 'Who is signed in',
+    access: 'signedIn',
+    response: me,
+  },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change your name, language or e-mail notices',
+    access: 'signedIn',
+    body: profileChange,
+    response: me,
+  },
+  setPassword: {
+    method: 'PUT',
+    path: '/me/password',
+    summary: 'Set your password. Replacing one ends your other sign-ins',
+    access: 'signedIn',
+    body: passwordChange,
+    response: me,
+  },
+  listDevices: {
+    method: 'GET',
+    path: '/me/devices',
+    summary: 'Where you are signed in',
+    access: 'signedIn',
+    response: page(signedInDevice),
+  },
+  signOutDevice: {
+    method: 'DELETE',
+    path: '/me/devices/:id',
+    summary: 'End one of your sign-ins',
+    access: 'signedIn',
+    params: byId,
+  },
+} as const satisfies Routes;

@@ -1,0 +1,5 @@
+import { z } from 'zod';
+
+export const language = z.enum(['es', 'en']);
+export type Language = z.infer<typeof language>;
+export type InBothLanguages<Value> = Record<Language, Value>;

@@ -1,0 +1,46 @@
+import { defineReason } from './reason';
+
+export const requestReasons = {
+  malformed: defineReason(400, {
+    en: 'The request could not be read',
+    es: 'No se pudo leer la solicitud',
+  }),
+  unauthenticated: defineReason(401, {
+    en: 'Sign in to continue',
+    es: 'Inicia sesión para continuar',
+  }),
+  forbidden: defineReason(403, {
+    en: 'You do not have access to this',
+    es: 'No tienes acceso a esto',
+  }),
+  not_found: defineReason(404, {
+    en: 'This record is not available',
+    es: 'Este registro no está disponible',
+  }),
+  broken_reference: defineReason(409, {
+    en: 'A related record is missing or still in use',
+    es: 'Un registro relacionado no existe o sigue en uso',
+  }),
+  against_rule: defineReason(409, {
+    en: 'This conflicts with what is already recorded',
+    es: 'Esto entra en conflicto con lo ya registrado',
+  }),
+  retry_key_reused: defineReason(409, {
+    en: 'This Idempotency-Key was used for a different request',
+    es: 'Esta Idempotency-Key se usó en otra solicitud',
+  }),
+  too_large: defineReason(413, {
+    en: 'The request is too large',
+    es: 'La solicitud es demasiado grande',
+  }),
+  too_many_requests: defineReason<{ retryAfter: number }>(429, {
+    en: ({ retryAfter }) =>
+      `Too many attempts. Try again in ${Math.ceil(retryAfter / 60)} min`,
+    es: ({ retryAfter }) =>
+      `Demasiados intentos. Vuelve a intentarlo en ${Math.ceil(retryAfter / 60)} min`,
+  }),
+  server_error: defineReason(500, {
+    en: 'Something went wrong on the server. Try again',
+    es: 'Algo falló en el servidor. Inténtalo de nuevo',
+  }),
+};

@@ -1,0 +1,54 @@
+import type { z } from 'zod';
+import type { Role } from './roles';
+
+export interface Route {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  /** Who may call it. Which records they reach is the database's decision. */
+  access: 'public' | 'signedIn' | readonly Role[];
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** Without one, the route answers 204. */
+  response?: z.ZodType;
+  status?: 201 | 202;
+}
+
+export type Routes = Record<string, Route>;
+
+type Part = 'params' | 'query' | 'body';
+
+/** What a client hands in. */
+export type RouteInput<R extends Route> = {
+  [Key in Part & keyof R]: z.input<R[Key]>;
+};
+
+/** The same, validated and cleaned, as a handler receives it. */
+export type RouteRequest<R extends Route> = {
+  [Key in Part & keyof R]: z.output<R[Key]>;
+};
+
+export type RouteResponse<R extends Route> = R extends { response: z.ZodType }
+  ? z.output<R['response']>
+  : void;
+
+export interface AnyRouteInput {
+  params?: Record<string, string | number>;
+  query?: Record<string, string | number | boolean | null | undefined>;
+  body?: unknown;
+}
+
+/** The path and query string of one call. */
+export function routeAddress(
+  route: Route,
+  { params = {}, query = {} }: AnyRouteInput,
+): string {
+  const path = route.path.replace(/:(\w+)/g, (_match, name: string) =>
+    encodeURIComponent(params[name] ?? ''),
+  );
+  const pairs = Object.entries(query)
+    .filter(([, value]) => value !== undefined && value !== null)
+    .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`);
+  return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
+}

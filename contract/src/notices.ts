@@ -1,0 +1,24 @@
+import type { Language, NoticeDefinition, NoticeText } from './core';
+import { enrollmentNotices } from './enrollment/notices';
+import { gradesNotices } from './grades/notices';
+import { offerNotices } from './offer/notices';
+import { peopleNotices } from './people/notices';
+import { registryNotices } from './registry/notices';
+
+export const notices = {
+  ...enrollmentNotices,
+  ...gradesNotices,
+  ...offerNotices,
+  ...peopleNotices,
+  ...registryNotices,
+};
+
+export type NoticeKind = keyof typeof notices;
+
+export function describeNotice(
+  { kind, facts }: { kind: string; facts: unknown },
+  language: Language,
+): NoticeText & { link: string } {
+  const definition = notices[kind as NoticeKind] as NoticeDefinition<unknown>;
+  return { ...definition[language](facts), link: definition.link(facts) };
+}

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { fullName, user } from '../accounts/schemas';
+import { email, line, personRef, role, searchQuery } from '../core';
+
+export const person = user.extend({ disabled: z.boolean() });
+export type Person = z.infer<typeof person>;
+
+export const personSummary = personRef.extend({
+  email: z.string(),
+  roles: z.array(role),
+  disabled: z.boolean(),
+});
+export type PersonSummary = z.infer<typeof personSummary>;
+
+export const peopleQuery = searchQuery.extend({ role: role.optional() });
+
+const roles = z
+  .array(role)
+  .max(50)
+  .overwrite(given => role.options.filter(each => given.includes(each)));
+
+const docNumber = line(30).nullish();
+
+export const newPerson = z.object({ email, fullName, docNumber, roles });
+export const personChange = z
+  .object({ fullName, docNumber, disabled: z.boolean() })
+  .partial();
+export const roleChange = z.object({ roles });

@@ -1,0 +1,3 @@
+import type { Routes } from '../core';
+
+export const plansRoutes = {} as const satisfies Routes;

@@ -1,0 +1,72 @@
+import type {
+  ExplainedReason,
+  Language,
+  Problem,
+  Reason,
+  ReasonDefinition,
+} from './core';
+import { fieldReasons } from './core/fieldReasons';
+import { requestReasons } from './core/requestReasons';
+import { accountsReasons } from './accounts/reasons';
+import { enrollmentReasons } from './enrollment/reasons';
+import { gradesReasons } from './grades/reasons';
+import { offerReasons } from './offer/reasons';
+import { peopleReasons } from './people/reasons';
+import { plansReasons } from './plans/reasons';
+import { registryReasons } from './registry/reasons';
+
+export const reasons = {
+  ...fieldReasons,
+  ...requestReasons,
+  ...accountsReasons,
+  ...enrollmentReasons,
+  ...gradesReasons,
+  ...offerReasons,
+  ...peopleReasons,
+  ...plansReasons,
+  ...registryReasons,
+};
+
+export type ReasonCode = keyof typeof reasons;
+
+/** A reason with exactly the facts that its text needs. */
+export type KnownReason = {
+  [Code in ReasonCode]: (typeof reasons)[Code] extends ReasonDefinition<
+    infer Facts
+  >
+    ? { code: Code; field?: string } & Facts
+    : never;
+}[ReasonCode];
+
+export function isReasonCode(code: string): code is ReasonCode {
+  return Object.hasOwn(reasons, code);
+}
+
+// A newer server may know a code that an installed app does not.
+function definitionOf({ code }: Reason): ReasonDefinition<unknown> {
+  return reasons[
+    isReasonCode(code) ? code : 'against_rule'
+  ] as ReasonDefinition<unknown>;
+}
+
+export function describeReason(reason: Reason, language: Language): string {
+  const text = definitionOf(reason)[language];
+  return typeof text === 'string' ? text : text(reason);
+}
+
+export function explainReason(
+  reason: Reason,
+  language: Language,
+): ExplainedReason {
+  return { ...reason, detail: describeReason(reason, language) };
+}
+
+export function toProblem(all: readonly Reason[], language: Language): Problem {
+  const main = all[0] ?? { code: 'against_rule' };
+  return {
+    status: definitionOf(main).status,
+    code: main.code,
+    detail: describeReason(main, language),
+    reasons: all.map(reason => explainReason(reason, language)),
+  };
+}

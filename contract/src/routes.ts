@@ -1,0 +1,39 @@
+import { accountsRoutes } from './accounts/routes';
+import { enrollmentRoutes } from './enrollment/routes';
+import { gradesRoutes } from './grades/routes';
+import { historyRoutes } from './history/routes';
+import { inboxRoutes } from './inbox/routes';
+import { offerRoutes } from './offer/routes';
+import { peopleRoutes } from './people/routes';
+import { plansRoutes } from './plans/routes';
+import { registryRoutes } from './registry/routes';
+import { bindRoutes, type Calls, type Send } from './core';
+import { serviceRoutes } from './service/routes';
+
+export const routes = {
+  accounts: accountsRoutes,
+  enrollment: enrollmentRoutes,
+  grades: gradesRoutes,
+  history: historyRoutes,
+  inbox: inboxRoutes,
+  offer: offerRoutes,
+  people: peopleRoutes,
+  plans: plansRoutes,
+  registry: registryRoutes,
+  service: serviceRoutes,
+};
+
+type Areas = typeof routes;
+
+export type Api<Options = object> = {
+  [Area in keyof Areas]: Calls<Areas[Area], Options>;
+};
+
+/** The whole API as typed functions over one way of sending. */
+export function bindApi<Options = object>(send: Send<Options>): Api<Options> {
+  const areas = Object.entries(routes).map(([name, area]) => [
+    name,
+    bindRoutes(area, send),
+  ]);
+  return Object.fromEntries(areas) as Api<Options>;
+}
