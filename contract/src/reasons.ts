@@ -58,7 +58,12 @@ export function explainReason(
   reason: Reason,
   language: Language,
 ): ExplainedReason {
-  return { ...reason, detail: describeReason(reason, language) };
+  const { field } = definitionOf(reason);
+  return {
+    ...(field && { field }),
+    ...reason,
+    detail: describeReason(reason, language),
+  };
 }
 
 export function toProblem(all: readonly Reason[], language: Language): Problem {

@@ -10,6 +10,7 @@ export const accountsReasons = {
     es: 'Envía un código o una contraseña',
   }),
   wrong_code: defineReason(401, {
+    field: 'code',
     en: 'That code is wrong or has expired. Check it, or ask for a new one',
     es: 'El código es incorrecto o ya venció. Revísalo o pide uno nuevo',
   }),
@@ -22,10 +23,12 @@ export const accountsReasons = {
     es: 'Esta cuenta está desactivada. Comunícate con Registro Académico',
   }),
   wrong_current_password: defineReason(403, {
+    field: 'currentPassword',
     en: 'That is not your current password',
     es: 'Esa no es tu contraseña actual',
   }),
   common_password: defineReason(400, {
+    field: 'password',
     en: 'That password is too easy to guess. Choose another',
     es: 'Esa contraseña es muy fácil de adivinar. Elige otra',
   }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const id = z.guid();
+export const id = z.guid().toLowerCase();
 export const byId = z.object({ id });
 export const instant = z.iso.datetime({ offset: true });
 

@@ -1,5 +1,7 @@
 import type { InBothLanguages } from './language';
 
+export const APP_SCHEME = 'aulario://';
+
 export interface NoticeText {
   title: string;
   body: string;

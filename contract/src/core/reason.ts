@@ -1,18 +1,21 @@
 import { z } from 'zod';
 import type { InBothLanguages } from './language';
 
-export type ReasonDefinition<Facts> = InBothLanguages<
-  string | ((facts: Facts) => string)
-> & {
-  status: 400 | 401 | 403 | 404 | 409 | 413 | 429 | 500 | 503;
+type Status = 400 | 401 | 403 | 404 | 409 | 413 | 429 | 500 | 503;
+
+type Wording<Facts> = InBothLanguages<string | ((facts: Facts) => string)> & {
+  /** The input beside which a form shows it, when that is always the same. */
+  field?: string;
 };
+
+export type ReasonDefinition<Facts> = Wording<Facts> & { status: Status };
 
 /** Declares why a request may be refused. `Facts` are what its text names. */
 export function defineReason<Facts = object>(
-  status: ReasonDefinition<Facts>['status'],
-  texts: InBothLanguages<string | ((facts: Facts) => string)>,
+  status: Status,
+  wording: Wording<Facts>,
 ): ReasonDefinition<Facts> {
-  return { status, ...texts };
+  return { status, ...wording };
 }
 
 /** A reason's code, with its facts as further fields. */

@@ -12,7 +12,7 @@ export interface Route {
   body?: z.ZodType;
   /** Without one, the route answers 204. */
   response?: z.ZodType;
-  status?: 201 | 202;
+  status?: 201 | 202 | 302;
 }
 
 export type Routes = Record<string, Route>;

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { flag, id, line, plainDate, searchQuery, shortCode } from '../core';
+import {
+  flag,
+  id,
+  instant,
+  line,
+  plainDate,
+  searchQuery,
+  shortCode,
+} from '../core';
 
 const creditBound = z.int().min(0).max(60);
 
@@ -111,6 +119,7 @@ export const studentRecord = z.object({
   /** The entry term. */
   termId: id,
   termName: z.string(),
+  createdAt: instant,
 });
 export type StudentRecord = z.infer<typeof studentRecord>;
 

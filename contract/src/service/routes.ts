@@ -16,4 +16,17 @@ export const serviceRoutes = {
     access: 'public',
     response: z.looseObject({}),
   },
+  openApp: {
+    method: 'GET',
+    path: '/open',
+    summary: 'Redirect to a screen of the app, for links in e-mail',
+    access: 'public',
+    query: z.object({
+      link: z
+        .string()
+        .max(200)
+        .regex(/^\/[\w/?=&-]*$/),
+    }),
+    status: 302,
+  },
 } as const satisfies Routes;

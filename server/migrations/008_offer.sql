@@ -1,0 +1,44 @@
+create type section_status as enum ('draft', 'published', 'closed');
+
+create table sections (
+  id uuid primary key default gen_random_uuid(),
+  course_id uuid not null references courses,
+  -- Copied from the course, whose published plan never changes.
+  course_code text collate "C" not null,
+  course_name text not null,
+  program_id uuid not null references programs,
+  term_id uuid not null references terms,
+  group_label text not null,
+  teacher_id uuid references users,
+  room_id uuid references rooms,
+  capacity int not null check (capacity >= 0),
+  enrolled int not null default 0 check (enrolled between 0 and capacity),
+  status section_status not null default 'draft',
+  cancelled_at timestamptz,
+  unique (term_id, course_code, id)
+-- Spare room in each page keeps the seat counter's updates out of the indexes.
+) with (fillfactor = 70);
+create index sections_by_program on sections (program_id, term_id);
+create index sections_by_teacher on sections (teacher_id, term_id);
+
+create table section_co_teachers (
+  section_id uuid references sections on delete cascade,
+  teacher_id uuid references users,
+  primary key (section_id, teacher_id)
+);
+create index section_co_teachers_by_teacher on section_co_teachers (teacher_id);
+
+create table slots (
+  id uuid primary key default gen_random_uuid(),
+  section_id uuid not null references sections on delete cascade,
+  weekday int not null check (weekday between 1 and 7),
+  start_min int not null check (start_min >= 0),
+  end_min int not null check (end_min <= 1440),
+  -- Null means the section's room, and the term's dates.
+  room_id uuid references rooms,
+  start_date date,
+  end_date date,
+  check (start_min < end_min),
+  check (start_date <= end_date)
+);
+create index slots_by_section on slots (section_id);

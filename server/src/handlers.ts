@@ -1,0 +1,27 @@
+import type { routes } from '@aulario/contract';
+import { accountsHandlers } from './accounts/handlers';
+import { enrollmentHandlers } from './enrollment/handlers';
+import { gradesHandlers } from './grades/handlers';
+import { historyHandlers } from './history/handlers';
+import { inboxHandlers } from './inbox/handlers';
+import { offerHandlers } from './offer/handlers';
+import { peopleHandlers } from './people/handlers';
+import { plansHandlers } from './plans/handlers';
+import { registryHandlers } from './registry/handlers';
+import { serviceHandlers } from './service/handlers';
+import type { Handlers } from './platform/http/handler';
+
+type Areas = typeof routes;
+
+export const handlers: { [Area in keyof Areas]: Handlers<Areas[Area]> } = {
+  accounts: accountsHandlers,
+  enrollment: enrollmentHandlers,
+  grades: gradesHandlers,
+  history: historyHandlers,
+  inbox: inboxHandlers,
+  offer: offerHandlers,
+  people: peopleHandlers,
+  plans: plansHandlers,
+  registry: registryHandlers,
+  service: serviceHandlers,
+};

@@ -1,0 +1,52 @@
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
+import { join } from 'node:path';
+import { runner as migrateTables } from 'node-pg-migrate';
+import { Client, escapeIdentifier, escapeLiteral } from 'pg';
+import { jobLogger } from '../jobs';
+import type { Settings } from '../settings';
+import { ownerLogin, requestLogin } from './connections';
+import { installRules } from './rules';
+
+async function ensureRequestRole(
+  owner: Client,
+  settings: Settings,
+): Promise<void> {
+  const { user, password } = requestLogin(settings);
+  const role = escapeIdentifier(user);
+  const { rowCount } = await owner.query(
+    'select from pg_roles where rolname = $1',
+    [user],
+  );
+  await owner.query(`
+    ${rowCount ? 'alter' : 'create'} role ${role} login password ${escapeLiteral(password)};
+    alter role ${role} set jit = off;
+    alter role ${role} set datestyle = iso;
+    alter role ${role} set statement_timeout = '20s';
+  `);
+}
+
+/** Brings a database up to this release. Any number of processes may call it at once. */
+export async function prepareDatabase(settings: Settings): Promise<void> {
+  const owner = new Client(ownerLogin(settings));
+  await owner.connect();
+  try {
+    await owner.query(`select pg_advisory_lock(hashtext('aulario.prepare'))`);
+    await migrateTables({
+      dbClient: owner,
+      dir: join(__dirname, '../../../migrations'),
+      direction: 'up',
+      migrationsTable: 'migrations',
+      singleTransaction: true,
+      noLock: true,
+      log: () => {},
+    });
+    await migrateJobQueue({
+      connectionString: settings.DATABASE_URL,
+      logger: jobLogger(console),
+    });
+    await ensureRequestRole(owner, settings);
+    await installRules(owner, settings);
+  } finally {
+    await owner.end();
+  }
+}

@@ -1,0 +1,71 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { escapeIdentifier, type Client } from 'pg';
+import { serverKey, sha256 } from '../secrets';
+import type { Settings } from '../settings';
+import { requestLogin } from './connections';
+
+const SOURCE = join(__dirname, '../..');
+
+// A file with any other name holds functions, and runs at stage 0.
+const STAGES: Record<string, number> = {
+  'reset.sql': -1,
+  'views.sql': 1,
+  'triggers.sql': 2,
+  'policies.sql': 3,
+};
+
+function stageOf(path: string): number {
+  return STAGES[basename(path)] ?? 0;
+}
+
+function readRules(settings: Settings): { path: string; text: string }[] {
+  const role = escapeIdentifier(requestLogin(settings).user);
+  return readdirSync(SOURCE, { recursive: true, encoding: 'utf8' })
+    .filter(path => path.endsWith('.sql'))
+    .sort()
+    .sort((a, b) => stageOf(a) - stageOf(b))
+    .map(path => ({
+      path,
+      text: readFileSync(join(SOURCE, path), 'utf8').replaceAll(
+        ':requests',
+        () => role,
+      ),
+    }));
+}
+
+/**
+ * Replaces every function, view, trigger, policy and grant with the text of
+ * the SQL files under src/, in one transaction, when that text has changed.
+ */
+export async function installRules(
+  owner: Client,
+  settings: Settings,
+): Promise<void> {
+  const rules = readRules(settings);
+  const migrated = await owner.query('select name from migrations order by id');
+  const hashes = [
+    sha256(JSON.stringify([rules, migrated.rows])),
+    sha256(serverKey(settings)),
+  ];
+  const installed = await owner.query(
+    'select from installation where (rules_hash, server_key_hash) = ($1, $2)',
+    hashes,
+  );
+  if (installed.rowCount) {
+    return;
+  }
+
+  await owner.query('begin; set local check_function_bodies = off');
+  for (const { path, text } of rules) {
+    await owner.query(text).catch((cause: Error) => {
+      throw new Error(`${path}: ${cause.message}`, { cause });
+    });
+  }
+  await owner.query('delete from installation');
+  await owner.query(
+    'insert into installation (rules_hash, server_key_hash) values ($1, $2)',
+    hashes,
+  );
+  await owner.query('commit');
+}

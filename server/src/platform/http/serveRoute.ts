@@ -1,0 +1,124 @@
+import { problem, validate, type Route } from '@aulario/contract';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Pool } from 'pg';
+import { z } from 'zod';
+import { rowsOfFunction } from '../database/functions';
+import { Refusal } from '../refusal';
+import { sha256 } from '../secrets';
+import type { Caller, PublicContext, SqlCall } from './handler';
+import { languageOf } from './language';
+import { applyOnce } from './receipts';
+
+export type Services = Pick<PublicContext, 'db' | 'mailer' | 'settings'> & {
+  pool: Pool;
+};
+
+type AnyProcedure = (request: PublicContext) => Promise<unknown>;
+export type AnyHandler = AnyProcedure | SqlCall<object>;
+type Responder = (
+  request: FastifyRequest,
+  reply: FastifyReply,
+) => Promise<unknown>;
+
+const MAX_FAULTS_LISTED = 50;
+
+/** The arguments of `app.authenticate`. */
+function credentialsOf(route: Route, request: FastifyRequest): unknown[] {
+  const token = /^Bearer (\S+)$/i.exec(
+    request.headers.authorization ?? '',
+  )?.[1];
+  if (!token) {
+    throw new Refusal({ code: 'unauthenticated' });
+  }
+  return [sha256(token), Array.isArray(route.access) ? route.access : null];
+}
+
+function inputOf(route: Route, request: FastifyRequest): object {
+  const input: Record<string, unknown> = {};
+  for (const part of ['params', 'query', 'body'] as const) {
+    const result = route[part] && validate(route[part], request[part] ?? {});
+    if (result?.faults) {
+      throw new Refusal(result.faults.slice(0, MAX_FAULTS_LISTED));
+    }
+    input[part] = result?.value;
+  }
+  return input;
+}
+
+function sqlResponder(
+  route: Route,
+  call: SqlCall<object>,
+  { pool }: Services,
+): Responder {
+  return async (request, reply) => {
+    const credentials = credentialsOf(route, request);
+    const args = call.args(inputOf(route, request));
+    const placeholders = args.map((_arg, index) => `$${index + 3}`).join(', ');
+    const { rows } = await pool.query<{ reply: string | null }>({
+      name: `${route.method} ${route.path}`,
+      text: `select app.${call.sqlFunction}(${placeholders})::text as reply from app.authenticate($1, $2)`,
+      values: [...credentials, ...args],
+    });
+    reply.type('application/json; charset=utf-8');
+    return rows[0]?.reply ?? new Refusal({ code: 'not_found' });
+  };
+}
+
+function procedureResponder(
+  route: Route,
+  procedure: AnyProcedure,
+  services: Services,
+): Responder {
+  return (request, reply) => {
+    const shared = { ...services, reply, language: languageOf(request) };
+    if (route.access === 'public') {
+      return procedure({ ...shared, ...inputOf(route, request) });
+    }
+    const credentials = credentialsOf(route, request);
+    return services.db.transaction().execute(async db => {
+      const [caller] = (await rowsOfFunction(
+        db,
+        'authenticate',
+        ...credentials,
+      )) as [Caller];
+      const context = { ...shared, db, caller, ...inputOf(route, request) };
+      return applyOnce(request, context, () => procedure(context));
+    });
+  };
+}
+
+export function serveRoute(
+  app: FastifyInstance,
+  { area, route, handler }: { area: string; route: Route; handler: AnyHandler },
+  services: Services,
+): void {
+  const status = route.status ?? (route.response ? 200 : 204);
+  const respond =
+    typeof handler === 'function'
+      ? procedureResponder(route, handler, services)
+      : sqlResponder(route, handler, services);
+
+  app.route({
+    method: route.method,
+    url: route.path,
+    schema: {
+      tags: [area],
+      summary: route.summary,
+      security: route.access === 'public' ? [] : [{ accessToken: [] }],
+      ...(Array.isArray(route.access) && {
+        description: `Roles: ${route.access.join(', ')}`,
+      }),
+      ...(route.params && { params: route.params }),
+      ...(route.query && { querystring: route.query }),
+      ...(route.body && { body: route.body }),
+      response: { [status]: route.response ?? z.undefined(), default: problem },
+    },
+    handler: async (request, reply) => {
+      const response = await respond(request, reply);
+      if (response instanceof Refusal) {
+        throw response;
+      }
+      return reply.code(status).send(route.response ? response : undefined);
+    },
+  });
+}

@@ -1,0 +1,26 @@
+-- Deadlines and terms follow the institution's calendar, not the server's.
+create function app.today() returns date
+language plpgsql stable as $$
+begin
+  return (select (now() at time zone time_zone)::date from public.institution);
+end $$;
+
+create function app.current_term_id() returns uuid
+language plpgsql stable as $$
+declare
+  v_today date := app.today();
+begin
+  return coalesce(
+    (select id from public.terms where "end" >= v_today order by start, id limit 1),
+    (select id from public.terms order by "end" desc, id limit 1)
+  );
+end $$;
+
+-- Empty once the director role is revoked, although programs still name the person.
+create function app.directed_programs() returns setof uuid
+language plpgsql stable security definer set search_path = public, pg_temp rows 2 as $$
+begin
+  return query
+    select p.id from internal.caller() c join programs p on p.director_id = c.id
+    where 'director' = any (c.roles);
+end $$;

@@ -1,0 +1,45 @@
+create function internal.check_time_zone() returns trigger
+language plpgsql as $$
+begin
+  select name into new.time_zone from pg_timezone_names
+  where lower(name) = replace(public.fold(new.time_zone), ' ', '_')
+    and name ~ '^(UTC$|[A-Z][a-z]+/)';
+  if not found then
+    perform app.refuse('unknown_time_zone');
+  end if;
+  return new;
+end $$;
+
+create trigger time_zone before update on institution
+  for each row when (new.time_zone <> old.time_zone) execute function internal.check_time_zone();
+
+create function internal.appoint_director() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if new.director_id is not distinct from old.director_id then
+    return null;
+  end if;
+  if exists (select from users where id = new.director_id and 'director' <> all (roles)) then
+    perform app.refuse('not_a_director');
+  end if;
+  perform internal.log('program', new.id, new.name, jsonb_build_array(jsonb_build_object(
+    'field', 'director',
+    'old', (select full_name from users where id = old.director_id),
+    'new', (select full_name from users where id = new.director_id)
+  )));
+  return null;
+end $$;
+
+create trigger director after insert or update of director_id on programs
+  for each row execute function internal.appoint_director();
+
+create trigger log after update on institution
+  for each row execute function internal.log_fields('institution', 'name', 'name', 'currency', 'time_zone', 'min_credits', 'max_credits');
+create trigger log after insert or update on programs
+  for each row execute function internal.log_fields('program', 'name', 'code', 'name', 'level');
+create trigger log after insert or update on terms
+  for each row execute function internal.log_fields('term', 'name', 'name', 'start', 'end', 'enroll_open', 'grades_open', 'eval_open');
+create trigger log after insert or update on rooms
+  for each row execute function internal.log_fields('room', 'name', 'name', 'capacity');
+create trigger log after insert or update on student_records
+  for each row execute function internal.log_fields('student_record', 'student_code', 'student_code', 'status');

@@ -1,0 +1,64 @@
+import { routes, type Routes } from '@aulario/contract';
+import { handlers } from './handlers';
+import { jobs } from './jobs';
+import {
+  openPool,
+  ownerLogin,
+  queryBuilder,
+  requestLogin,
+} from './platform/database/connections';
+import { createHttpServer } from './platform/http/createHttpServer';
+import { serveRoute, type AnyHandler } from './platform/http/serveRoute';
+import { startJobs } from './platform/jobs';
+import { createMailer } from './platform/mail';
+import type { Settings } from './platform/settings';
+
+export interface RunningServer {
+  url: string;
+  /** Finishes the requests and jobs under way, then closes everything. */
+  stop(): Promise<void>;
+}
+
+const JOB_CONNECTIONS = 3;
+
+/** Serves the API and runs background jobs, on a database that is already prepared. */
+export async function startServer(settings: Settings): Promise<RunningServer> {
+  const app = await createHttpServer(settings);
+  const warn = (error: Error): void => app.log.warn(error);
+  const pool = openPool(
+    { ...requestLogin(settings), max: settings.DATABASE_POOL_SIZE },
+    warn,
+  );
+  const jobPool = openPool(
+    { ...ownerLogin(settings), max: JOB_CONNECTIONS },
+    warn,
+  );
+  const mailer = createMailer(settings);
+  const services = { settings, mailer, pool, db: queryBuilder(pool) };
+
+  const byArea = handlers as Record<string, Record<string, unknown>>;
+  for (const [area, areaRoutes] of Object.entries<Routes>(routes)) {
+    for (const [name, route] of Object.entries(areaRoutes)) {
+      serveRoute(
+        app,
+        { area, route, handler: byArea[area]?.[name] as AnyHandler },
+        services,
+      );
+    }
+  }
+
+  const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+  const runner = await startJobs(jobs, {
+    settings,
+    mailer,
+    pool: jobPool,
+    log: app.log,
+  });
+  return {
+    url,
+    stop: async () => {
+      await Promise.all([app.close(), runner.stop()]);
+      await Promise.all([pool.end(), jobPool.end()]);
+    },
+  };
+}
