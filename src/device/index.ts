@@ -1,0 +1,31 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Platform } from 'react-native';
+import type { Device } from '../types/device';
+import { createAlerts } from './alerts';
+import { AndroidDatePicker } from './AndroidDatePicker';
+import { connectivity } from './connectivity';
+import { IosDatePicker } from './IosDatePicker';
+import { keystore } from './keystore';
+import { links } from './links';
+import { pickPhoto } from './pickPhoto';
+import { shareText } from './shareText';
+import { storage } from './storage';
+import { readDeviceName, readSystemLocale } from './system';
+import { upload } from './upload';
+
+export { discardLeftoverPhotos } from './files';
+
+export const nativeDevice: Device = {
+  name: readDeviceName(),
+  locale: readSystemLocale(),
+  keystore,
+  storage,
+  connectivity,
+  links,
+  alerts: createAlerts(),
+  DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
+  pickPhoto,
+  upload,
+  shareText,
+  copyText: text => Clipboard.setString(text),
+};
