@@ -69,6 +69,15 @@ module.exports = [
   },
   {
     files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
     ignores: tests,
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',

@@ -11,4 +11,6 @@ export * from './plans';
 export * from './reasons';
 export * from './registry';
 export * from './routes';
+export * from './schedule';
+export * from './transcript';
 export * from './validation';

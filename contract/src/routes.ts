@@ -8,7 +8,9 @@ import { peopleRoutes } from './people/routes';
 import { plansRoutes } from './plans/routes';
 import { registryRoutes } from './registry/routes';
 import { bindRoutes, type Calls, type Send } from './core';
+import { scheduleRoutes } from './schedule/routes';
 import { serviceRoutes } from './service/routes';
+import { transcriptRoutes } from './transcript/routes';
 
 export const routes = {
   accounts: accountsRoutes,
@@ -20,7 +22,9 @@ export const routes = {
   people: peopleRoutes,
   plans: plansRoutes,
   registry: registryRoutes,
+  schedule: scheduleRoutes,
   service: serviceRoutes,
+  transcript: transcriptRoutes,
 };
 
 type Areas = typeof routes;

@@ -8,7 +8,9 @@ import { offerHandlers } from './offer/handlers';
 import { peopleHandlers } from './people/handlers';
 import { plansHandlers } from './plans/handlers';
 import { registryHandlers } from './registry/handlers';
+import { scheduleHandlers } from './schedule/handlers';
 import { serviceHandlers } from './service/handlers';
+import { transcriptHandlers } from './transcript/handlers';
 import type { Handlers } from './platform/http/handler';
 
 type Areas = typeof routes;
@@ -23,5 +25,7 @@ export const handlers: { [Area in keyof Areas]: Handlers<Areas[Area]> } = {
   people: peopleHandlers,
   plans: plansHandlers,
   registry: registryHandlers,
+  schedule: scheduleHandlers,
   service: serviceHandlers,
+  transcript: transcriptHandlers,
 };

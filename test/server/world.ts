@@ -31,7 +31,7 @@ export async function startWorld() {
   const mailbox = await startMailbox();
   const settings = scratchSettings(scratch, {
     DATABASE_URL: databaseUrl(scratch.url, database),
-    DATABASE_POOL_SIZE: '8',
+    DATABASE_POOL_SIZE: '6',
     SMTP_URL: mailbox.url,
   });
   const server = await startServer(settings);

@@ -26,8 +26,8 @@ export const fieldReasons = {
     es: 'Escribe un año entre 1900 y 2199',
   }),
   not_a_number: defineReason(400, {
-    en: 'Enter a number',
-    es: 'Escribe un número',
+    en: 'Enter a number, with no thousands separator',
+    es: 'Escribe un número, sin separador de miles',
   }),
   not_a_whole_number: defineReason(400, {
     en: 'Enter a whole number',

@@ -44,3 +44,8 @@ export type PersonRef = z.infer<typeof personRef>;
 
 /** A boolean in a query string. */
 export const flag = z.union([z.boolean(), z.stringbool()]);
+
+export const MAX_COMMENT_LENGTH = 500;
+
+/** Why a decision was taken. */
+export const comment = paragraph(MAX_COMMENT_LENGTH);

@@ -2,6 +2,7 @@ export * from './client';
 export * from './fields';
 export * from './language';
 export * from './notice';
+export * from './numbers';
 export * from './pages';
 export * from './reason';
 export * from './roles';

@@ -1,2 +1,3 @@
+export * from './campusTime';
 export * from './routes';
 export * from './schemas';

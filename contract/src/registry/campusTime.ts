@@ -1,0 +1,37 @@
+export interface CampusTime {
+  date: string;
+  /** 1 is Monday. */
+  weekday: number;
+  /** Since midnight. */
+  minutes: number;
+}
+
+export function campusTime(
+  instant: Date,
+  timeZone: string | undefined,
+): CampusTime {
+  const parts = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  }).formatToParts(instant);
+  const { year, month, day, hour, minute } = Object.fromEntries(
+    parts.map(part => [part.type, part.value]),
+  );
+  const date = `${year}-${month}-${day}`;
+  return {
+    date,
+    weekday: new Date(date).getUTCDay() || 7,
+    minutes: Number(hour) * 60 + Number(minute),
+  };
+}
+
+export function addDays(date: string, days: number): string {
+  return new Date(Date.parse(date) + days * 86_400_000)
+    .toISOString()
+    .slice(0, 10);
+}

@@ -1,0 +1,3 @@
+import type { Routes } from '../core';
+
+export const transcriptRoutes = {} as const satisfies Routes;

@@ -1,0 +1,4 @@
+import type { scheduleRoutes } from '@aulario/contract';
+import type { Handlers } from '../platform/http/handler';
+
+export const scheduleHandlers: Handlers<typeof scheduleRoutes> = {};

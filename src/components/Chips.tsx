@@ -1,0 +1,122 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, space, tones } from '../config/theme';
+import type { WriteState } from '../types/loadable';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props<Value> {
+  /** Names the group for a screen reader. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  /** A list makes them checkboxes. */
+  value: Value | readonly Value[];
+  onChange(value: Value): void;
+  /** Wraps onto more lines instead of scrolling sideways. */
+  wrap?: boolean;
+  /** Given when a choice writes at once. */
+  write?: WriteState;
+}
+
+export function Chips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  wrap,
+  write,
+}: Props<Value>): ReactElement {
+  const isMultiple = Array.isArray(value);
+  const chips = (
+    <Row
+      role={isMultiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      wrap={wrap}
+      style={styles.group}
+    >
+      {options.map(option => {
+        const chosen = isMultiple
+          ? value.includes(option.value)
+          : option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role={isMultiple ? 'checkbox' : 'radio'}
+            aria-checked={chosen}
+            write={write}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.chip, chosen && styles.chosen]}>
+              <Text
+                variant="label"
+                centered
+                color={chosen ? colors.onPrimary : colors.body}
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+
+  return wrap ? (
+    chips
+  ) : (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+/** A list's filter: "All", which is undefined, and then the options. */
+export function FilterChips<Value>({
+  options,
+  ...rest
+}: Omit<Props<Value | undefined>, 'label'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Chips
+      {...rest}
+      label={t('common.filter')}
+      options={[{ value: undefined, label: t('common.all') }, ...options]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The strip runs to the screen's edges, so a cut chip shows that there are more.
+  strip: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -space.md,
+    marginVertical: -space.xs,
+  },
+  stripContent: { paddingHorizontal: space.md },
+  group: { rowGap: 0 },
+  target: {
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+  chip: {
+    borderRadius: radii.pill,
+    paddingHorizontal: 14,
+    paddingVertical: space.sm,
+    backgroundColor: tones.neutral.background,
+  },
+  chosen: { backgroundColor: colors.primary },
+  label: { fontSize: 14 },
+});

@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, type FlatListProps } from 'react-native';
+import type { Search } from '../hooks/useSearch';
+import type { PagedList } from '../types/loadable';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { Input } from './form/Input';
+import { IconButton } from './IconButton';
+import { layout, Stack } from './Layout';
+import { Loading, QueryStatus, shownData } from './QueryView';
+
+export interface ItemListProps<Item> extends Pick<
+  FlatListProps<Item>,
+  'refreshControl' | 'contentContainerStyle'
+> {
+  list: PagedList<Item>;
+  renderItem(item: Item): ReactElement;
+  empty: EmptyStateProps;
+  search?: Search & { label: string };
+  children?: ReactNode;
+}
+
+export function SearchBox({
+  label,
+  text,
+  setText,
+}: Search & { label: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Input
+      role="searchbox"
+      icon="search"
+      aria-label={label}
+      placeholder={label}
+      value={text}
+      onChangeText={setText}
+      maxLength={100}
+      autoCorrect={false}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      trailing={
+        !!text && (
+          <IconButton
+            plain
+            icon="close"
+            label={t('common.clearSearch')}
+            onPress={() => setText('')}
+          />
+        )
+      }
+    />
+  );
+}
+
+/** Draws only what shows, and asks for the next page as it scrolls. */
+export function ItemList<Item extends { id: string | number }>({
+  list,
+  renderItem,
+  empty,
+  search,
+  children,
+  refreshControl,
+  contentContainerStyle,
+}: ItemListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const items = shownData(list);
+  const noMatches = {
+    icon: 'search-off',
+    title: t('common.noMatches'),
+    message: t('common.noMatchesHint'),
+  } as const;
+
+  return (
+    <FlatList
+      tabIndex={0}
+      data={items}
+      keyExtractor={item => String(item.id)}
+      renderItem={({ item }) => renderItem(item)}
+      onEndReached={() =>
+        list.hasNextPage &&
+        !list.isFetchingNextPage &&
+        !list.error &&
+        list.fetchNextPage?.()
+      }
+      refreshControl={refreshControl}
+      contentContainerStyle={[layout.column, contentContainerStyle]}
+      keyboardShouldPersistTaps="handled"
+      windowSize={7}
+      ListHeaderComponent={
+        search || children ? (
+          <Stack>
+            {search && <SearchBox {...search} />}
+            {children}
+          </Stack>
+        ) : null
+      }
+      ListEmptyComponent={
+        items ? (
+          <EmptyState {...(search?.text ? noMatches : empty)} />
+        ) : (
+          <QueryStatus query={list} />
+        )
+      }
+      ListFooterComponent={list.isFetchingNextPage ? <Loading /> : null}
+    />
+  );
+}

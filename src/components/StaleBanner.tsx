@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { tones } from '../config/theme';
+import { useFormat } from '../hooks/useFormat';
+import { useRefresh } from '../hooks/useRefresh';
+import { useStaleness } from '../hooks/useStaleness';
+import { IconButton } from './IconButton';
+import { layout } from './Layout';
+import { Note } from './Note';
+
+const isToday = (instant: number): boolean =>
+  new Date(instant).toDateString() === new Date().toDateString();
+
+export function StaleBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const staleness = useStaleness();
+  const { refresh, isRefreshing } = useRefresh();
+  if (!staleness) {
+    return null;
+  }
+
+  const { cause, fetchedAt } = staleness;
+  const age =
+    fetchedAt &&
+    (isToday(fetchedAt)
+      ? t('common.stale.updatedToday', { time: format.time(fetchedAt) })
+      : t('common.stale.updated', { when: format.dateTime(fetchedAt) }));
+  const retry = cause === 'unreachable' && (
+    <IconButton
+      plain
+      icon="refresh"
+      label={t('common.retry')}
+      color={tones.waiting.color}
+      busy={isRefreshing}
+      onPress={refresh}
+    />
+  );
+
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      style={[layout.column, styles.banner]}
+    >
+      <Note tone="waiting" icon="cloud-off" action={retry}>
+        {[t(`common.stale.${cause}`), age || t('common.stale.readOnly')].join(
+          ' · ',
+        )}
+      </Note>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingBottom: 0 },
+});

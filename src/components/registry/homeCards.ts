@@ -1,0 +1,3 @@
+import type { HomeCard } from '../../types/screens';
+
+export const registryHomeCards: HomeCard[] = [];

@@ -1,0 +1,19 @@
+import { enrollmentHomeCards } from '../components/enrollment/homeCards';
+import { gradesHomeCards } from '../components/grades/homeCards';
+import { offerHomeCards } from '../components/offer/homeCards';
+import { plansHomeCards } from '../components/plans/homeCards';
+import { registryHomeCards } from '../components/registry/homeCards';
+import { scheduleHomeCards } from '../components/schedule/homeCards';
+import { transcriptHomeCards } from '../components/transcript/homeCards';
+import type { HomeCard } from '../types/screens';
+
+/** In the order in which Home shows them. */
+export const homeCards: HomeCard[] = [
+  ...registryHomeCards,
+  ...scheduleHomeCards,
+  ...enrollmentHomeCards,
+  ...transcriptHomeCards,
+  ...gradesHomeCards,
+  ...offerHomeCards,
+  ...plansHomeCards,
+];

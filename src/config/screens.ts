@@ -1,0 +1,34 @@
+import type { MenuItem } from '../hooks/useShell';
+import { accountsScreens } from '../screens/accounts/table';
+import { enrollmentScreens } from '../screens/enrollment/table';
+import { gradesScreens } from '../screens/grades/table';
+import { historyScreens } from '../screens/history/table';
+import { homeScreens } from '../screens/home/table';
+import { inboxScreens } from '../screens/inbox/table';
+import { offerScreens } from '../screens/offer/table';
+import { peopleScreens } from '../screens/people/table';
+import { plansScreens } from '../screens/plans/table';
+import { registryScreens } from '../screens/registry/table';
+import { scheduleScreens } from '../screens/schedule/table';
+import { transcriptScreens } from '../screens/transcript/table';
+import type { ScreenName } from '../types/screens';
+
+/** Every screen, in the menu's order. The stack, menu, guard and links derive from it. */
+export const screenTable = {
+  ...homeScreens,
+  ...enrollmentScreens,
+  ...scheduleScreens,
+  ...transcriptScreens,
+  ...gradesScreens,
+  ...plansScreens,
+  ...offerScreens,
+  ...peopleScreens,
+  ...registryScreens,
+  ...historyScreens,
+  ...inboxScreens,
+  ...accountsScreens,
+};
+
+export const screenEntries: MenuItem[] = Object.entries(screenTable).map(
+  ([name, entry]) => ({ ...entry, name: name as ScreenName }),
+);

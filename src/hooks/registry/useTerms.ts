@@ -1,0 +1,38 @@
+import { MAX_PAGE_SIZE, routes, type Term } from '@aulario/contract';
+import { useState } from 'react';
+import type { Loadable } from '../../types/loadable';
+import { mapLoadable } from '../loadable';
+import { useApiQuery } from '../useApiQuery';
+
+/** The newest terms first. One page holds a century of semesters. */
+export function useTerms(): Loadable<Term[]> {
+  const query = useApiQuery(
+    routes.registry.listTerms,
+    { query: { limit: MAX_PAGE_SIZE } },
+    { offline: true, ambient: true },
+  );
+  return mapLoadable(query, page => page.items);
+}
+
+export interface TermChoice {
+  terms: Loadable<Term[]>;
+  /** Undefined while terms load, and when there are none. */
+  term: Term | undefined;
+  choose(termId: string): void;
+}
+
+/** The term that a screen shows: the one chosen, or the one preferred, or the current one. */
+export function useTermChoice(
+  initialId?: string,
+  isPreferred: (term: Term) => boolean = () => false,
+): TermChoice {
+  const terms = useTerms();
+  const [chosenId, choose] = useState(initialId);
+  const all = terms.data ?? [];
+  const term =
+    all.find(({ id }) => id === chosenId) ??
+    all.find(each => each.current && isPreferred(each)) ??
+    all.find(isPreferred) ??
+    all.find(({ current }) => current);
+  return { terms, term, choose };
+}

@@ -1,0 +1,17 @@
+export const history = {
+  title: 'History',
+  changeLog: 'Change log',
+  system: 'System',
+  empty: 'Each change is listed here, with who made it and when.',
+  showMore: 'Show {{count}} more',
+  subjects: {
+    institution: 'Institution',
+    plan: 'Study plan',
+    program: 'Program',
+    room: 'Room',
+    section: 'Section',
+    student_record: 'Student',
+    term: 'Term',
+    user: 'Person',
+  },
+};

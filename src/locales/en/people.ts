@@ -1,0 +1,5 @@
+export const people = {
+  noRoles: 'No role',
+  nobodyHolds:
+    'Nobody has this role yet. The registrar gives roles under People.',
+};

@@ -1,0 +1,3 @@
+import type { enrollment as en } from '../en/enrollment';
+
+export const enrollment: typeof en = {};

@@ -1,0 +1,3 @@
+import type { grades as en } from '../en/grades';
+
+export const grades: typeof en = {};

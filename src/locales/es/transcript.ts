@@ -1,0 +1,3 @@
+import type { transcript as en } from '../en/transcript';
+
+export const transcript: typeof en = {};

@@ -1,0 +1,85 @@
+import { roleNames } from '@aulario/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionTile,
+  Card,
+  Chips,
+  EmptyState,
+  Screen,
+  SectionTitle,
+  TileGrid,
+} from '../../components';
+import { WelcomeCard } from '../../components/home/WelcomeCard';
+import { InboxBell } from '../../components/inbox/InboxBell';
+import { LatestCard } from '../../components/inbox/LatestCard';
+import { homeCards } from '../../config/homeCards';
+import { accentAt } from '../../config/theme';
+import { useAccount } from '../../hooks/accounts/useAccount';
+import { useTermChoice } from '../../hooks/registry/useTerms';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useShell } from '../../hooks/useShell';
+
+export function RoleHomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { roles, activeRole, switchRole } = useAccount();
+  const { menuItems, openLink } = useShell();
+  const { term } = useTermChoice();
+  const cards = homeCards.filter(
+    card => activeRole && card.roles.includes(activeRole),
+  );
+  const shortcuts = menuItems.filter(item => item.shortcut);
+
+  return (
+    <Screen
+      context={term && t('registry.termNamed', { name: term.name })}
+      action={<InboxBell />}
+    >
+      {activeRole && roles.length > 1 && (
+        <Chips
+          label={t('home.viewAs')}
+          options={roles.map(role => ({
+            value: role,
+            label: roleNames[language][role],
+          }))}
+          value={activeRole}
+          onChange={switchRole}
+        />
+      )}
+      <WelcomeCard />
+      {cards.map((card, index) => (
+        <card.Card key={`${activeRole}${index}`} />
+      ))}
+      {cards.length === 0 && (
+        <Card>
+          <EmptyState
+            icon="inbox"
+            message={t('home.nothingHint')}
+            action={{
+              label: t('home.checkProfile'),
+              onPress: () => openLink('/profile'),
+            }}
+          />
+        </Card>
+      )}
+      {shortcuts.length > 0 && (
+        <>
+          <SectionTitle>{t('home.quickActions')}</SectionTitle>
+          <TileGrid>
+            {shortcuts.map(({ name, title, icon, link }, index) => (
+              <ActionTile
+                key={name}
+                label={t(title)}
+                icon={icon}
+                accent={accentAt(index)}
+                onPress={() => openLink(link)}
+              />
+            ))}
+          </TileGrid>
+        </>
+      )}
+      <LatestCard />
+    </Screen>
+  );
+}

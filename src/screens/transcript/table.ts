@@ -1,0 +1,3 @@
+import type { ScreenTable } from '../../types/screens';
+
+export const transcriptScreens = {} satisfies ScreenTable;
