@@ -1,3 +1,13 @@
+-- Set at the first submission and never cleared: from then on the section has results.
+alter table sections add grades_submitted_at timestamptz;
+
+-- A section is unsubmitted for as long as it has a row here, also past its end date.
+create table grade_reopenings (
+  section_id uuid primary key references sections,
+  until date not null,
+  reason text not null
+);
+
 create table assessments (
   id uuid primary key default gen_random_uuid(),
   section_id uuid not null references sections,
@@ -17,7 +27,8 @@ create table grades (
   state grade_state not null default 'draft',
   updated_at timestamptz not null default now(),
   primary key (enrollment_id, assessment_id)
-);
+-- Spare room in each page keeps a changed score out of the indexes.
+) with (fillfactor = 70);
 create index grades_by_assessment on grades (assessment_id);
 
 create table course_results (
