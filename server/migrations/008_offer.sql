@@ -15,11 +15,17 @@ create table sections (
   enrolled int not null default 0 check (enrolled between 0 and capacity),
   status section_status not null default 'draft',
   cancelled_at timestamptz,
+  -- The section of an earlier term that this one was copied from.
+  source_id uuid,
+  -- The members of the section's JSON, all but `enrolled`, which triggers keep true.
+  json_members text not null default '',
   unique (term_id, course_code, id)
 -- Spare room in each page keeps the seat counter's updates out of the indexes.
 ) with (fillfactor = 70);
+create unique index group_label_taken on sections (term_id, course_code, fold(group_label));
 create index sections_by_program on sections (program_id, term_id);
 create index sections_by_teacher on sections (teacher_id, term_id);
+create index sections_by_room on sections (room_id);
 
 create table section_co_teachers (
   section_id uuid references sections on delete cascade,
@@ -42,3 +48,4 @@ create table slots (
   check (start_date <= end_date)
 );
 create index slots_by_section on slots (section_id);
+create index slots_by_room on slots (room_id) where room_id is not null;
