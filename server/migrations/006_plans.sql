@@ -17,6 +17,7 @@ create table elective_groups (
   required_credits int not null check (required_credits >= 0),
   unique (id, plan_id)
 );
+create unique index elective_group_name_taken on elective_groups (plan_id, fold(name));
 
 create table courses (
   id uuid primary key default gen_random_uuid(),
@@ -39,6 +40,7 @@ create table requisites (
   course_id uuid references courses on delete cascade,
   required_course_id uuid references courses on delete cascade,
   kind requisite_kind not null,
-  primary key (course_id, required_course_id)
+  constraint requisite_repeated primary key (course_id, required_course_id),
+  constraint self_requisite check (course_id <> required_course_id)
 );
 create index requisites_by_required_course on requisites (required_course_id);
