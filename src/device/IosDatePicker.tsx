@@ -1,6 +1,10 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { Button, Modal, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Button } from '../components/Button';
+import { Row } from '../components/Layout';
+import { Sheet } from '../components/Sheet';
+import { colors } from '../config/theme';
 import type { DatePickerProps } from '../types/device';
 import { toPickerDate, toPlainDate } from './pickerDates';
 
@@ -9,35 +13,33 @@ export function IosDatePicker(props: DatePickerProps): ReactElement {
   const [chosen, setChosen] = useState(() => toPickerDate(props.value));
 
   return (
-    <Modal
-      animationType="slide"
-      presentationStyle="formSheet"
-      onRequestClose={props.onCancel}
-    >
-      <View style={styles.bar}>
-        <Button title={props.cancelLabel} onPress={() => props.onCancel()} />
-        <Text role="heading" style={styles.title}>
-          {props.label}
-        </Text>
-        <Button
-          title={props.confirmLabel}
-          onPress={() => props.onPick(toPlainDate(chosen))}
-        />
-      </View>
+    <Sheet title={props.label} onClose={props.onCancel}>
       <DateTimePicker
         mode="date"
         display="inline"
         locale={props.language}
+        accentColor={colors.primary}
         value={chosen}
         onValueChange={(_event, date) => setChosen(date)}
         style={styles.calendar}
       />
-    </Modal>
+      <Row>
+        <Button
+          fill
+          variant="outline"
+          label={props.cancelLabel}
+          onPress={props.onCancel}
+        />
+        <Button
+          fill
+          label={props.confirmLabel}
+          onPress={() => props.onPick(toPlainDate(chosen))}
+        />
+      </Row>
+    </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', padding: 12 },
-  title: { flex: 1, textAlign: 'center', fontSize: 17, fontWeight: '600' },
   calendar: { alignSelf: 'center' },
 });

@@ -6,6 +6,14 @@ import type { DatePickerProps } from '../types/device';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { IosDatePicker } from './IosDatePicker';
 
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-i18next', () => ({
+  useTranslation: () => ({ t: (key: string) => key }),
+}));
+
 const open = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue();
 const dismiss = jest
   .spyOn(DateTimePickerAndroid, 'dismiss')
