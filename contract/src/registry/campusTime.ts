@@ -25,9 +25,13 @@ export function campusTime(
   const date = `${year}-${month}-${day}`;
   return {
     date,
-    weekday: new Date(date).getUTCDay() || 7,
+    weekday: weekdayOf(date),
     minutes: Number(hour) * 60 + Number(minute),
   };
+}
+
+export function weekdayOf(date: string): number {
+  return new Date(date).getUTCDay() || 7;
 }
 
 export function addDays(date: string, days: number): string {
