@@ -1,1 +1,4 @@
+export * from './meetings';
 export * from './routes';
+export * from './shortName';
+export * from './weekLayout';

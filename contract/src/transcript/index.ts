@@ -1,1 +1,3 @@
+export * from './outlook';
 export * from './routes';
+export * from './schemas';

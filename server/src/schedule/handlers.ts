@@ -1,4 +1,9 @@
 import type { scheduleRoutes } from '@aulario/contract';
 import type { Handlers } from '../platform/http/handler';
 
-export const scheduleHandlers: Handlers<typeof scheduleRoutes> = {};
+export const scheduleHandlers: Handlers<typeof scheduleRoutes> = {
+  getMySchedule: {
+    sqlFunction: 'my_schedule',
+    args: ({ query }) => [query.termId],
+  },
+};
