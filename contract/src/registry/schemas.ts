@@ -76,6 +76,9 @@ export const term = termFields.required().extend({
 });
 export type Term = z.infer<typeof term>;
 
+export const termWindows = ['enrollOpen', 'gradesOpen', 'evalOpen'] as const;
+export type TermWindow = (typeof termWindows)[number];
+
 export const MAX_SEATS = 5000;
 
 export const roomFields = z.object({
@@ -132,7 +135,7 @@ export const studentRecordQuery = searchQuery.extend({
 export const registryCounts = z.object({
   activeStudents: z.int(),
   programs: z.int(),
-  terms: z.int(),
+  teachers: z.int(),
   rooms: z.int(),
 });
 export type RegistryCounts = z.infer<typeof registryCounts>;

@@ -34,3 +34,10 @@ create function internal.grant_role(p_user_id uuid, p_role text) returns void
 language sql as $$
   update users set roles = roles || p_role where id = p_user_id and p_role <> all (roles)
 $$;
+
+-- A definer function for the same reason as the search: it needs the index of roles.
+create function app.count_teachers() returns int
+language sql stable security definer set search_path = public, pg_temp as $$
+  select internal.require_role('registrar');
+  select cardinality(internal.holders_of('teacher'))
+$$;

@@ -30,7 +30,7 @@ export const institutionHandlers = {
           'activeStudents',
         ),
         sql<number>`(select count(*) from programs)`.as('programs'),
-        sql<number>`(select count(*) from terms)`.as('terms'),
+        sql<number>`app.count_teachers()`.as('teachers'),
         sql<number>`(select count(*) from rooms)`.as('rooms'),
       ])
       .executeTakeFirstOrThrow(),

@@ -1,10 +1,41 @@
-import { routes, type Program } from '@aulario/contract';
-import type { PagedList } from '../../types/loadable';
-import { useApiList } from '../useApiQuery';
+import { programFields, routes, type Program } from '@aulario/contract';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import type { Loadable, PagedList } from '../../types/loadable';
+import { useApiForm, type ApiForm } from '../useApiForm';
+import { useApiList, useApiQuery } from '../useApiQuery';
+import { useAppNavigation } from '../useAppNavigation';
+
+const { listPrograms, getProgram, createProgram, updateProgram } =
+  routes.registry;
 
 export function usePrograms(query: {
   search?: string;
   mine?: boolean;
 }): PagedList<Program> {
-  return useApiList(routes.registry.listPrograms, { query });
+  return useApiList(listPrograms, { query });
+}
+
+export function useProgram(id: string): Loadable<Program> {
+  return useApiQuery(getProgram, { params: { id } });
+}
+
+export function useProgramForm(
+  program?: Program,
+): ApiForm<z.input<typeof programFields>> {
+  return useApiForm({
+    schema: programFields,
+    initial: program ?? {
+      code: '',
+      name: '',
+      level: 'undergrad',
+      directorId: null,
+    },
+    save: (body, call) =>
+      program
+        ? call(updateProgram, { params: { id: program.id }, body })
+        : call(createProgram, { body }),
+    success: useTranslation().t('registry.programs.saved'),
+    onDone: useAppNavigation().goBack,
+  });
 }

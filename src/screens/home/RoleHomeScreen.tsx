@@ -1,4 +1,3 @@
-import { roleNames } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,14 +15,14 @@ import { LatestCard } from '../../components/inbox/LatestCard';
 import { homeCards } from '../../config/homeCards';
 import { accentAt } from '../../config/theme';
 import { useAccount } from '../../hooks/accounts/useAccount';
+import { useRoleOptions } from '../../hooks/people/useRoleOptions';
 import { useTermChoice } from '../../hooks/registry/useTerms';
-import { useLanguage } from '../../hooks/useLanguage';
 import { useShell } from '../../hooks/useShell';
 
 export function RoleHomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const { roles, activeRole, switchRole } = useAccount();
+  const roleTabs = useRoleOptions(roles);
   const { menuItems, openLink } = useShell();
   const { term } = useTermChoice();
   const cards = homeCards.filter(
@@ -39,10 +38,7 @@ export function RoleHomeScreen(): ReactElement {
       {activeRole && roles.length > 1 && (
         <Chips
           label={t('home.viewAs')}
-          options={roles.map(role => ({
-            value: role,
-            label: roleNames[language][role],
-          }))}
+          options={roleTabs}
           value={activeRole}
           onChange={switchRole}
         />

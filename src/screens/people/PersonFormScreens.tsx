@@ -1,0 +1,91 @@
+import type { Person } from '@aulario/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ChipsField,
+  EmailField,
+  FormScreen,
+  RecordScreen,
+  TextField,
+} from '../../components';
+import {
+  usePerson,
+  usePersonForm,
+  useRolesForm,
+} from '../../hooks/people/usePeople';
+import { useRoleOptions } from '../../hooks/people/useRoleOptions';
+
+function PersonForm({ person }: { person?: Person }): ReactElement {
+  const { t } = useTranslation();
+  const form = usePersonForm(person);
+  const roleOptions = useRoleOptions();
+  return (
+    <FormScreen form={form} context={person?.email}>
+      {!person && (
+        <EmailField
+          control={form.control}
+          name="email"
+          label={t('accounts.email')}
+          hint={t('people.emailHint')}
+        />
+      )}
+      <TextField
+        control={form.control}
+        name="fullName"
+        label={t('accounts.name.label')}
+        autoCapitalize="words"
+      />
+      <TextField
+        control={form.control}
+        name="docNumber"
+        label={t('people.document')}
+        optional
+        autoCorrect={false}
+      />
+      {!person && (
+        <ChipsField
+          control={form.control}
+          name="roles"
+          label={t('people.roles')}
+          options={roleOptions}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+function RolesForm({ person }: { person: Person }): ReactElement {
+  const { t } = useTranslation();
+  const form = useRolesForm(person);
+  return (
+    <FormScreen form={form} context={person.fullName || person.email}>
+      <ChipsField
+        control={form.control}
+        name="roles"
+        label={t('people.roles')}
+        hint={t('people.rolesHint')}
+        options={useRoleOptions()}
+      />
+    </FormScreen>
+  );
+}
+
+export function NewPersonScreen(): ReactElement {
+  return <PersonForm />;
+}
+
+export function EditPersonScreen({ id }: { id: string }): ReactElement {
+  return (
+    <RecordScreen query={usePerson(id)}>
+      {person => <PersonForm person={person} />}
+    </RecordScreen>
+  );
+}
+
+export function PersonRolesScreen({ id }: { id: string }): ReactElement {
+  return (
+    <RecordScreen query={usePerson(id)}>
+      {person => <RolesForm person={person} />}
+    </RecordScreen>
+  );
+}

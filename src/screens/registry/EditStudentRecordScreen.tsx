@@ -1,0 +1,52 @@
+import { studentStatus, type StudentRecord } from '@aulario/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ChipsField,
+  FormScreen,
+  RecordScreen,
+  TextField,
+} from '../../components';
+import {
+  useStudentRecord,
+  useStudentRecordForm,
+} from '../../hooks/registry/useStudentRecords';
+
+function StudentRecordForm({
+  record,
+}: {
+  record: StudentRecord;
+}): ReactElement {
+  const { t } = useTranslation();
+  const form = useStudentRecordForm(record);
+  const statuses = studentStatus.options.map(value => ({
+    value,
+    label: t(`registry.log.values.status.${value}`),
+  }));
+  return (
+    <FormScreen form={form} context={record.fullName}>
+      <TextField
+        control={form.control}
+        name="studentCode"
+        label={t('registry.log.fields.studentCode')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <ChipsField
+        control={form.control}
+        name="status"
+        label={t('registry.log.fields.status')}
+        hint={t('registry.students.statusHint')}
+        options={statuses}
+      />
+    </FormScreen>
+  );
+}
+
+export function EditStudentRecordScreen({ id }: { id: string }): ReactElement {
+  return (
+    <RecordScreen query={useStudentRecord(id)}>
+      {record => <StudentRecordForm record={record} />}
+    </RecordScreen>
+  );
+}

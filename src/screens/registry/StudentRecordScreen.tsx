@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, ListRow, RecordScreen, Screen } from '../../components';
+import { HistoryAction } from '../../components/history/HistoryAction';
+import { StudentRecordCard } from '../../components/registry/StudentRecordCard';
+import { useStudentRecord } from '../../hooks/registry/useStudentRecords';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+export function StudentRecordScreen({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  return (
+    <RecordScreen query={useStudentRecord(id)}>
+      {record => (
+        <Screen action={<HistoryAction id={id} />}>
+          <StudentRecordCard
+            record={record}
+            actions={
+              <Button
+                variant="outline"
+                label={t('common.edit')}
+                onPress={() => navigate('EditStudentRecord', { id })}
+              />
+            }
+          />
+          <Card>
+            <ListRow
+              icon="person-outline"
+              label={t('registry.students.person')}
+              onPress={() => navigate('Person', { id: record.userId })}
+            />
+          </Card>
+        </Screen>
+      )}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { termWindows } from '@aulario/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, RecordScreen, Screen, Stack } from '../../components';
+import { HistoryAction } from '../../components/history/HistoryAction';
+import { TermCard } from '../../components/registry/TermCard';
+import { WindowSwitch } from '../../components/registry/WindowSwitch';
+import { useTerm } from '../../hooks/registry/useTermEditing';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+export function TermScreen({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  return (
+    <RecordScreen query={useTerm(id)}>
+      {term => (
+        <Screen action={<HistoryAction id={id} />}>
+          <TermCard
+            term={term}
+            actions={
+              <Button
+                variant="outline"
+                label={t('common.edit')}
+                onPress={() => navigate('EditTerm', { id })}
+              />
+            }
+          />
+          <Card title={t('registry.terms.windows')}>
+            <Stack>
+              {termWindows.map(window => (
+                <WindowSwitch key={window} term={term} window={window} />
+              ))}
+            </Stack>
+          </Card>
+        </Screen>
+      )}
+    </RecordScreen>
+  );
+}
