@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '..';
 import { useInstitution } from '../../hooks/registry/useInstitution';
 import { useRegistryCounts } from '../../hooks/registry/useRegistryCounts';
+import { useTerms } from '../../hooks/registry/useTerms';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 /** What a new installation still lacks, in the order in which it is needed. */
@@ -11,7 +12,8 @@ export function SetupCard(): ReactNode {
   const { navigate } = useAppNavigation();
   const institution = useInstitution().data;
   const counts = useRegistryCounts().data;
-  if (!institution || !counts) {
+  const terms = useTerms().data;
+  if (!institution || !counts || !terms) {
     return null;
   }
 
@@ -26,7 +28,7 @@ export function SetupCard(): ReactNode {
       key: 'term',
       screen: 'NewTerm',
       icon: 'date-range',
-      isDone: counts.terms > 0,
+      isDone: terms.length > 0,
     },
     {
       key: 'staff',
