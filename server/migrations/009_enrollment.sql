@@ -17,3 +17,5 @@ create table enrollments (
 create unique index one_seat_per_course on enrollments (student_id, term_id, course_code)
   where status = 'active';
 create index enrollments_by_section on enrollments (section_id);
+-- With one_seat_per_course it finds all of a student's rows, and costs enrolling nothing.
+create index drops_by_student on enrollments (student_id) where status = 'dropped';

@@ -1,3 +1,48 @@
-import type { Routes } from '../core';
+import { byId, page, pageQuery, type Routes } from '../core';
+import {
+  dropRequest,
+  enrollment,
+  newEnrollment,
+  offeredSection,
+  recordEnrollment,
+  termOfferQuery,
+} from './schemas';
 
-export const enrollmentRoutes = {} as const satisfies Routes;
+export const enrollmentRoutes = {
+  listSections: {
+    method: 'GET',
+    path: '/sections',
+    summary:
+      "A term's sections. A student gets their plan's in one page, with what would block each",
+    access: 'signedIn',
+    query: termOfferQuery,
+    response: page(offeredSection),
+  },
+  enroll: {
+    method: 'POST',
+    path: '/enrollments',
+    summary: 'Take a seat. Asking again for one that you hold changes nothing',
+    access: ['student'],
+    body: newEnrollment,
+    response: enrollment,
+    status: 201,
+  },
+  drop: {
+    method: 'POST',
+    path: '/enrollments/:id/drop',
+    summary: 'Give up a seat',
+    access: ['student', 'registrar'],
+    params: byId,
+    body: dropRequest,
+    response: enrollment,
+  },
+  listRecordEnrollments: {
+    method: 'GET',
+    path: '/student-records/:id/enrollments',
+    summary: "A student record's enrollments, newest first",
+    access: ['registrar'],
+    params: byId,
+    query: pageQuery,
+    response: page(recordEnrollment),
+  },
+} as const satisfies Routes;

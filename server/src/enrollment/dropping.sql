@@ -29,3 +29,90 @@ language sql as $$
   cross join internal.needing_corequisite(d.student_id, d.term_id, d.course_code) stranded
   order by u.search_text, stranded.course_name
 $$;
+
+-- What must be dropped together with an enrollment, through any chain of corequisites.
+create function app.needed_by(p_enrollment_id uuid) returns jsonb
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+declare
+  v_seat enrollments;
+begin
+  select e.* into v_seat from enrollments e, internal.caller() c
+  where e.id = p_enrollment_id and e.status = 'active' and (e.student_id = c.id or 'registrar' = any (c.roles));
+  return (
+    with recursive chain as (
+      select * from internal.needing_corequisite(v_seat.student_id, v_seat.term_id, v_seat.course_code)
+      union
+      select further.*
+      from chain, internal.needing_corequisite(v_seat.student_id, v_seat.term_id, chain.course_code) further
+    )
+    select to_jsonb(array(
+      select jsonb_build_object('id', enrollment_id, 'courseName', course_name) from chain order by course_code
+    ))
+  );
+end $$;
+
+-- Why these seats of one student cannot be given up together. Null when they can.
+create function internal.drop_reasons(p_ids uuid[], p_by_student boolean) returns jsonb
+language plpgsql stable as $$
+begin
+  return (
+    select jsonb_agg(jsonb_strip_nulls(
+      jsonb_build_object('code', rule.code, 'course', s.course_name, 'neededBy', rule.needed_by)
+    ) order by rule.rank, e.course_code, rule.needed_by)
+    from enrollments e
+    join sections s on s.id = e.section_id
+    join terms t on t.id = e.term_id
+    cross join lateral (
+      select 1, 'drop_after_result', null
+      where s.grades_submitted_at is not null or exists (select from course_results where enrollment_id = e.id)
+      union all
+      select 2, 'enrollment_closed', null where p_by_student and not t.enroll_open
+      union all
+      select 3, 'drop_after_scores', null
+      where p_by_student and exists (select from grades where enrollment_id = e.id and score is not null)
+      union all
+      select 4, 'needed_as_coreq', course_name
+      from internal.needing_corequisite(e.student_id, e.term_id, e.course_code)
+      where enrollment_id <> all (p_ids)
+    ) rule (rank, code, needed_by)
+    where e.id = any (p_ids) and e.status = 'active'
+  );
+end $$;
+
+-- Dropping what is already dropped changes nothing. A registrar's own seats follow a student's rules.
+create function app.drop_enrollment(p_id uuid, p_together uuid[], p_reason text) returns json
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  v_ids uuid[] := p_together || p_id;
+  v_reason text := nullif(btrim(p_reason), '');
+  v_seat enrollments;
+  v_by_student boolean;
+begin
+  select * into v_seat from enrollments where id = p_id;
+  v_by_student := v_seat.student_id = app.caller_id();
+  if not app.has_role(case when v_by_student then 'student' else 'registrar' end) or not v_ids <@ array(
+    select id from enrollments
+    where id = any (v_ids) and student_id = v_seat.student_id and term_id = v_seat.term_id
+  ) then
+    perform app.refuse('not_found');
+  elsif not v_by_student and v_reason is null then
+    perform app.refuse('required', '{"field": "reason"}');
+  end if;
+
+  perform internal.lock_student(v_seat.student_id, v_seat.term_id);
+  -- Saving and submitting grades hold these rows too, so no score arrives after the check.
+  perform from sections where id in (select section_id from enrollments where id = any (v_ids))
+  order by id for no key update;
+  perform app.refuse_all(reasons) from internal.drop_reasons(v_ids, v_by_student) reasons
+  where reasons is not null;
+
+  perform internal.notify(array[e.student_id], 'dropped_by_registrar', jsonb_build_object(
+    'course', s.course_name, 'reason', v_reason, 'termId', e.term_id, 'recordId', e.record_id
+  ), p_by_mail => true)
+  from enrollments e join sections s on s.id = e.section_id
+  where not v_by_student and e.id = any (v_ids) and e.status = 'active';
+
+  update enrollments set status = 'dropped', dropped_at = now(), drop_reason = v_reason
+  where id = any (v_ids) and status = 'active';
+  return (select internal.enrollment_json(e) from enrollments e where id = p_id);
+end $$;

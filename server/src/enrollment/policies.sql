@@ -12,5 +12,6 @@ grant select on enrollments to :requests;
 create policy read on enrollments for select using (
   student_id = (select app.caller_id())
   or (select app.has_role('registrar'))
+  or section_id in (select app.taught_sections())
   or (select app.has_role('director')) and app.directs_class(section_id)
 );

@@ -2,10 +2,13 @@
 create function internal.take_seat() returns trigger
 language plpgsql as $$
 begin
-  update public.sections set enrolled = enrolled + 1 where id = new.section_id and enrolled < capacity;
+  update public.sections set enrolled = enrolled + 1
+  where id = new.section_id and enrolled < capacity and grades_submitted_at is null;
   if not found then
-    perform app.refuse('full', jsonb_build_object('course', course_name))
-    from public.sections where id = new.section_id;
+    perform app.refuse(
+      case when grades_submitted_at is null then 'full' else 'not_published' end,
+      jsonb_build_object('course', course_name)
+    ) from public.sections where id = new.section_id;
   end if;
   return new;
 end $$;

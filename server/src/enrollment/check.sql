@@ -1,0 +1,71 @@
+create function internal.course_reason(p_code text, p_course_name text) returns text
+language sql stable as $$
+  select json_build_object('code', p_code, 'course', p_course_name)::text
+$$;
+
+-- The one enrollment check. For each section of a term it gives the seat that the student holds there,
+-- or else every reason that refuses them, the main one first, as the text of a JSON array.
+--
+-- Pass plain variables: the planner then folds this into the caller's cached plan. What the student
+-- has passed and holds is read once, however many sections are asked about.
+create function internal.check_sections(p_record student_records, p_term_id uuid, p_section_ids uuid[])
+returns table (section sections, credits int, semester int, is_held boolean, reasons text)
+language sql stable as $$
+  with held as (
+    select section_id, course_code from enrollments
+    where student_id = p_record.user_id and term_id = p_term_id and status = 'active'
+  ),
+  student as materialized (
+    select array(select code from internal.passed_codes(p_record.id)) as passed,
+      array(select course_code from held) as taking,
+      array(select section_id from held) as section_ids,
+      array(select t from slots t where section_id = any (array(select section_id from held))) as timetable
+  )
+  select s, c.credits, c.semester, s.id = any (student.section_ids),
+    case when s.id = any (student.section_ids) then '[]' else '[' || concat_ws(',',
+      case when not (select enroll_open from terms where id = p_term_id)
+        then internal.course_reason('enrollment_closed', s.course_name) end,
+      case when s.status <> 'published' or s.grades_submitted_at is not null
+        then internal.course_reason('not_published', s.course_name) end,
+      case when p_record.status is distinct from 'active'
+        then internal.course_reason('inactive_student', s.course_name) end,
+      case when c.id is null
+        then internal.course_reason('not_in_plan', s.course_name) end,
+      case when s.course_code = any (student.taking)
+        then internal.course_reason('already_enrolled', s.course_name) end,
+      case when s.course_code = any (student.passed)
+        then internal.course_reason('already_passed', s.course_name) end,
+      case when s.enrolled >= s.capacity
+        then internal.course_reason('full', s.course_name) end,
+      case when c.min_credits > 0 and c.min_credits > (select internal.earned_credits(p_record.id))
+        then json_build_object(
+          'code', 'missing_prereq', 'course', s.course_name,
+          'minCredits', c.min_credits, 'earnedCredits', (select internal.earned_credits(p_record.id))
+        ) end,
+      nullif(array_to_string(array(
+        select internal.course_reason(
+          case q.kind when 'pre' then 'missing_prereq' else 'missing_coreq' end, required.name
+        )
+        from requisites q join courses required on required.id = q.required_course_id
+        where q.course_id = c.id and required.code <> all (student.passed)
+          and (q.kind = 'pre' or required.code <> all (student.taking))
+        order by q.kind, required.code
+      ), ','), ''),
+      nullif(array_to_string(array(
+        select json_build_object(
+          'code', 'clash',
+          'course', (select course_name from sections where id = busy.section_id),
+          'times', json_agg(
+            json_build_object('weekday', busy.weekday, 'startMin', busy.start_min, 'endMin', busy.end_min)
+          )
+        )
+        from slots wanted join unnest(student.timetable) busy on internal.slots_overlap(wanted, busy)
+        where wanted.section_id = s.id
+        group by busy.section_id order by busy.section_id
+      ), ','), '')
+    ) || ']' end
+  from student
+  cross join sections s
+  left join courses c on c.plan_id = p_record.plan_id and c.code = s.course_code
+  where s.id = any (p_section_ids)
+$$;

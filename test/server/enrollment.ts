@@ -1,0 +1,38 @@
+export const enroll = (student, section, recordId?) =>
+  student.api.enrollment.enroll({ body: { sectionId: section.id, recordId } });
+
+export const drop = (person, { id }, body = {}) =>
+  person.api.enrollment.drop({ params: { id }, body });
+
+export const offerFor = async (person, term, query = {}) =>
+  (
+    await person.api.enrollment.listSections({
+      query: { termId: term.id, ...query },
+    })
+  ).items;
+
+export const monday = (startMin, endMin, dates = {}) => ({
+  slots: [{ weekday: 1, startMin, endMin, ...dates }],
+});
+
+/** A term with one section of each course in the outline, and a student on that plan. */
+export async function givenOffer({ given }, outline, sectionFields = {}) {
+  const program = await given.program();
+  const term = await given.term();
+  const plan = await given.plan(program, outline);
+  const sections = {};
+  for (const [code, course] of Object.entries(plan.courses)) {
+    sections[code] = await given.section(course, term, sectionFields[code]);
+  }
+  return {
+    program,
+    term,
+    plan,
+    sections,
+    student: await given.student(plan, term),
+  };
+}
+
+/** Changes a record behind the API's back. */
+export const change = ({ owner }, table, { id }, fields) =>
+  owner.updateTable(table).set(fields).where('id', '=', id).execute();
