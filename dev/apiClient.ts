@@ -1,8 +1,13 @@
 import {
   bindApi,
+  describeFile,
+  formFields,
+  isDownload,
   routeAddress,
+  type AnyRouteInput,
   type Api,
   type Problem,
+  type Route,
   type Send,
 } from '@aulario/contract';
 
@@ -17,6 +22,36 @@ export class RefusedCall extends Error {
 
 export interface CallOptions {
   headers?: Record<string, string>;
+  file?: File;
+}
+
+function encodeBody(
+  { upload }: Route,
+  { body, file }: AnyRouteInput & CallOptions,
+): Blob | FormData | undefined {
+  if (!upload) {
+    return body === undefined
+      ? undefined
+      : new Blob([JSON.stringify(body)], { type: 'application/json' });
+  }
+  const form = new FormData();
+  Object.entries(formFields(body)).forEach(([name, value]) =>
+    form.append(name, value),
+  );
+  if (file) {
+    form.append(upload.field, file);
+  }
+  return form;
+}
+
+async function decodeReply(route: Route, response: Response): Promise<unknown> {
+  if (isDownload(route)) {
+    return {
+      ...describeFile(response.headers),
+      base64: Buffer.from(await response.arrayBuffer()).toString('base64'),
+    };
+  }
+  return route.response && JSON.parse(await response.text());
 }
 
 export function sendOverHttp(
@@ -27,11 +62,10 @@ export function sendOverHttp(
     const response = await fetch(serverUrl + routeAddress(route, input), {
       method: route.method,
       headers: {
-        'content-type': 'application/json',
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
         ...input.headers,
       },
-      body: JSON.stringify(input.body),
+      body: encodeBody(route, input),
     });
     if (!response.ok) {
       throw new RefusedCall(
@@ -39,7 +73,7 @@ export function sendOverHttp(
         (await response.json()) as Problem,
       );
     }
-    return route.response ? JSON.parse(await response.text()) : undefined;
+    return decodeReply(route, response);
   };
 }
 

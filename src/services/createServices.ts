@@ -1,6 +1,5 @@
 import {
   routes,
-  type AnyRouteInput,
   type Route,
   type RouteInput,
   type RouteResponse,
@@ -11,7 +10,7 @@ import type { i18n as I18n } from 'i18next';
 import type { Device } from '../types/device';
 import type { PushChannel } from '../types/pushChannel';
 import type { Transport } from '../types/transport';
-import { exchange } from './exchange';
+import { exchange, type CallInput, type Upload } from './exchange';
 import { fetchTransport } from './fetchTransport';
 import { createI18n, restoreLanguage } from './language';
 import { createQueryCache } from './queryCache';
@@ -38,7 +37,7 @@ export interface Services {
   /** The one way in which the app calls the API. */
   call<R extends Route>(
     route: R,
-    input: RouteInput<R>,
+    input: RouteInput<R> & Upload,
   ): Promise<RouteResponse<R>>;
   /** Reads what the phone has stored. */
   start(): Promise<void>;
@@ -56,10 +55,10 @@ export function createServices({
 
   const send = (
     route: Route,
-    input: AnyRouteInput,
+    input: CallInput,
     headers = {},
   ): Promise<unknown> =>
-    exchange(transport, route, input, {
+    exchange({ transport, serverUrl, upload: device.upload }, route, input, {
       'accept-language': i18n.language,
       ...headers,
     });
@@ -77,7 +76,7 @@ export function createServices({
     forget: () => Promise.all([cache.wipe(), device.alerts.clear()]),
   });
 
-  function call(route: Route, input: AnyRouteInput): Promise<unknown> {
+  function call(route: Route, input: CallInput): Promise<unknown> {
     if (route.access === 'public') {
       return send(route, input);
     }

@@ -1,3 +1,5 @@
+import type { DownloadedFile } from '@aulario/contract';
+
 export interface TransportRequest {
   method: string;
   /** The path and query string, without the server's address. */
@@ -10,6 +12,8 @@ export interface TransportRequest {
 export interface TransportResponse {
   status: number;
   text: string;
+  /** Instead of text, when the reply is a file. */
+  file?: DownloadedFile;
 }
 
 /** Carries one request to the API. It rejects only when no reply arrives. */

@@ -1,5 +1,6 @@
 export * from './client';
 export * from './fields';
+export * from './files';
 export * from './language';
 export * from './notice';
 export * from './numbers';

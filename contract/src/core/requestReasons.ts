@@ -33,6 +33,10 @@ export const requestReasons = {
     en: 'The request is too large',
     es: 'La solicitud es demasiado grande',
   }),
+  file_too_large: defineReason<{ megabytes: number }>(413, {
+    en: ({ megabytes }) => `The file is larger than ${megabytes} MB`,
+    es: ({ megabytes }) => `El archivo pesa más de ${megabytes} MB`,
+  }),
   too_many_requests: defineReason<{ retryAfter: number }>(429, {
     en: ({ retryAfter }) =>
       `Too many attempts. Try again in ${Math.ceil(retryAfter / 60)} min`,

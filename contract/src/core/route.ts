@@ -10,7 +10,9 @@ export interface Route {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
-  /** Without one, the route answers 204. */
+  /** Makes the request multipart: `body` holds its text fields, beside one file. */
+  upload?: { field: string; maxBytes: number };
+  /** Without one, the route answers 204. `downloadedFile` makes the reply a file. */
   response?: z.ZodType;
   status?: 201 | 202 | 302;
 }

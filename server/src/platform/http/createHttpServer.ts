@@ -1,5 +1,6 @@
 import { toProblem } from '@aulario/contract';
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
@@ -65,7 +66,14 @@ export async function createHttpServer(
       .send(problem);
   });
 
+  // A phone's HTTP cache would keep replies on disk, beyond sign-out.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
   await app.register(helmet);
+  await app.register(multipart);
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

@@ -1,4 +1,5 @@
 import type {
+  downloadedFile,
   Language,
   Role,
   Route,
@@ -11,6 +12,7 @@ import type { Database } from '../database/connections';
 import type { Mailer } from '../mail';
 import type { Refusal } from '../refusal';
 import type { Settings } from '../settings';
+import type { FileToSend, ReceivedFile } from './files';
 
 export interface Caller {
   id: string;
@@ -36,19 +38,26 @@ type Context<R extends Route> = R['access'] extends 'public'
   ? PublicContext
   : CallerContext;
 
+type Request<R extends Route> = RouteRequest<R> &
+  (R extends { upload: object } ? { file?: ReceivedFile } : unknown);
+
+type Reply<R extends Route> = R extends { response: typeof downloadedFile }
+  ? FileToSend
+  : RouteResponse<R>;
+
 /** A thrown Refusal rolls the transaction back. A returned one commits it first. */
 type Procedure<R extends Route> = (
-  request: RouteRequest<R> & Context<R>,
-) => Promise<RouteResponse<R> | Refusal>;
+  request: Request<R> & Context<R>,
+) => Promise<Reply<R> | Refusal>;
 
 /**
  * For the busiest routes: one prepared statement checks the token and calls a
  * function of the `app` schema, whose JSON is the reply. It keeps no receipt,
  * so a function that writes must be safe to repeat.
  */
-export interface SqlCall<Request> {
+export interface SqlCall<Input> {
   sqlFunction: string;
-  args(request: Request): unknown[];
+  args(input: Input): unknown[];
 }
 
 export type Handler<R extends Route> = Procedure<R> | SqlCall<RouteRequest<R>>;

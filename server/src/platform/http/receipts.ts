@@ -1,6 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
-import { keyedHash } from '../secrets';
+import { keyedHash, sha256 } from '../secrets';
+import type { ReceivedFile } from './files';
 import type { CallerContext } from './handler';
 
 const MAX_KEY_LENGTH = 100;
@@ -11,7 +12,7 @@ const MAX_KEY_LENGTH = 100;
  */
 export async function applyOnce(
   request: FastifyRequest,
-  { db, caller, settings }: CallerContext,
+  { db, caller, settings, file }: CallerContext & { file?: ReceivedFile },
   write: () => Promise<unknown>,
 ): Promise<unknown> {
   const retryKey = request.headers['idempotency-key'];
@@ -30,7 +31,12 @@ export async function applyOnce(
   const requestHash = keyedHash(
     settings,
     'receipt',
-    JSON.stringify([request.method, request.url, request.body]),
+    JSON.stringify([
+      request.method,
+      request.url,
+      request.body,
+      file && sha256(file.content),
+    ]),
   );
   const isFirst = await db
     .insertInto('writeReceipts')

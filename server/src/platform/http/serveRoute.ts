@@ -1,12 +1,14 @@
-import { problem, validate, type Route } from '@aulario/contract';
+import { isDownload, validate, type Route } from '@aulario/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Pool } from 'pg';
-import { z } from 'zod';
+import type { Database } from '../database/connections';
 import { rowsOfFunction } from '../database/functions';
 import { Refusal } from '../refusal';
 import { sha256 } from '../secrets';
+import { receiveUpload, sendFile, type FileToSend } from './files';
 import type { Caller, PublicContext, SqlCall } from './handler';
 import { languageOf } from './language';
+import { describeRoute } from './openApi';
 import { applyOnce } from './receipts';
 
 export type Services = Pick<PublicContext, 'db' | 'mailer' | 'settings'> & {
@@ -69,19 +71,30 @@ function procedureResponder(
   procedure: AnyProcedure,
   services: Services,
 ): Responder {
-  return (request, reply) => {
+  return async (request, reply) => {
     const shared = { ...services, reply, language: languageOf(request) };
     if (route.access === 'public') {
       return procedure({ ...shared, ...inputOf(route, request) });
     }
     const credentials = credentialsOf(route, request);
+    const authenticate = (db: Database): Promise<[Caller]> =>
+      rowsOfFunction(db, 'authenticate', ...credentials) as Promise<[Caller]>;
+    // An upload is read once its sender is known, but with no transaction open.
+    const { upload } = route;
+    const file =
+      upload &&
+      (await authenticate(services.db).then(() =>
+        receiveUpload(request, upload),
+      ));
     return services.db.transaction().execute(async db => {
-      const [caller] = (await rowsOfFunction(
+      const [caller] = await authenticate(db);
+      const context = {
+        ...shared,
         db,
-        'authenticate',
-        ...credentials,
-      )) as [Caller];
-      const context = { ...shared, db, caller, ...inputOf(route, request) };
+        caller,
+        file,
+        ...inputOf(route, request),
+      };
       return applyOnce(request, context, () => procedure(context));
     });
   };
@@ -101,22 +114,14 @@ export function serveRoute(
   app.route({
     method: route.method,
     url: route.path,
-    schema: {
-      tags: [area],
-      summary: route.summary,
-      security: route.access === 'public' ? [] : [{ accessToken: [] }],
-      ...(Array.isArray(route.access) && {
-        description: `Roles: ${route.access.join(', ')}`,
-      }),
-      ...(route.params && { params: route.params }),
-      ...(route.query && { querystring: route.query }),
-      ...(route.body && { body: route.body }),
-      response: { [status]: route.response ?? z.undefined(), default: problem },
-    },
+    schema: describeRoute(area, route, status),
     handler: async (request, reply) => {
       const response = await respond(request, reply);
       if (response instanceof Refusal) {
         throw response;
+      }
+      if (isDownload(route)) {
+        return sendFile(reply, response as FileToSend);
       }
       return reply.code(status).send(route.response ? response : undefined);
     },
