@@ -1,3 +1,6 @@
 import type { HomeCard } from '../../types/screens';
+import { NextClassCard } from './NextClassCard';
 
-export const scheduleHomeCards: HomeCard[] = [];
+export const scheduleHomeCards: HomeCard[] = [
+  { roles: ['student', 'teacher'], Card: NextClassCard },
+];

@@ -1,3 +1,14 @@
 import type { ScreenTable } from '../../types/screens';
+import { MyScheduleScreen } from './MyScheduleScreen';
 
-export const scheduleScreens = {} satisfies ScreenTable;
+export const scheduleScreens = {
+  MySchedule: {
+    component: MyScheduleScreen,
+    title: 'schedule.title',
+    icon: 'calendar-month',
+    roles: ['student', 'teacher'],
+    link: '/schedule',
+    menu: 'home',
+    shortcut: true,
+  },
+} satisfies ScreenTable;

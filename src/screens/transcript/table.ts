@@ -1,3 +1,31 @@
 import type { ScreenTable } from '../../types/screens';
+import { MyGradesScreen } from './MyGradesScreen';
+import { StudentTranscriptScreen, TranscriptScreen } from './TranscriptScreen';
 
-export const transcriptScreens = {} satisfies ScreenTable;
+export const transcriptScreens = {
+  MyGrades: {
+    component: MyGradesScreen,
+    title: 'transcript.grades.title',
+    icon: 'grading',
+    roles: ['student'],
+    link: '/my-grades',
+    menu: 'studies',
+    shortcut: true,
+  },
+  Transcript: {
+    component: TranscriptScreen,
+    title: 'transcript.title',
+    icon: 'description',
+    roles: ['student', 'graduate'],
+    link: '/transcript',
+    menu: 'studies',
+    shortcut: true,
+  },
+  StudentTranscript: {
+    component: StudentTranscriptScreen,
+    title: 'transcript.title',
+    icon: 'description',
+    roles: ['registrar', 'director'],
+    link: '/students/:id/transcript',
+  },
+} satisfies ScreenTable;

@@ -1,0 +1,43 @@
+import type { Section } from '@aulario/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Sheet, Stack, Text } from '..';
+import { useAccount } from '../../hooks/accounts/useAccount';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { SectionRows } from '../offer/SectionRows';
+
+export function ClassSheet({
+  section,
+  onClose,
+}: {
+  section: Section;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const { me } = useAccount();
+  const teaches =
+    section.teacherId === me.id ||
+    section.coTeachers.some(({ id }) => id === me.id);
+
+  return (
+    <Sheet title={section.courseName} onClose={onClose}>
+      <Stack gap="sm">
+        <Text variant="label">
+          {`${section.courseCode} · ${t('schedule.groupNamed', { label: section.groupLabel })}`}
+        </Text>
+        <SectionRows section={section} />
+      </Stack>
+      {!teaches && (
+        <Button
+          icon="grading"
+          label={t('transcript.grades.title')}
+          onPress={() => {
+            onClose();
+            navigate('MyGrades', { termId: section.termId });
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '..';
+import { useAccount } from '../../hooks/accounts/useAccount';
+import { useShell } from '../../hooks/useShell';
+
+export function EmptySchedule(): ReactElement {
+  const { t } = useTranslation();
+  const { openLink } = useShell();
+  return useAccount().activeRole === 'teacher' ? (
+    <EmptyState icon="calendar-month" message={t('schedule.empty.teacher')} />
+  ) : (
+    <EmptyState
+      icon="calendar-month"
+      message={t('schedule.empty.student')}
+      action={{
+        label: t('schedule.seeOffer'),
+        onPress: () => openLink('/enrollment'),
+      }}
+    />
+  );
+}

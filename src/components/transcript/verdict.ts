@@ -1,0 +1,7 @@
+import type { TFunction } from 'i18next';
+import type { BadgeProps } from '..';
+import { verdictText } from '../../services/transcript/wording';
+
+export function verdictBadge(passed: boolean, t: TFunction): BadgeProps {
+  return { label: verdictText(passed, t), tone: passed ? 'good' : 'bad' };
+}

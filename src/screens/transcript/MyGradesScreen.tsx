@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListScreen } from '../../components';
+import { TermChips } from '../../components/registry/TermChips';
+import { CourseGradesCard } from '../../components/transcript/CourseGradesCard';
+import { useMyGrades } from '../../hooks/transcript/useMyGrades';
+import { useShell } from '../../hooks/useShell';
+
+export function MyGradesScreen({ termId }: { termId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const { openLink } = useShell();
+  const { choice, courses } = useMyGrades(termId);
+  const { term } = choice;
+  return (
+    <ListScreen
+      context={term && t('registry.termNamed', { name: term.name })}
+      list={courses}
+      renderItem={course => <CourseGradesCard course={course} />}
+      empty={{
+        icon: 'grading',
+        message: t('transcript.grades.empty'),
+        action: {
+          label: t('schedule.seeOffer'),
+          onPress: () => openLink('/enrollment'),
+        },
+      }}
+    >
+      <TermChips choice={choice} />
+    </ListScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Transcript, TranscriptResult } from '@aulario/contract';
+import type { TFunction } from 'i18next';
+import type { Format } from '../format';
+
+const BLANK = '–';
+
+export function scoreText(score: number | null, format: Format): string {
+  return score === null ? BLANK : format.number(score, 1);
+}
+
+export function averageText(average: number | null, format: Format): string {
+  return average === null ? BLANK : format.number(average, 2);
+}
+
+/** `52 / 160`, or only what is earned when there is no plan to measure it by. */
+export function creditsText({ earnedCredits, record }: Transcript): string {
+  return record?.totalCredits
+    ? `${earnedCredits} / ${record.totalCredits}`
+    : String(earnedCredits);
+}
+
+export function verdictText(passed: boolean, t: TFunction): string {
+  return t(passed ? 'transcript.passed' : 'transcript.failed');
+}
+
+export function resultFacts(
+  { courseCode, credits }: TranscriptResult,
+  t: TFunction,
+): string {
+  return `${courseCode} · ${t('transcript.credits', { count: credits })}`;
+}
