@@ -45,4 +45,6 @@ create table course_results (
   check (passed = (final_score >= 3.0)),
   check (final_score is not null or enrollment_id is null)
 );
-create index course_results_by_record on course_results (record_id);
+-- A student's results lie scattered over years of pages, so a transcript is read from this index alone.
+create index course_results_by_record on course_results (record_id, term_id, course_code)
+  include (course_name, credits, final_score, passed, enrollment_id);
