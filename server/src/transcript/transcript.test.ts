@@ -125,6 +125,16 @@ it("keeps a person's records apart, and shows the newest unless told", async () 
   ).toMatchObject({ cumulativeAverage: 4 });
 });
 
+it('returns names as they were written, quotes and all', async () => {
+  const name = 'El "Quijote" \\ 100%s ñ';
+  const term = await world.given.term({ name });
+  const course = { code: name, name, credits: 1 };
+  const student = await studentWith([course, term, 0]);
+  expect((await transcriptOf(student)).terms).toMatchObject([
+    { name, results: [{ courseCode: name, courseName: name, finalScore: 0 }] },
+  ]);
+});
+
 it('is empty for a person with no record', async () => {
   expect(await transcriptOf(await world.given.person(['graduate']))).toEqual({
     record: null,
