@@ -84,7 +84,7 @@ export function createServices({
       session.authorized(token =>
         send(route, input, { ...headers, ...bearing(token) }),
       );
-    return route.method === 'GET'
+    return route.method === 'GET' || route.readOnly
       ? sendSignedIn()
       : withRetryKey(route, input, key =>
           sendSignedIn({ 'idempotency-key': key }),

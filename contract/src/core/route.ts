@@ -14,6 +14,8 @@ export interface Route {
   upload?: { field: string; maxBytes: number };
   /** Without one, the route answers 204. `downloadedFile` makes the reply a file. */
   response?: z.ZodType;
+  /** A POST that changes nothing, whose question does not fit in a query string. */
+  readOnly?: true;
   status?: 201 | 202 | 302;
 }
 
