@@ -23,6 +23,7 @@ create table sections (
 -- Spare room in each page keeps the seat counter's updates out of the indexes.
 ) with (fillfactor = 70);
 create unique index group_label_taken on sections (term_id, course_code, fold(group_label));
+create unique index one_copy_per_term on sections (source_id, term_id) where source_id is not null;
 create index sections_by_program on sections (program_id, term_id);
 create index sections_by_teacher on sections (teacher_id, term_id);
 create index sections_by_room on sections (room_id);
@@ -49,3 +50,23 @@ create table slots (
 );
 create index slots_by_section on slots (section_id);
 create index slots_by_room on slots (room_id) where room_id is not null;
+
+create type booking_kind as enum ('room', 'teacher');
+
+-- When each section needs each of its rooms and teachers. Triggers derive it from the tables above.
+create table bookings (
+  section_id uuid not null references sections on delete cascade,
+  term_id uuid not null,
+  kind booking_kind not null,
+  holder_id uuid not null,
+  weekday int not null,
+  minutes int4range not null,
+  dates daterange not null,
+  -- False for a draft, which shows its clashes and reserves nothing.
+  reserved boolean not null,
+  constraint double_booked exclude using gist (
+    holder_id with =, term_id with =, weekday with =, minutes with &&, dates with &&, section_id with <>
+  ) where (reserved)
+);
+create index bookings_by_section on bookings (section_id);
+create index bookings_by_day on bookings (term_id, weekday, holder_id);

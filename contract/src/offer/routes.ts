@@ -1,3 +1,145 @@
-import type { Routes } from '../core';
+import { byId, page, searchQuery, type Routes } from '../core';
+import {
+  cancelledSection,
+  candidate,
+  candidateQuery,
+  managedSection,
+  newSection,
+  offerableCourse,
+  offerCopy,
+  offerSummary,
+  offerTally,
+  offerTerm,
+  programSectionQuery,
+  proposalCheck,
+  sectionCancellation,
+  sectionChange,
+  sectionProposal,
+} from './schemas';
 
-export const offerRoutes = {} as const satisfies Routes;
+const sectionAction = {
+  method: 'POST',
+  access: ['director'],
+  params: byId,
+  response: managedSection,
+} as const;
+
+export const offerRoutes = {
+  listProgramSections: {
+    method: 'GET',
+    path: '/programs/:id/sections',
+    summary:
+      "A program's sections in a term, drafts included, each with its clashes",
+    access: ['director', 'registrar'],
+    params: byId,
+    query: programSectionQuery,
+    response: page(managedSection),
+  },
+  getOfferSummary: {
+    method: 'GET',
+    path: '/programs/:id/offer',
+    summary: "How many of a program's sections are in each state",
+    access: ['director', 'registrar'],
+    params: byId,
+    query: offerTerm,
+    response: offerSummary,
+  },
+  copyOffer: {
+    method: 'POST',
+    path: '/programs/:id/offer/copy',
+    summary:
+      "Copy another term's offer as drafts, passing over the groups that are already there",
+    access: ['director'],
+    params: byId,
+    body: offerCopy,
+    response: offerTally,
+  },
+  publishOffer: {
+    method: 'POST',
+    path: '/programs/:id/offer/publish',
+    summary: 'Publish every draft that has no clash',
+    access: ['director'],
+    params: byId,
+    body: offerTerm,
+    response: offerTally,
+  },
+  listOfferableCourses: {
+    method: 'GET',
+    path: '/programs/:id/courses',
+    summary: "The courses of a program's published plans, each code once",
+    access: ['director'],
+    params: byId,
+    query: searchQuery,
+    response: page(offerableCourse),
+  },
+  checkProposal: {
+    method: 'POST',
+    path: '/section-proposals/check',
+    summary: 'The clashes that a section would have',
+    access: ['director'],
+    readOnly: true,
+    body: sectionProposal,
+    response: proposalCheck,
+  },
+  listCandidates: {
+    method: 'POST',
+    path: '/section-proposals/candidates',
+    summary: 'Rooms or teachers for a section, the free ones first',
+    access: ['director'],
+    readOnly: true,
+    query: candidateQuery,
+    body: sectionProposal,
+    response: page(candidate),
+  },
+  getSection: {
+    method: 'GET',
+    path: '/sections/:id',
+    summary: 'One section that you manage, with its clashes',
+    access: ['director', 'registrar'],
+    params: byId,
+    response: managedSection,
+  },
+  createSection: {
+    method: 'POST',
+    path: '/sections',
+    summary: 'Draft a section of a course in a published plan',
+    access: ['director'],
+    body: newSection,
+    response: managedSection,
+    status: 201,
+  },
+  updateSection: {
+    method: 'PATCH',
+    path: '/sections/:id',
+    summary: 'Change a section. Slots and co-teachers are replaced when given',
+    access: ['director'],
+    params: byId,
+    body: sectionChange,
+    response: managedSection,
+  },
+  deleteSection: {
+    method: 'DELETE',
+    path: '/sections/:id',
+    summary: 'Delete a draft',
+    access: ['director'],
+    params: byId,
+  },
+  publishSection: {
+    ...sectionAction,
+    path: '/sections/:id/publish',
+    summary:
+      'Open a draft or a closed section for enrollment, unless it clashes with a published one',
+  },
+  closeSection: {
+    ...sectionAction,
+    path: '/sections/:id/close',
+    summary: 'Take no more students, and keep the room',
+  },
+  cancelSection: {
+    ...sectionAction,
+    path: '/sections/:id/cancel',
+    summary: 'Drop the students, tell them and free the room',
+    body: sectionCancellation,
+    response: cancelledSection,
+  },
+} as const satisfies Routes;

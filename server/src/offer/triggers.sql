@@ -11,15 +11,26 @@ create trigger store_json
 
 create function internal.follow_section_part() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  v_ids uuid[] := array(select distinct section_id from changed);
 begin
-  perform internal.rewrite_sections(array[old.section_id, new.section_id]);
+  perform internal.rewrite_sections(v_ids);
+  perform internal.rebook(s) from sections s where s.id = any (v_ids);
   return null;
 end $$;
 
-create trigger follow after insert or update or delete on slots
-  for each row execute function internal.follow_section_part();
-create trigger follow after insert or update or delete on section_co_teachers
-  for each row execute function internal.follow_section_part();
+create trigger follow_insert after insert on slots referencing new table as changed
+  for each statement execute function internal.follow_section_part();
+create trigger follow_update after update on slots referencing new table as changed
+  for each statement execute function internal.follow_section_part();
+create trigger follow_delete after delete on slots referencing old table as changed
+  for each statement execute function internal.follow_section_part();
+create trigger follow_insert after insert on section_co_teachers referencing new table as changed
+  for each statement execute function internal.follow_section_part();
+create trigger follow_update after update on section_co_teachers referencing new table as changed
+  for each statement execute function internal.follow_section_part();
+create trigger follow_delete after delete on section_co_teachers referencing old table as changed
+  for each statement execute function internal.follow_section_part();
 
 create function internal.follow_teacher_name() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
@@ -37,11 +48,100 @@ create trigger name_in_sections after update of full_name on users
 create function internal.follow_room_name() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  perform internal.rewrite_sections(array(
-    select id from sections where room_id = new.id union select section_id from slots where room_id = new.id
-  ));
+  perform internal.rewrite_sections(internal.sections_in_room(new.id));
   return null;
 end $$;
 
 create trigger name_in_sections after update of name on rooms
   for each row when (new.name <> old.name) execute function internal.follow_room_name();
+
+create function internal.follow_section() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform internal.rebook(new);
+  return null;
+end $$;
+
+create trigger book after insert on sections
+  for each row when (new.status <> 'draft') execute function internal.follow_section();
+create trigger rebook after update of teacher_id, room_id, capacity, status, cancelled_at on sections
+  for each row when (
+    (old.teacher_id, old.room_id, old.capacity, old.status = 'draft', old.cancelled_at)
+    is distinct from (new.teacher_id, new.room_id, new.capacity, new.status = 'draft', new.cancelled_at)
+  )
+  execute function internal.follow_section();
+
+-- Its argument is the column that holds the section's id.
+create function internal.check_assignment() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  v_teacher users := (select u from users u where u.id = new.teacher_id);
+  v_facts jsonb := jsonb_build_object('name', coalesce(nullif(v_teacher.full_name, ''), v_teacher.email));
+begin
+  if v_teacher.id is null or new.teacher_id = old.teacher_id then
+    return null;
+  elsif not internal.may_teach(v_teacher) then
+    perform app.refuse('not_a_teacher', v_facts);
+  elsif new.teacher_id = any (internal.class_of((to_jsonb(new) ->> tg_argv[0])::uuid)) then
+    perform app.refuse('teacher_enrolled', v_facts);
+  end if;
+  return null;
+end $$;
+
+create trigger assignment after insert or update of teacher_id on sections
+  for each row execute function internal.check_assignment('id');
+create trigger assignment after insert or update on section_co_teachers
+  for each row execute function internal.check_assignment('section_id');
+
+create trigger keep_published before delete on sections
+  for each row when (old.status <> 'draft') execute function internal.refuse_change('section_not_draft');
+create trigger stay_published before update of status on sections
+  for each row when (old.status <> 'draft' and new.status = 'draft')
+  execute function internal.refuse_change('section_not_draft');
+create trigger stay_cancelled before update of status, cancelled_at on sections
+  for each row when (old.cancelled_at is not null)
+  execute function internal.refuse_change('section_is_cancelled');
+
+-- Terms that are over have no say, or no room could ever be made smaller.
+create function internal.keep_room_seats() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  v_section_ids uuid[];
+  v_term terms;
+begin
+  for v_term in
+    select * from terms where "end" >= app.today() or enroll_open or id = app.current_term_id() order by id
+  loop
+    perform internal.lock_timetable(v_term.id);
+    v_section_ids := internal.sections_in_room(new.id);
+    perform app.refuse(
+      'room_seats_needed', internal.group_facts(largest) || jsonb_build_object('capacity', (largest).capacity)
+    )
+    from (
+      select s as largest from sections s
+      where s.id = any (v_section_ids) and s.term_id = v_term.id
+        and s.status <> 'draft' and s.cancelled_at is null and s.capacity > new.capacity
+      order by s.capacity desc limit 1
+    ) too_large;
+  end loop;
+  return null;
+end $$;
+
+-- Triggers fire by name, and this one takes its terms' locks before a new name locks any section.
+create trigger capacity_for_sections after update of capacity on rooms
+  for each row when (new.capacity < old.capacity) execute function internal.keep_room_seats();
+
+create function internal.keep_term_dates() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform internal.lock_timetable(new.id);
+  perform app.refuse('term_dates_needed', internal.group_facts(s))
+  from sections s join slots t on t.section_id = s.id
+  where s.term_id = new.id and s.status <> 'draft' and s.cancelled_at is null
+    and internal.outside_term(t, new);
+  return null;
+end $$;
+
+create trigger dates_for_sections after update of start, "end" on terms
+  for each row when (new.start > old.start or new."end" < old."end")
+  execute function internal.keep_term_dates();
