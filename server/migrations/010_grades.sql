@@ -5,7 +5,7 @@ alter table sections add grades_submitted_at timestamptz;
 create table grade_reopenings (
   section_id uuid primary key references sections,
   until date not null,
-  reason text not null
+  reason text not null check (btrim(reason) <> '')
 );
 
 create table assessments (

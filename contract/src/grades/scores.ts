@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Language } from '../core';
 
 export const MAX_SCORE = 5;
 export const PASSING_SCORE = 3;
@@ -57,4 +58,9 @@ export function finalScoreOf(parts: readonly WeightedScore[]): number | null {
     totalWeight(parts) === FULL_WEIGHT &&
     parts.every(part => part.score !== null);
   return isComplete ? scoreSoFar(parts) : null;
+}
+
+/** `3.5` or `3,5`, and a dash for a blank. */
+export function scoreText(value: number | null, language: Language): string {
+  return value?.toFixed(1).replace('.', language === 'es' ? ',' : '.') ?? '–';
 }

@@ -38,3 +38,13 @@ begin
     select e.id, e.section_id from enrollments e
     where e.student_id = (select id from internal.caller()) and e.status = 'active';
 end $$;
+
+-- Nobody grades themselves, so the registrar may score a student who also teaches the section.
+create function internal.may_score(p_caller_id uuid, p_roles text[], p_student_id uuid, p_graders uuid[])
+returns boolean
+language sql immutable as $$
+  select p_student_id <> p_caller_id and (
+    'teacher' = any (p_roles) and p_caller_id = any (p_graders)
+    or 'registrar' = any (p_roles) and p_student_id = any (p_graders)
+  )
+$$;

@@ -1,5 +1,5 @@
 -- Requests only read these tables. Every write goes through a function that checks the grading window.
-grant select on assessments, grades, course_results to :requests;
+grant select on assessments, grades, grade_reopenings, course_results to :requests;
 
 create policy read on assessments for select using (
   section_id in (select seat.section_id from app.graded_seats() seat) or app.reads_grade_book(section_id)
@@ -11,6 +11,8 @@ create policy read on grades for select using (
     and (state = 'submitted' or (select released from assessments where id = assessment_id))
   or (select app.reads_grade_book(section_id) from assessments where id = assessment_id)
 );
+
+create policy read on grade_reopenings for select using (app.reads_grade_book(section_id));
 
 create policy read on course_results for select using (
   record_id in (select id from student_records where user_id = (select app.caller_id()))

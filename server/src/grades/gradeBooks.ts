@@ -1,0 +1,47 @@
+import type {
+  Assessment,
+  GradeBook,
+  GradeBookSummary,
+} from '@aulario/contract';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Database } from '../platform/database/connections';
+import { rowsOfFunction } from '../platform/database/functions';
+import { readRecord, selectView } from '../platform/database/records';
+import type { DB } from '../platform/database/tables';
+
+const VIEW = 'gradeBookDetails';
+
+export function selectGradeBooks(
+  db: Database,
+): ReturnType<typeof selectView<GradeBookSummary>> {
+  return selectView<GradeBookSummary>(db, VIEW);
+}
+
+export function selectAssessments(
+  db: Database,
+): SelectQueryBuilder<DB, 'assessments', Assessment> {
+  return db
+    .selectFrom('assessments')
+    .select(['id', 'sectionId', 'name', 'weight', 'released']);
+}
+
+export function readAssessments(
+  db: Database,
+  sectionId: string,
+): Promise<Assessment[]> {
+  return selectAssessments(db)
+    .where('sectionId', '=', sectionId)
+    .orderBy('position')
+    .execute();
+}
+
+export async function readGradeBook(
+  db: Database,
+  sectionId: string,
+): Promise<GradeBook> {
+  return {
+    ...(await readRecord<GradeBookSummary>(db, VIEW, sectionId)),
+    assessments: await readAssessments(db, sectionId),
+    roster: await rowsOfFunction(db, 'grade_roster', sectionId),
+  };
+}

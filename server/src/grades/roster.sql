@@ -1,0 +1,35 @@
+-- Definer functions check the reader once, where the policy on grades would for each score.
+
+create function app.grade_roster(p_section_id uuid) returns table (
+  enrollment_id uuid, full_name text, student_code text, may_score boolean,
+  scores jsonb, saved_at timestamptz, result jsonb
+)
+language sql stable security definer set search_path = public, pg_temp as $$
+  select e.id, u.full_name, r.student_code,
+    internal.may_score(
+      c.id, c.roles, e.student_id, (select internal.graders_of(s) from sections s where s.id = p_section_id)
+    ),
+    coalesce(given.scores, '{}'), given.saved_at,
+    (
+      select jsonb_build_object('finalScore', final_score, 'passed', passed)
+      from course_results where enrollment_id = e.id
+    )
+  from internal.caller() c, enrollments e
+  join users u on u.id = e.student_id
+  join student_records r on r.id = e.record_id
+  cross join lateral (
+    select jsonb_strip_nulls(jsonb_object_agg(assessment_id, score)) as scores, max(updated_at) as saved_at
+    from grades where enrollment_id = e.id
+  ) given
+  where e.section_id = p_section_id and e.status = 'active' and (select app.reads_grade_book(p_section_id))
+  order by u.search_text, e.id
+$$;
+
+create function app.count_scores(p_section_id uuid) returns int
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  return (
+    select count(g.score) from enrollments e join grades g on g.enrollment_id = e.id
+    where e.section_id = p_section_id and e.status = 'active' and (select app.reads_grade_book(p_section_id))
+  );
+end $$;
