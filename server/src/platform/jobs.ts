@@ -44,6 +44,8 @@ export function startJobs(
     pgPool: pool,
     concurrency: 3,
     noHandleSignals: true,
+    // Stopping waits for a job to be marked as done only when the marks go in batches.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: jobLogger(log),
     taskList: Object.fromEntries(
       named.map(([name, job]) => [
