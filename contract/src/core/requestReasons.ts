@@ -37,6 +37,18 @@ export const requestReasons = {
     en: ({ megabytes }) => `The file is larger than ${megabytes} MB`,
     es: ({ megabytes }) => `El archivo pesa más de ${megabytes} MB`,
   }),
+  not_an_image: defineReason(400, {
+    en: 'Use a photo in JPEG or PNG format',
+    es: 'Usa una foto en formato JPEG o PNG',
+  }),
+  damaged_image: defineReason(400, {
+    en: 'This photo is damaged. Take it again, or choose another',
+    es: 'Esta foto está dañada. Tómala de nuevo o elige otra',
+  }),
+  too_many_pixels: defineReason<{ megapixels: number }>(413, {
+    en: ({ megapixels }) => `Use a photo of at most ${megapixels} megapixels`,
+    es: ({ megapixels }) => `Usa una foto de máximo ${megapixels} megapíxeles`,
+  }),
   too_many_requests: defineReason<{ retryAfter: number }>(429, {
     en: ({ retryAfter }) =>
       `Too many attempts. Try again in ${Math.ceil(retryAfter / 60)} min`,
