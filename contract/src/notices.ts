@@ -1,5 +1,6 @@
 import type { Language, NoticeDefinition, NoticeText } from './core';
 import { enrollmentNotices } from './enrollment/notices';
+import { flowsNotices } from './flows/notices';
 import { gradesNotices } from './grades/notices';
 import { offerNotices } from './offer/notices';
 import { peopleNotices } from './people/notices';
@@ -7,6 +8,7 @@ import { registryNotices } from './registry/notices';
 
 export const notices = {
   ...enrollmentNotices,
+  ...flowsNotices,
   ...gradesNotices,
   ...offerNotices,
   ...peopleNotices,

@@ -8,7 +8,9 @@ import type {
 import { fieldReasons } from './core/fieldReasons';
 import { requestReasons } from './core/requestReasons';
 import { accountsReasons } from './accounts/reasons';
+import { admissionsReasons } from './admissions/reasons';
 import { enrollmentReasons } from './enrollment/reasons';
+import { flowsReasons } from './flows/reasons';
 import { gradesReasons } from './grades/reasons';
 import { offerReasons } from './offer/reasons';
 import { peopleReasons } from './people/reasons';
@@ -19,7 +21,9 @@ export const reasons = {
   ...fieldReasons,
   ...requestReasons,
   ...accountsReasons,
+  ...admissionsReasons,
   ...enrollmentReasons,
+  ...flowsReasons,
   ...gradesReasons,
   ...offerReasons,
   ...peopleReasons,

@@ -1,5 +1,7 @@
 import { accountsRoutes } from './accounts/routes';
+import { admissionsRoutes } from './admissions/routes';
 import { enrollmentRoutes } from './enrollment/routes';
+import { flowsRoutes } from './flows/routes';
 import { gradesRoutes } from './grades/routes';
 import { historyRoutes } from './history/routes';
 import { inboxRoutes } from './inbox/routes';
@@ -14,7 +16,9 @@ import { transcriptRoutes } from './transcript/routes';
 
 export const routes = {
   accounts: accountsRoutes,
+  admissions: admissionsRoutes,
   enrollment: enrollmentRoutes,
+  flows: flowsRoutes,
   grades: gradesRoutes,
   history: historyRoutes,
   inbox: inboxRoutes,

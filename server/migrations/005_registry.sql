@@ -26,6 +26,7 @@ create table terms (
   name text not null,
   start date not null,
   "end" date not null,
+  admissions_open boolean not null default false,
   enroll_open boolean not null default false,
   grades_open boolean not null default false,
   eval_open boolean not null default false,

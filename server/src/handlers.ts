@@ -1,6 +1,8 @@
 import type { routes } from '@aulario/contract';
 import { accountsHandlers } from './accounts/handlers';
+import { admissionsHandlers } from './admissions/handlers';
 import { enrollmentHandlers } from './enrollment/handlers';
+import { flowsHandlers } from './flows/handlers';
 import { gradesHandlers } from './grades/handlers';
 import { historyHandlers } from './history/handlers';
 import { inboxHandlers } from './inbox/handlers';
@@ -17,7 +19,9 @@ type Areas = typeof routes;
 
 export const handlers: { [Area in keyof Areas]: Handlers<Areas[Area]> } = {
   accounts: accountsHandlers,
+  admissions: admissionsHandlers,
   enrollment: enrollmentHandlers,
+  flows: flowsHandlers,
   grades: gradesHandlers,
   history: historyHandlers,
   inbox: inboxHandlers,

@@ -1,4 +1,5 @@
 import { enrollmentHomeCards } from '../components/enrollment/homeCards';
+import { flowsHomeCards } from '../components/flows/homeCards';
 import { gradesHomeCards } from '../components/grades/homeCards';
 import { offerHomeCards } from '../components/offer/homeCards';
 import { plansHomeCards } from '../components/plans/homeCards';
@@ -9,6 +10,7 @@ import type { HomeCard } from '../types/screens';
 
 /** In the order in which Home shows them. */
 export const homeCards: HomeCard[] = [
+  ...flowsHomeCards,
   ...registryHomeCards,
   ...scheduleHomeCards,
   ...enrollmentHomeCards,

@@ -1,6 +1,7 @@
 import type { MenuItem } from '../hooks/useShell';
 import { accountsScreens } from '../screens/accounts/table';
 import { enrollmentScreens } from '../screens/enrollment/table';
+import { flowsScreens } from '../screens/flows/table';
 import { gradesScreens } from '../screens/grades/table';
 import { historyScreens } from '../screens/history/table';
 import { homeScreens } from '../screens/home/table';
@@ -16,6 +17,7 @@ import type { ScreenName } from '../types/screens';
 /** Every screen, in the menu's order. The stack, menu, guard and links derive from it. */
 export const screenTable = {
   ...homeScreens,
+  ...flowsScreens,
   ...enrollmentScreens,
   ...scheduleScreens,
   ...transcriptScreens,

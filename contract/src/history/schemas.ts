@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { id, instant, pageQuery } from '../core';
+import { flowSubjects, flowTable } from '../flowTable';
 
-/** The kinds of record whose screen shows a history. */
-export const historySubject = z.enum([
+const subjectsWithoutFlow = [
   'institution',
   'plan',
   'program',
@@ -11,8 +11,17 @@ export const historySubject = z.enum([
   'student_record',
   'term',
   'user',
-]);
+] as const;
+
+/** The kinds of record whose screen shows a history. */
+const historySubject = z.enum([...subjectsWithoutFlow, ...flowSubjects]);
 export type HistorySubject = z.infer<typeof historySubject>;
+
+/** Those whose whole log the registrar reads. */
+export const registrarSubjects: HistorySubject[] = [
+  ...subjectsWithoutFlow,
+  ...flowTable.filter(flow => flow.registrarReadsLog).map(flow => flow.subject),
+];
 
 export const change = z.object({
   field: z.string(),
@@ -20,6 +29,8 @@ export const change = z.object({
   new: z.unknown(),
   /** The part of the record that changed, such as a student and an assessment. */
   about: z.string().nullish(),
+  /** The move of a flow that made the change. */
+  move: z.string().nullish(),
 });
 export type Change = z.infer<typeof change>;
 

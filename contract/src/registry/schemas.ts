@@ -64,6 +64,7 @@ export const termFields = z.object({
   name: line(40),
   start: plainDate,
   end: plainDate,
+  admissionsOpen: z.boolean().optional(),
   enrollOpen: z.boolean().optional(),
   gradesOpen: z.boolean().optional(),
   evalOpen: z.boolean().optional(),
@@ -76,7 +77,12 @@ export const term = termFields.required().extend({
 });
 export type Term = z.infer<typeof term>;
 
-export const termWindows = ['enrollOpen', 'gradesOpen', 'evalOpen'] as const;
+export const termWindows = [
+  'admissionsOpen',
+  'enrollOpen',
+  'gradesOpen',
+  'evalOpen',
+] as const;
 export type TermWindow = (typeof termWindows)[number];
 
 export const MAX_SEATS = 5000;

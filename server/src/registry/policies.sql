@@ -9,8 +9,8 @@ create policy read on programs for select using ((select app.caller_id()) is not
 create policy manage on programs using ((select app.has_role('registrar')));
 
 grant select,
-  insert (name, start, "end", enroll_open, grades_open, eval_open),
-  update (name, start, "end", enroll_open, grades_open, eval_open)
+  insert (name, start, "end", admissions_open, enroll_open, grades_open, eval_open),
+  update (name, start, "end", admissions_open, enroll_open, grades_open, eval_open)
   on terms to :requests;
 create policy read on terms for select using ((select app.caller_id()) is not null);
 create policy manage on terms using ((select app.has_role('registrar')));

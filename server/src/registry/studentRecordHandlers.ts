@@ -1,8 +1,11 @@
 import type { registryRoutes, StudentRecord } from '@aulario/contract';
-import { sql } from 'kysely';
 import { callFunction } from '../platform/database/functions';
 import { readFunctionPage, singlePage } from '../platform/database/pages';
-import { readRecord, selectView } from '../platform/database/records';
+import {
+  readFound,
+  readRecord,
+  selectView,
+} from '../platform/database/records';
 import type { Handlers } from '../platform/http/handler';
 import { recordHandlers } from '../platform/http/recordHandlers';
 
@@ -21,12 +24,7 @@ export const studentRecordHandlers = {
       filters,
       query,
     );
-    const ids = found.items.map(({ id }) => id);
-    const items = await selectView<StudentRecord>(db, VIEW)
-      .where('id', '=', sql<string>`any(${ids})`)
-      .orderBy(sql`array_position(${ids}, id)`)
-      .execute();
-    return { ...found, items };
+    return readFound<StudentRecord>(db, VIEW, found);
   },
 
   listMyRecords: async ({ db, caller }) =>

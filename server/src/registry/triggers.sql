@@ -38,7 +38,9 @@ create trigger log after update on institution
 create trigger log after insert or update on programs
   for each row execute function internal.log_fields('program', 'name', 'code', 'name', 'level');
 create trigger log after insert or update on terms
-  for each row execute function internal.log_fields('term', 'name', 'name', 'start', 'end', 'enroll_open', 'grades_open', 'eval_open');
+  for each row execute function internal.log_fields(
+    'term', 'name', 'name', 'start', 'end', 'admissions_open', 'enroll_open', 'grades_open', 'eval_open'
+  );
 create trigger log after insert or update on rooms
   for each row execute function internal.log_fields('room', 'name', 'name', 'capacity');
 create trigger log after insert or update on student_records

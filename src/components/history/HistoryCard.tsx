@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, IconRow, Stack, Text } from '..';
 import { useChangeWording } from '../../hooks/history/useChangeWording';
+import { useSubjectName } from '../../hooks/history/useSubjectName';
 import { useFormat } from '../../hooks/useFormat';
 
 const CHANGES_AT_FIRST = 6;
@@ -16,7 +17,8 @@ export function HistoryCard({
   named?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const inWords = useChangeWording();
+  const inWords = useChangeWording(entry.subject);
+  const nameOf = useSubjectName();
   const when = useFormat().dateTime(entry.at);
   const [limit, setLimit] = useState(CHANGES_AT_FIRST);
   const actor = entry.actorName || t('history.system');
@@ -27,9 +29,7 @@ export function HistoryCard({
       title={named ? entry.subjectName : actor}
       subtitle={named ? `${actor} · ${when}` : when}
       badge={
-        named
-          ? { label: t(`history.subjects.${entry.subject}`), tone: 'neutral' }
-          : undefined
+        named ? { label: nameOf(entry.subject), tone: 'neutral' } : undefined
       }
       actions={
         hidden > 0 && (

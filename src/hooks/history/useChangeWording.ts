@@ -1,6 +1,8 @@
 import {
+  flowOf,
   plainDate,
   roleNames,
+  stateName,
   type Change,
   type Role,
 } from '@aulario/contract';
@@ -27,7 +29,9 @@ interface ChangeInWords {
   how: string;
 }
 
-export function useChangeWording(): (change: Change) => ChangeInWords {
+export function useChangeWording(
+  subject: string,
+): (change: Change) => ChangeInWords {
   const { t } = useTranslation();
   const language = useLanguage();
   const format = useFormat();
@@ -47,6 +51,9 @@ export function useChangeWording(): (change: Change) => ChangeInWords {
       case 'number':
         return format.number(value, /score$/i.test(field) ? 1 : undefined);
       case 'string':
+        if (field === 'state' && flowOf(subject)) {
+          return stateName({ subject, state: value }, language);
+        }
         if (field === 'roles') {
           return roleNames[language][value as Role];
         }

@@ -1,6 +1,7 @@
 import { accounts } from './accounts';
 import { common } from './common';
 import { enrollment } from './enrollment';
+import { flows } from './flows';
 import { grades } from './grades';
 import { history } from './history';
 import { home } from './home';
@@ -16,6 +17,7 @@ export const en = {
   accounts,
   common,
   enrollment,
+  flows,
   grades,
   history,
   home,

@@ -34,6 +34,11 @@ export const registry = {
     saved: 'Term saved',
   },
   windows: {
+    admissionsOpen: {
+      hint: 'Anyone can apply to a program for this term.',
+      open: 'Open admissions',
+      close: 'Close admissions',
+    },
     enrollOpen: {
       hint: 'While it is open, students enroll and drop.',
       open: 'Open enrollment',
@@ -98,6 +103,7 @@ export const registry = {
       director: 'Director',
       start: 'First day',
       end: 'Last day',
+      admissionsOpen: 'Admissions open',
       enrollOpen: 'Enrollment open',
       gradesOpen: 'Grading open',
       evalOpen: 'Teacher evaluation open',

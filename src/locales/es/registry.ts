@@ -37,6 +37,11 @@ export const registry: typeof en = {
     saved: 'Periodo guardado',
   },
   windows: {
+    admissionsOpen: {
+      hint: 'Cualquier persona puede inscribirse a un programa para este periodo.',
+      open: 'Abrir admisiones',
+      close: 'Cerrar admisiones',
+    },
     enrollOpen: {
       hint: 'Mientras esté abierta, los estudiantes matriculan y cancelan asignaturas.',
       open: 'Abrir la matrícula',
@@ -102,6 +107,7 @@ export const registry: typeof en = {
       director: 'Dirección',
       start: 'Primer día',
       end: 'Último día',
+      admissionsOpen: 'Admisiones abiertas',
       enrollOpen: 'Matrícula abierta',
       gradesOpen: 'Registro de notas abierto',
       evalOpen: 'Evaluación docente abierta',

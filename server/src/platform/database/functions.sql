@@ -23,3 +23,29 @@ language plpgsql as $$
 begin
   perform app.refuse(tg_argv[0]);
 end $$;
+
+-- Makes the view `internal.<kind>s` of every area's `internal.<subject>_<kind>`. It has `subject` and
+-- the columns of the type `internal.<kind>`, null where a view leaves one out. Call it in a unions.sql.
+create procedure internal.unite_views(p_kind text)
+language plpgsql as $$
+declare
+  v_selects text;
+begin
+  select string_agg(
+    format('select %L::text as subject, %s from %s', subject, columns, v.oid::regclass),
+    ' union all ' order by subject
+  )
+  into v_selects
+  from pg_class v, substring(v.relname from format('^(.+)_%s$', p_kind)) subject, lateral (
+    select string_agg(
+      format('%s::%s as %I', coalesce(quote_ident(given.attname), 'null'), a.atttypid::regtype, a.attname),
+      ', ' order by a.attnum
+    ) as columns
+    from pg_attribute a
+    left join pg_attribute given on (given.attrelid, given.attname) = (v.oid, a.attname)
+    where a.attrelid = format('internal.%I', p_kind)::regclass
+  ) shape
+  where v.relnamespace = 'internal'::regnamespace and v.relkind = 'v' and subject is not null;
+
+  execute format('create or replace view internal.%I as %s', p_kind || 's', v_selects);
+end $$;

@@ -1,3 +1,4 @@
+import type { Page } from '@aulario/contract';
 import {
   sql,
   type SelectQueryBuilder,
@@ -57,4 +58,18 @@ export function readRecord<Row>(
   return selectView<Row>(db, view)
     .where(sql<SqlBool>`id = ${id}`)
     .executeTakeFirstOrThrow() as Promise<Row>;
+}
+
+/** The records of such a view for a page of ids that a search found, in its order. */
+export async function readFound<Row>(
+  db: Database,
+  view: string,
+  found: Page<{ id: string }>,
+): Promise<Page<Row>> {
+  const ids = found.items.map(({ id }) => id);
+  const items = await selectView<Row>(db, view)
+    .where(sql<SqlBool>`id = any(${ids})`)
+    .orderBy(sql`array_position(${ids}, id)`)
+    .execute();
+  return { ...found, items: items as Row[] };
 }

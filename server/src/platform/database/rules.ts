@@ -1,6 +1,7 @@
+import { flowTable } from '@aulario/contract';
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { escapeIdentifier, type Client } from 'pg';
+import { escapeIdentifier, escapeLiteral, type Client } from 'pg';
 import { serverKey, sha256 } from '../secrets';
 import type { Settings } from '../settings';
 import { requestLogin } from './connections';
@@ -11,8 +12,9 @@ const SOURCE = join(__dirname, '../..');
 const STAGES: Record<string, number> = {
   'reset.sql': -1,
   'views.sql': 1,
-  'triggers.sql': 2,
-  'policies.sql': 3,
+  'unions.sql': 2,
+  'triggers.sql': 3,
+  'policies.sql': 4,
 };
 
 function stageOf(path: string): number {
@@ -21,16 +23,16 @@ function stageOf(path: string): number {
 
 function readRules(settings: Settings): { path: string; text: string }[] {
   const role = escapeIdentifier(requestLogin(settings).user);
+  const flows = Object.fromEntries(flowTable.map(flow => [flow.subject, flow]));
   return readdirSync(SOURCE, { recursive: true, encoding: 'utf8' })
     .filter(path => path.endsWith('.sql'))
     .sort()
     .sort((a, b) => stageOf(a) - stageOf(b))
     .map(path => ({
       path,
-      text: readFileSync(join(SOURCE, path), 'utf8').replaceAll(
-        ':requests',
-        () => role,
-      ),
+      text: readFileSync(join(SOURCE, path), 'utf8')
+        .replaceAll(':requests', () => role)
+        .replaceAll(':flows', () => escapeLiteral(JSON.stringify(flows))),
     }));
 }
 

@@ -1,0 +1,28 @@
+import type { Flow, Language } from './core';
+import { applicationFlow } from './admissions/flow';
+
+/** Every flow. The database's rules, the queue and the history derive from it. */
+export const flowTable = [
+  // In the order in which Home counts them.
+  applicationFlow,
+] as const;
+
+export const flowSubjects = flowTable.map(flow => flow.subject);
+export type FlowSubject = (typeof flowSubjects)[number];
+
+export function flowOf(subject: string): Flow | undefined {
+  return flowTable.find(flow => flow.subject === subject);
+}
+
+export interface Standing {
+  subject: string;
+  state: string;
+}
+
+// A stored notice or log entry may name a state that this release does not know.
+export function stateName(
+  { subject, state }: Standing,
+  language: Language,
+): string {
+  return flowOf(subject)?.states[state]?.[language] ?? state;
+}

@@ -1,0 +1,36 @@
+import { defineNotice, type Language, type NoticeText } from '../core';
+import { flowOf, stateName, type Standing } from '../flowTable';
+
+interface Moved extends Standing {
+  id: string;
+  name: string;
+  comment: string | null;
+}
+
+const link = ({ subject, id }: Moved): string =>
+  `${flowOf(subject)?.path}/${id}`;
+
+function announce(moved: Moved, news: string, language: Language): NoticeText {
+  return {
+    title: `${flowOf(moved.subject)?.name[language].one}: ${news.toLowerCase()}`,
+    body: [moved.name, moved.comment].filter(Boolean).join('\n'),
+  };
+}
+
+export const flowsNotices = {
+  approval_pending: defineNotice<Moved>({
+    link,
+    en: moved => announce(moved, 'waiting for you', 'en'),
+    es: moved => announce(moved, 'espera tu decisión', 'es'),
+  }),
+  state_changed: defineNotice<Moved>({
+    link,
+    en: moved => announce(moved, stateName(moved, 'en'), 'en'),
+    es: moved => announce(moved, stateName(moved, 'es'), 'es'),
+  }),
+  step_passed: defineNotice<Moved>({
+    link,
+    en: moved => announce(moved, 'on to the next step', 'en'),
+    es: moved => announce(moved, 'avanzó al siguiente paso', 'es'),
+  }),
+};

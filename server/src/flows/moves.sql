@@ -1,0 +1,98 @@
+-- Logs where a record now stands, and tells those who wait. An area calls it itself for a new record,
+-- with only the subject and the id, and for a record that the move of another one carries along.
+create function internal.announce_move(
+  p_subject text, p_id uuid, p_from text default null, p_move text default null, p_comment text default null
+) returns void
+language plpgsql as $$
+declare
+  v_flow jsonb := internal.flow_definition(p_subject);
+  v_actor uuid := app.caller_id();
+  v_now record;
+  v_facts jsonb;
+  v_told uuid[];
+begin
+  select *, concat_ws(' · ', name, detail) as title into strict v_now
+  from internal.flow_standings where subject = p_subject and id = p_id;
+  v_facts := jsonb_build_object(
+    'subject', p_subject, 'id', p_id, 'name', v_now.title, 'state', v_now.state, 'comment', p_comment
+  );
+  perform internal.log(p_subject, p_id, v_now.title, jsonb_build_array(
+    jsonb_build_object('field', 'state', 'old', p_from, 'new', v_now.state, 'move', p_move)
+  ), p_comment);
+
+  if v_now.state = any (internal.pending_states(p_subject)) then
+    v_told := case
+      when v_now.decider_id is null then internal.holders_of(v_now.decider_role) else array[v_now.decider_id]
+    end;
+    v_told := array_remove(array_remove(v_told, v_now.owner_id), v_actor);
+    perform internal.notify(v_told, 'approval_pending', v_facts);
+  end if;
+
+  if p_from is null or v_flow -> 'moves' -> p_move @> '{"silent": true}' then
+    return;
+  end if;
+  v_told := array(
+    select id from users
+    where id = any (array_remove(v_now.watcher_ids || v_now.owner_id, v_actor))
+      and (v_now.owner_id is not null or v_flow ->> 'ownerRole' = any (roles))
+  );
+  if v_now.state = p_from then
+    perform internal.notify(v_told, 'step_passed', v_facts, p_by_mail => true);
+  else
+    perform internal.notify(v_told, 'state_changed', v_facts, p_by_mail => true);
+  end if;
+end $$;
+
+-- Locks a record and returns its state, if the caller can make that move on it now.
+create function internal.lock_for_move(p_subject text, p_id uuid, p_rule jsonb) returns text
+language plpgsql as $$
+declare
+  v_since timestamptz := (select since from internal.flows where subject = p_subject and id = p_id);
+  v_parts text[] := internal.parts_played(p_subject, p_id);
+  v_now record;
+begin
+  -- A refusal names the state. Whoever made the last move knows it, even if their part ended there.
+  if v_parts = '{}' and (
+    select actor_id = app.caller_id() from change_log
+    where subject = p_subject and subject_id = p_id order by id desc limit 1
+  ) is not true then
+    perform app.refuse('forbidden');
+  end if;
+
+  execute format('select from %I where id = $1 for no key update', p_subject || 's') using p_id;
+  select state, since into v_now from internal.flows where subject = p_subject and id = p_id;
+  if not found then
+    perform app.refuse('not_found');
+  end if;
+  v_parts := internal.parts_played(p_subject, p_id);
+
+  -- Without `since`, an approval sent twice at once could pass two steps of the same state.
+  if not p_rule -> 'from' ? v_now.state or v_now.since <> v_since or v_parts = '{}' then
+    perform app.refuse('move_out_of_order', jsonb_build_object('subject', p_subject, 'state', v_now.state));
+  elsif p_rule -> 'by' ?| v_parts then
+    return v_now.state;
+  elsif 'owner' = any (v_parts) then
+    perform app.refuse('self_approval');
+  end if;
+  perform app.refuse('forbidden');
+end $$;
+
+create function app.make_move(p_subject text, p_id uuid, p_move text, p_comment text) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  v_rule jsonb := internal.flow_definition(p_subject) -> 'moves' -> p_move;
+  v_comment text := case when v_rule ? 'comment' then nullif(btrim(p_comment), '') end;
+  v_from text;
+begin
+  if v_rule is null then
+    perform app.refuse('invalid_value', '{"field": "move"}');
+  end if;
+  v_from := internal.lock_for_move(p_subject, p_id, v_rule);
+  if v_rule ->> 'comment' = 'required' and v_comment is null then
+    perform app.refuse('required', '{"field": "comment"}');
+  end if;
+
+  execute format('select internal.%I($1, $2, $3, $4)', 'move_' || p_subject)
+    using p_id, p_move, v_rule ->> 'to', v_comment;
+  perform internal.announce_move(p_subject, p_id, v_from, p_move, v_comment);
+end $$;

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { Screen, type ScreenProps } from '..';
+import { useMove } from '../../hooks/flows/useMove';
+import { StatusTimeline } from './StatusTimeline';
+import { useMoveControls, type MoveControls } from './useMoveControls';
+
+interface Props
+  extends ScreenProps, Pick<MoveControls, 'flow' | 'name' | 'warnings'> {
+  record: { id: string; moves: readonly string[] };
+}
+
+/** The screen of a record in a flow: its own cards, its timeline, and the moves open to the caller. */
+export function FlowScreen({
+  flow,
+  record: { id, moves },
+  name,
+  warnings,
+  footer,
+  children,
+  ...header
+}: Props): ReactElement {
+  const makeMove = useMove(flow, id);
+  const { buttons, dialog } = useMoveControls({
+    flow,
+    moves,
+    name,
+    makeMove,
+    warnings,
+  });
+  return (
+    <Screen
+      {...header}
+      footer={
+        (footer || buttons) && (
+          <>
+            {footer}
+            {buttons}
+          </>
+        )
+      }
+    >
+      {children}
+      <StatusTimeline flow={flow} id={id} />
+      {dialog}
+    </Screen>
+  );
+}
