@@ -1,2 +1,3 @@
+export * from './requisites';
 export * from './routes';
 export * from './schemas';
