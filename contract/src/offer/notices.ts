@@ -12,14 +12,14 @@ const toEnrollment = ({ termId }: GroupInTerm): string =>
   `/enrollment?termId=${termId}`;
 
 export const offerNotices = {
-  teaching_assigned: defineNotice<GroupInTerm>({
+  teaching_assigned: defineNotice<GroupInTerm & { others?: number }>({
     link: toSchedule,
     en: facts => ({
-      title: `You will teach ${nameGroup(facts, 'en')}`,
+      title: `You will teach ${nameGroup(facts, 'en')}${facts.others ? `, and ${facts.others} more` : ''}`,
       body: `It is on your schedule for ${facts.term}.`,
     }),
     es: facts => ({
-      title: `Dictarás ${nameGroup(facts, 'es')}`,
+      title: `Dictarás ${nameGroup(facts, 'es')}${facts.others ? `, y ${facts.others} más` : ''}`,
       body: `Ya está en tu horario de ${facts.term}.`,
     }),
   }),

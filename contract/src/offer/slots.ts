@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id, plainDate } from '../core';
 
 export const MAX_SLOTS = 40;
-export const MINUTES_IN_A_DAY = 1440;
+const MINUTES_IN_A_DAY = 1440;
 
 const weekday = z.int().min(1).max(7);
 const minute = z

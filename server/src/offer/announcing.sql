@@ -17,6 +17,19 @@ begin
   );
 end $$;
 
+create function internal.section_changes(p_old sections, p_new sections) returns jsonb
+language sql stable as $$
+  select internal.changed_fields(
+    internal.logged_section(p_old), internal.logged_section(p_new),
+    '{status,group_label,capacity,teacher,co_teachers,room,slots}'
+  )
+$$;
+
+create function internal.log_section(s sections, p_changes jsonb, p_reason text default null) returns void
+language sql as $$
+  select internal.log('section', s.id, s.course_name || ' · ' || s.group_label, p_changes, p_reason)
+$$;
+
 -- Those who know that they teach it, which nobody does of a draft.
 create function internal.announced_teachers(s sections) returns setof uuid
 language sql stable as $$
@@ -41,21 +54,35 @@ language sql stable as $$
   select array(select student_id from enrollments where section_id = p_section_id and status = 'active')
 $$;
 
--- Ends every change of a section: logs how it differs from `p_old`, and tells those whom that concerns.
+create function internal.announce_move(s sections, p_teacher_ids uuid[]) returns void
+language sql as $$
+  select internal.notify(
+    internal.class_of(s.id) || p_teacher_ids, 'section_moved',
+    internal.group_facts(s) || jsonb_build_object(
+      'times', internal.section_json(s) -> 'slots',
+      'rooms', array(
+        select distinct r.name
+        from sections moved left join slots t on t.section_id = moved.id
+        join rooms r on r.id = coalesce(t.room_id, moved.room_id)
+        where moved.id = s.id order by r.name
+      )
+    ),
+    p_by_mail => true
+  )
+$$;
+
+-- Ends a change of one section: logs how it differs from `p_old`, and tells those whom that concerns.
 create function internal.announce_section(p_id uuid, p_old sections, p_reason text default null) returns void
 language plpgsql as $$
 declare
   v_new sections := (select s from sections s where s.id = p_id);
-  v_logged jsonb := internal.logged_section(v_new);
-  v_changes jsonb := internal.changed_fields(
-    internal.logged_section(p_old), v_logged, '{status,group_label,capacity,teacher,co_teachers,room,slots}'
-  );
+  v_changes jsonb := internal.section_changes(p_old, v_new);
   v_facts jsonb := jsonb_strip_nulls(internal.group_facts(v_new) || jsonb_build_object('reason', p_reason));
   v_joined uuid[];
   v_left uuid[];
   v_stayed uuid[];
 begin
-  perform internal.log('section', p_id, v_new.course_name || ' · ' || v_new.group_label, v_changes, p_reason);
+  perform internal.log_section(v_new, v_changes, p_reason);
 
   select array_agg(later) filter (where earlier is null), array_agg(earlier) filter (where later is null),
     array_agg(later) filter (where later = earlier)
@@ -63,21 +90,9 @@ begin
   from internal.announced_teachers(p_old) earlier
   full join internal.announced_teachers(v_new) later on later = earlier;
 
-  if v_joined is not null then
-    perform internal.notify(v_joined, 'teaching_assigned', v_facts, p_by_mail => true);
-  end if;
-  if v_left is not null then
-    perform internal.notify(v_left, 'teaching_ended', v_facts, p_by_mail => true);
-  end if;
+  perform internal.notify(v_joined, 'teaching_assigned', v_facts, p_by_mail => true);
+  perform internal.notify(v_left, 'teaching_ended', v_facts, p_by_mail => true);
   if p_old.status <> 'draft' and v_changes @? '$[*] ? (@.field == "room" || @.field == "slots")' then
-    perform internal.notify(internal.class_of(p_id) || v_stayed, 'section_moved', v_facts || jsonb_build_object(
-      'times', jsonb_path_query_array(v_logged, '$.slots[*] ? (@ != null)'),
-      'rooms', array(
-        select distinct r.name
-        from sections s left join slots t on t.section_id = s.id
-        join rooms r on r.id = coalesce(t.room_id, s.room_id)
-        where s.id = p_id order by r.name
-      )
-    ), p_by_mail => true);
+    perform internal.announce_move(v_new, v_stayed);
   end if;
 end $$;

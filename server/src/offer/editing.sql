@@ -42,7 +42,7 @@ begin
   select p_old.id, weekday, start_min, end_min, room_id, start_date, end_date
   from unnest(internal.slots_in(p_fields));
 
-  if p_fields ? 'slots' then
+  if p_fields ?| '{slots,roomId}' then
     -- These are faults of the input, which not even a draft takes.
     perform internal.refuse_obstacles(v_new, '$[*] ? (@.code starts with "slot")');
     perform internal.refuse_student_clashes(v_new) where v_new.enrolled > 0;
@@ -85,7 +85,9 @@ end $$;
 
 create function app.delete_section(p_id uuid) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  v_old sections := internal.lock_managed_section(p_id);
 begin
-  perform internal.lock_managed_section(p_id);
   delete from sections where id = p_id;
+  perform internal.log_section(v_old, '[{"field": "status", "old": "draft", "new": "deleted"}]');
 end $$;

@@ -13,10 +13,13 @@ language sql stable as $$
   where holder.id is not null
 $$;
 
-create function internal.bookings_coincide(a bookings, b bookings) returns boolean
-language sql immutable as $$
-  select a.term_id = b.term_id and a.weekday = b.weekday and a.minutes && b.minutes and a.dates && b.dates
-    and a.section_id is distinct from b.section_id
+-- OFFSET keeps this one index probe for each booking. As a join, it would read the whole term.
+create function internal.rival_bookings(a bookings) returns setof bookings
+language sql stable as $$
+  select * from bookings b
+  where (b.term_id, b.weekday, b.holder_id) = (a.term_id, a.weekday, a.holder_id)
+    and b.minutes && a.minutes and b.dates && a.dates and b.section_id is distinct from a.section_id
+  offset 0
 $$;
 
 create function internal.outside_term(t slots, p_term terms) returns boolean
@@ -29,7 +32,7 @@ language sql immutable as $$
   select u.roles @> '{teacher}' and not u.disabled
 $$;
 
--- One reason for each other section that wants the same room or teacher: the first ten, published ones first.
+-- A reason for each other section that wants the same room or teacher: up to ten, published ones first.
 create function internal.booking_clashes(s sections, p_co_teacher_ids uuid[], p_slots slots[])
 returns setof jsonb
 language sql stable as $$
@@ -51,8 +54,7 @@ language sql stable as $$
   )
   from (
     select b.section_id, b.kind, b.holder_id, b.reserved, array_agg(b) as taken
-    from internal.bookings_of(s, p_co_teacher_ids, p_slots) wanted
-    join bookings b on b.holder_id = wanted.holder_id and internal.bookings_coincide(wanted, b)
+    from internal.bookings_of(s, p_co_teacher_ids, p_slots) wanted, internal.rival_bookings(wanted) b
     group by b.reserved, b.kind, b.section_id, b.holder_id
     order by b.reserved desc, b.kind, b.section_id, b.holder_id
     limit 10
@@ -115,19 +117,12 @@ begin
   end if;
 end $$;
 
--- The drafts that have obstacles, found for a whole offer at once. Asking each would take twenty times longer.
+-- The drafts that have obstacles, found for a whole offer at once. Asking each one is far slower.
 create function internal.clashing_drafts(p_program_id uuid, p_term_id uuid) returns setof uuid
 language sql stable as $$
   select s.id from sections s
   where s.program_id = p_program_id and s.term_id = p_term_id and s.status = 'draft' and (
-    (
-      select true from bookings a
-      where a.section_id = s.id and (
-        select true from bookings b
-        where b.holder_id = a.holder_id and internal.bookings_coincide(a, b) limit 1
-      )
-      limit 1
-    )
+    (select true from bookings a, internal.rival_bookings(a) where a.section_id = s.id limit 1)
     or s.capacity > (select capacity from rooms where id = s.room_id)
     or (select not internal.may_teach(u) from users u where u.id = s.teacher_id)
     or (

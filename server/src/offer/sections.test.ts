@@ -48,6 +48,18 @@ describe('a draft', () => {
     expect(await list()).toEqual([]);
   });
 
+  it('may fill two rooms at once, but not one room twice', async () => {
+    const { draft, change, room } = await givenOffer(world);
+    const lab = await world.given.room();
+    const section = await draft('A', {
+      roomId: room.id,
+      slots: [at(1, 8, 10), at(1, 8, 10, { roomId: lab.id })],
+    });
+    expect(await outcomeOf(change(section, { roomId: lab.id }))).toBe(
+      'slots_overlap',
+    );
+  });
+
   it('can be deleted but not closed, and the reverse once published', async () => {
     const { offer, draft, published, list } = await givenOffer(world);
     const first = {

@@ -56,6 +56,6 @@ begin
       'field', 'stranded', 'about', v_each.student_name, 'old', null, 'new', v_each.course_name
     );
   end loop;
-  perform internal.log('section', p_id, v_old.course_name || ' · ' || v_old.group_label, v_changes);
+  perform internal.log_section(v_old, v_changes);
   return app.managed_section(p_id) || jsonb_build_object('stranded', v_stranded);
 end $$;

@@ -43,7 +43,7 @@ begin
   from sections s join slots t on t.section_id = s.source_id
   where s.id = any (v_ids);
 
-  perform internal.announce_section(id, null) from unnest(v_ids) id;
+  perform internal.log_section(s, internal.section_changes(null, s)) from sections s where s.id = any (v_ids);
   return json_build_object('done', cardinality(v_ids), 'skipped', v_offered - cardinality(v_ids));
 end $$;
 
@@ -52,19 +52,27 @@ create function app.publish_offer(p_program_id uuid, p_term_id uuid) returns jso
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   v_clashing uuid[];
-  v_draft sections;
-  v_done int := 0;
+  v_ids uuid[];
 begin
   perform internal.lock_offer(p_program_id, p_term_id);
   v_clashing := array(select internal.clashing_drafts(p_program_id, p_term_id));
-  for v_draft in
-    select * from sections
+  v_ids := array(
+    select id from sections
     where program_id = p_program_id and term_id = p_term_id and status = 'draft' and id <> all (v_clashing)
     order by id for no key update
-  loop
-    update sections set status = 'published' where id = v_draft.id;
-    perform internal.announce_section(v_draft.id, v_draft);
-    v_done := v_done + 1;
-  end loop;
-  return json_build_object('done', v_done, 'skipped', cardinality(v_clashing));
+  );
+  update sections set status = 'published' where id = any (v_ids);
+  perform internal.log_section(s, '[{"field": "status", "old": "draft", "new": "published"}]')
+  from sections s where s.id = any (v_ids);
+
+  -- One message for each teacher, however many sections they are given.
+  perform internal.notify(
+    array[teacher], 'teaching_assigned',
+    internal.group_facts((array_agg(s order by s.course_name, s.group_label))[1])
+      || jsonb_build_object('others', count(*) - 1),
+    p_by_mail => true
+  )
+  from sections s, internal.announced_teachers(s) teacher
+  where s.id = any (v_ids) group by teacher;
+  return json_build_object('done', cardinality(v_ids), 'skipped', cardinality(v_clashing));
 end $$;

@@ -66,6 +66,25 @@ it("copies last term's offer as drafts, and a second copy changes nothing", asyn
   expect(await list({ termId })).toEqual([renamed]);
 });
 
+it('publishes a whole offer with one message for each teacher, and logs every section', async () => {
+  const { offer, params, term, teacher, director, draft } =
+    await givenOffer(world);
+  await draft('A', { teacherId: teacher.id });
+  const { id } = await draft('B', { coTeacherIds: [teacher.id] });
+  await offer.publishOffer({ params, body: { termId: term.id } });
+
+  const inbox = await teacher.api.inbox.listNotifications({ query: {} });
+  expect(inbox.items).toMatchObject([
+    { title: 'You will teach A, group 1, and 1 more' },
+  ]);
+  const history = await director.api.history.listHistory({
+    query: { subjectId: id },
+  });
+  expect(history.items[0].changes).toEqual([
+    { field: 'status', old: 'draft', new: 'published' },
+  ]);
+});
+
 it('counts, filters, searches and pages the sections of one program', async () => {
   const { offer, params, term, draft, published, cancel, list } =
     await givenOffer(world);
