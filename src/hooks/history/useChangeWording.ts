@@ -5,10 +5,12 @@ import {
   stateName,
   type Change,
   type Role,
+  type Slot,
 } from '@aulario/contract';
 import { useTranslation } from 'react-i18next';
 import { en } from '../../locales/en';
 import { es } from '../../locales/es';
+import { useSlotWording } from '../offer/useSlotWording';
 import { useFormat } from '../useFormat';
 import { useLanguage } from '../useLanguage';
 
@@ -35,15 +37,18 @@ export function useChangeWording(
   const { t } = useTranslation();
   const language = useLanguage();
   const format = useFormat();
+  const describeSlots = useSlotWording();
   const lookUp = (
     pick: (words: LogWords) => string | undefined,
   ): string | undefined => LOG_WORDS[language].map(pick).find(Boolean);
 
   function describe(field: string, value: unknown): string {
     if (Array.isArray(value)) {
-      return (
-        value.map(item => describe(field, item)).join(', ') || t('common.none')
-      );
+      const items =
+        field === 'slots'
+          ? describeSlots(value as Slot[])
+          : value.map(item => describe(field, item));
+      return items.join(', ') || t('common.none');
     }
     switch (typeof value) {
       case 'boolean':

@@ -1,0 +1,104 @@
+import {
+  routes,
+  type ManagedSection,
+  type OfferSummary,
+  type Program,
+  type SectionFilter,
+} from '@aulario/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Loadable, PagedList } from '../../types/loadable';
+import { following, loaded } from '../loadable';
+import { usePrograms } from '../registry/usePrograms';
+import { useTermChoice, type TermChoice } from '../registry/useTerms';
+import { useApiList, useApiQuery } from '../useApiQuery';
+import { useSearch, type Search } from '../useSearch';
+
+/** An offer is one program's, in one term. */
+export interface OfferScope {
+  programId: string;
+  termId: string;
+}
+
+export type OfferView = Partial<OfferScope> & { show?: SectionFilter };
+
+export function useOfferTerm(initialId?: string): TermChoice {
+  return useTermChoice(initialId, term => term.enrollOpen);
+}
+
+export function useOfferSummary(scope?: OfferScope): Loadable<OfferSummary> {
+  return useApiQuery(
+    routes.offer.getOfferSummary,
+    scope && {
+      params: { id: scope.programId },
+      query: { termId: scope.termId },
+    },
+  );
+}
+
+export interface Offer {
+  programs: readonly Program[];
+  program: Program | undefined;
+  chooseProgram(id: string): void;
+  termChoice: TermChoice;
+  /** What has to exist before there can be an offer. */
+  missing: 'program' | 'term' | 'plan' | undefined;
+  /** Undefined while anything is missing. */
+  scope: OfferScope | undefined;
+  summary: OfferSummary | undefined;
+  search: Search;
+  show: SectionFilter | undefined;
+  setShow(show: SectionFilter | undefined): void;
+  sections: PagedList<ManagedSection>;
+}
+
+export function useOffer(initial: OfferView): Offer {
+  const directed = usePrograms({ mine: true });
+  const termChoice = useOfferTerm(initial.termId);
+  const [programId, chooseProgram] = useState(initial.programId);
+  const [show, setShow] = useState(initial.show);
+  const search = useSearch();
+
+  const programs = directed.data ?? [];
+  const program = programs.find(({ id }) => id === programId) ?? programs[0];
+  const { term } = termChoice;
+  const needs = { program, term, plan: program?.currentPlanId };
+  const scope =
+    program?.currentPlanId && term
+      ? { programId: program.id, termId: term.id }
+      : undefined;
+  const found = useApiList(
+    routes.offer.listProgramSections,
+    scope && {
+      params: { id: scope.programId },
+      query: { termId: scope.termId, show, search: search.term },
+    },
+  );
+
+  return {
+    programs,
+    program,
+    chooseProgram,
+    termChoice,
+    missing: (['program', 'term', 'plan'] as const).find(need => !needs[need]),
+    scope,
+    summary: useOfferSummary(scope).data,
+    search,
+    show,
+    setShow,
+    sections: scope
+      ? found
+      : following(directed, following(termChoice.terms, loaded([]))),
+  };
+}
+
+export function useSection(id: string): Loadable<ManagedSection> {
+  return useApiQuery(routes.offer.getSection, { params: { id } });
+}
+
+/** The pill that names a section's term. */
+export function useTermContext(termId: string): string | undefined {
+  const { t } = useTranslation();
+  const { term } = useTermChoice(termId);
+  return term && t('registry.termNamed', { name: term.name });
+}
