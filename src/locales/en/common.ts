@@ -6,6 +6,8 @@ export const common = {
   clear: 'Clear {{what}}',
   clearSearch: 'Clear the search',
   close: 'Close',
+  copy: 'Copy {{text}}',
+  copied: 'Copied',
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',

@@ -8,6 +8,8 @@ export const common: typeof en = {
   clear: 'Quitar {{what}}',
   clearSearch: 'Borrar la búsqueda',
   close: 'Cerrar',
+  copy: 'Copiar {{text}}',
+  copied: 'Copiado',
   delete: 'Eliminar',
   done: 'Listo',
   edit: 'Editar',
