@@ -3,6 +3,20 @@ language sql stable as $$
   select json_build_object('code', p_code, 'course', p_course_name)::text
 $$;
 
+-- Apart from the check, which then spends nothing on wording when there is no clash.
+create function internal.clash_reasons(p_busy slots[]) returns text
+language plpgsql stable strict as $$
+begin
+  return array_to_string(array(
+    select json_build_object(
+      'code', 'clash',
+      'course', (select course_name from sections s where s.id = busy.section_id),
+      'times', json_agg(json_build_object('weekday', weekday, 'startMin', start_min, 'endMin', end_min))
+    )
+    from unnest(p_busy) busy group by section_id order by section_id
+  ), ',');
+end $$;
+
 -- The one enrollment check. For each section of a term it gives the seat that the student holds there,
 -- or else every reason that refuses them, the main one first, as the text of a JSON array.
 --
@@ -51,18 +65,11 @@ language sql stable as $$
           and (q.kind = 'pre' or required.code <> all (student.taking))
         order by q.kind, required.code
       ), ','), ''),
-      nullif(array_to_string(array(
-        select json_build_object(
-          'code', 'clash',
-          'course', (select course_name from sections where id = busy.section_id),
-          'times', json_agg(
-            json_build_object('weekday', busy.weekday, 'startMin', busy.start_min, 'endMin', busy.end_min)
-          )
-        )
+      internal.clash_reasons(nullif(array(
+        select busy
         from slots wanted join unnest(student.timetable) busy on internal.slots_overlap(wanted, busy)
         where wanted.section_id = s.id
-        group by busy.section_id order by busy.section_id
-      ), ','), '')
+      ), '{}'))
     ) || ']' end
   from student
   cross join sections s

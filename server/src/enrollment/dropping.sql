@@ -2,15 +2,19 @@
 create function internal.needing_corequisite(p_student_id uuid, p_term_id uuid, p_course_code text)
 returns table (enrollment_id uuid, course_code text, course_name text)
 language sql stable as $$
-  select e.id, e.course_code, c.name
+  select e.id, e.course_code, needing.name
   from enrollments e
-  join student_records r on r.id = e.record_id
-  join courses c on c.plan_id = r.plan_id and c.code = e.course_code
-  join requisites q on q.course_id = c.id and q.kind = 'co'
-  join courses required on required.id = q.required_course_id
+  cross join lateral (
+    select c.name
+    from courses c
+    join requisites q on q.course_id = c.id and q.kind = 'co'
+    join courses required on required.id = q.required_course_id
+    where c.plan_id = (select plan_id from student_records where id = e.record_id) and c.code = e.course_code
+      and required.code = p_course_code
+      and not exists (select from internal.passed_codes(e.record_id) p where p.code = required.code)
+    limit 1
+  ) needing
   where e.student_id = p_student_id and e.term_id = p_term_id and e.status = 'active'
-    and required.code = p_course_code
-    and not exists (select from internal.passed_codes(r.id) p where p.code = p_course_code)
 $$;
 
 -- Empties a cancelled section, and returns the courses that now lack it as a corequisite.
@@ -37,7 +41,8 @@ declare
   v_seat enrollments;
 begin
   select e.* into v_seat from enrollments e, internal.caller() c
-  where e.id = p_enrollment_id and e.status = 'active' and (e.student_id = c.id or 'registrar' = any (c.roles));
+  where e.id = p_enrollment_id and e.status = 'active'
+    and (e.student_id = c.id or 'registrar' = any (c.roles));
   return (
     with recursive chain as (
       select * from internal.needing_corequisite(v_seat.student_id, v_seat.term_id, v_seat.course_code)
@@ -46,7 +51,8 @@ begin
       from chain, internal.needing_corequisite(v_seat.student_id, v_seat.term_id, chain.course_code) further
     )
     select to_jsonb(array(
-      select jsonb_build_object('id', enrollment_id, 'courseName', course_name) from chain order by course_code
+      select jsonb_build_object('id', enrollment_id, 'courseName', course_name)
+      from chain order by course_code
     ))
   );
 end $$;
@@ -64,7 +70,8 @@ begin
     join terms t on t.id = e.term_id
     cross join lateral (
       select 1, 'drop_after_result', null
-      where s.grades_submitted_at is not null or exists (select from course_results where enrollment_id = e.id)
+      where s.grades_submitted_at is not null
+        or exists (select from course_results where enrollment_id = e.id)
       union all
       select 2, 'enrollment_closed', null where p_by_student and not t.enroll_open
       union all

@@ -34,7 +34,8 @@ begin
     and (record_id = v_record.id or course_code = any (v_codes));
 
   v_section_ids := array(
-    select id from sections where term_id = p_term_id and course_code = any (v_codes) and status = 'published'
+    select id from sections
+    where term_id = p_term_id and course_code = any (v_codes) and status = 'published'
     union all
     select jsonb_object_keys(v_seats)::uuid
   );
