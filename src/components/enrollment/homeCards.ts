@@ -1,3 +1,6 @@
 import type { HomeCard } from '../../types/screens';
+import { EnrollmentOpenCard } from './EnrollmentOpenCard';
 
-export const enrollmentHomeCards: HomeCard[] = [];
+export const enrollmentHomeCards: HomeCard[] = [
+  { roles: ['student'], Card: EnrollmentOpenCard },
+];

@@ -25,6 +25,11 @@ export function StudentRecordScreen({ id }: { id: string }): ReactElement {
           />
           <Card>
             <ListRow
+              icon="playlist-add-check"
+              label={t('enrollment.record.title')}
+              onPress={() => navigate('RecordEnrollments', { id })}
+            />
+            <ListRow
               icon="person-outline"
               label={t('registry.students.person')}
               onPress={() => navigate('Person', { id: record.userId })}
