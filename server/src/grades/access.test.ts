@@ -120,11 +120,11 @@ it('no request can write the tables, and what is submitted cannot be changed eve
 it('a co-teacher can grade the class but cannot grade themselves, which the registrar can', async () => {
   const person = await world.given.person(['student', 'teacher']);
   const record = await world.given.record(person, group.plan, group.term);
-  await group.seat({ ...person, record });
   await world.owner
     .insertInto('sectionCoTeachers')
     .values({ sectionId: group.section.id, teacherId: person.id })
     .execute();
+  await group.seat({ ...person, record });
 
   const give = (row, grader) =>
     outcomeOf(group.save([group.entry(row, 0, 5)], grader));
