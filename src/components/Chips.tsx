@@ -1,6 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { colors, radii, sizes, space, tones } from '../config/theme';
 import type { WriteState } from '../types/loadable';
 import { Row } from './Layout';
@@ -29,6 +34,20 @@ export function Chips<Value>({
   write,
 }: Props<Value>): ReactElement {
   const isMultiple = Array.isArray(value);
+  const strip = useRef<ScrollView>(null);
+  const centres = useRef(new Map<unknown, number>());
+  const { width } = useWindowDimensions();
+
+  // A choice that the screen makes may lie beyond the strip's edge.
+  const revealChosen = (): void => {
+    const centre = centres.current.get(value);
+    if (centre !== undefined) {
+      const half = Math.min(width, sizes.readableWidth) / 2;
+      strip.current?.scrollTo({ x: Math.max(centre - half, 0) });
+    }
+  };
+  useEffect(revealChosen, [value, width]);
+
   const chips = (
     <Row
       role={isMultiple ? 'group' : 'radiogroup'}
@@ -47,6 +66,10 @@ export function Chips<Value>({
             aria-checked={chosen}
             write={write}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) => {
+              centres.current.set(option.value, layout.x + layout.width / 2);
+              revealChosen();
+            }}
             style={styles.target}
           >
             <View style={[styles.chip, chosen && styles.chosen]}>
@@ -69,6 +92,7 @@ export function Chips<Value>({
     chips
   ) : (
     <ScrollView
+      ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
