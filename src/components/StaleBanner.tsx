@@ -5,12 +5,10 @@ import { tones } from '../config/theme';
 import { useFormat } from '../hooks/useFormat';
 import { useRefresh } from '../hooks/useRefresh';
 import { useStaleness } from '../hooks/useStaleness';
+import { isToday } from '../services/format';
 import { IconButton } from './IconButton';
 import { layout } from './Layout';
 import { Note } from './Note';
-
-const isToday = (instant: number): boolean =>
-  new Date(instant).toDateString() === new Date().toDateString();
 
 export function StaleBanner(): ReactElement | null {
   const { t } = useTranslation();

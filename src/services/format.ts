@@ -12,6 +12,11 @@ export interface Format {
   number(value: number, decimals?: number): string;
 }
 
+/** By the phone's clock. */
+export function isToday(instant: string | number): boolean {
+  return new Date(instant).toDateString() === new Date().toDateString();
+}
+
 function createFormat(locale: string): Format {
   // Making an Intl formatter is slow on a phone, so each is made once, when first used.
   const dates = (
