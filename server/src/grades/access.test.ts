@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { outcomeOf, sharedWorld } from '../../../test/server';
+import { daysFromToday, outcomeOf, sharedWorld } from '../../../test/server';
 import { givenClass } from '../../../test/server/givenClass';
 
 const world = sharedWorld();
@@ -133,6 +133,24 @@ it('a co-teacher can grade the class but cannot grade themselves, which the regi
   expect(await give(2, group.registrar)).toBe('ok');
   const { roster } = await group.read(person);
   expect(roster.map(entry => entry.mayScore)).toEqual([true, true, false]);
+});
+
+it("keeps a past term's section on its teacher's list while it can be graded", async () => {
+  const { teacher, registrar, term } = group;
+  const states = async () =>
+    (await teacher.api.grades.listMyGradeBooks({ query: {} })).items.map(
+      book => book.state,
+    );
+  await world.given.term();
+  await registrar.api.registry.updateTerm({
+    params: { id: term.id },
+    body: { end: daysFromToday(-5) },
+  });
+  expect(await states()).toEqual(['open']);
+  await group.closeGrading();
+  expect(await states()).toEqual([]);
+  await group.reopen();
+  expect(await states()).toEqual(['reopened']);
 });
 
 it("lists a teacher's sections, and those with students for whoever oversees them", async () => {

@@ -1,3 +1,139 @@
 import type { grades as en } from '../en/grades';
 
-export const grades: typeof en = {};
+export const grades: typeof en = {
+  toRecord: 'Notas por registrar',
+  allSubmitted: 'Todas las notas están entregadas',
+  students_one: '{{count}} estudiante',
+  students_other: '{{count}} estudiantes',
+  noStudents: 'Aún sin estudiantes',
+  progress_one: '{{done}} de {{count}} nota',
+  progress_other: '{{done}} de {{count}} notas',
+  states: {
+    open: 'Abierta',
+    reopened: 'Reabierta',
+    closed: 'Registro cerrado',
+    submitted: 'Entregada',
+  },
+  mine: {
+    title: 'Mis grupos',
+    empty:
+      'Tus grupos aparecen aquí cuando la dirección del programa te los asigna y los publica.',
+  },
+  book: {
+    title: 'Planilla de notas',
+    more: 'Más opciones',
+    graded: '{{done}} de {{total}} con nota',
+    notGraded: 'Sin notas',
+    soFar: 'Lleva {{score}}',
+    scoreOf: 'Nota de {{name}}',
+    next: 'Siguiente',
+    save: 'Guardar borrador',
+    saved: 'Borrador guardado',
+    savedAt: 'Guardada {{time}}',
+    draft: 'Borrador',
+    unsaved: '{{count}} sin guardar',
+    fixFirst: 'Primero corrige la nota de {{student}} en {{assessment}}',
+    noStudentsHint: 'Los estudiantes aparecen aquí a medida que se matriculan.',
+  },
+  assessments: {
+    title: 'Evaluaciones',
+    none: 'Aún sin evaluaciones',
+    start: 'Definir evaluaciones',
+    startHint: 'Indica qué vas a calificar y cuánto pesa cada parte.',
+    waitHint:
+      'El docente las define mientras el registro de notas está abierto.',
+    numbered: 'Evaluación {{number}}',
+    example: 'Parcial, proyecto…',
+    weight: 'Peso %',
+    total: 'Los porcentajes suman {{total}}',
+    hint: 'Puedes guardar con cualquier suma. Debe ser 100% antes de entregar las notas.',
+    add: 'Agregar evaluación',
+    remove: 'Quitar',
+    removeTitle: '¿Quitar {{name}}?',
+    removeSummary_one: 'Su nota se borra cuando guardes.',
+    removeSummary_other: 'Sus {{count}} notas se borran cuando guardes.',
+    saved: 'Evaluaciones guardadas',
+  },
+  release: {
+    action: 'Publicar',
+    title: '¿Publicar {{name}}?',
+    summary:
+      'Cada estudiante recibe un aviso y ve su nota guardada como provisional. Todavía puedes cambiarla.',
+    state: 'Los estudiantes las ven como provisionales',
+    done: 'Notas publicadas',
+  },
+  hide: {
+    action: 'Ocultar',
+    title: '¿Ocultar {{name}}?',
+    summary:
+      'Los estudiantes dejan de ver estas notas hasta que las publiques o las entregues.',
+    state: 'Los estudiantes aún no las ven',
+    done: 'Notas ocultas',
+  },
+  newer: {
+    title: 'Algunas notas cambiaron',
+    summary:
+      'Se guardaron desde otro lugar mientras escribías. Elige cuáles conservar.',
+    saved: 'Guardada: {{score}}',
+    mine: 'La mía: {{score}}',
+  },
+  finals: {
+    title: 'Definitivas',
+    pending: 'Pendiente',
+    passing_one: '{{count}} aprueba',
+    passing_other: '{{count}} aprueban',
+    failing_one: '{{count}} reprueba',
+    failing_other: '{{count}} reprueban',
+    blanks_one: 'Falta {{count}} nota',
+    blanks_other: 'Faltan {{count}} notas',
+    standing: 'Entregada: {{score}}',
+  },
+  submit: {
+    action: 'Entregar',
+    title: '¿Entregar las notas?',
+    summary:
+      'Las definitivas pasan a la historia académica de cada estudiante y la planilla se bloquea. Solo Registro Académico puede reabrirla.',
+    confirm: 'Entregar notas',
+    done: 'Notas entregadas',
+  },
+  reopen: {
+    title: 'Reabrir notas',
+    extend: 'Dar un plazo',
+    reason: 'Motivo',
+    reasonHint: 'Lo leen los docentes del grupo y queda en el historial.',
+    lastDay: 'Último día para entregar',
+    summary:
+      'La planilla de este grupo queda abierta hasta ese día, aunque el periodo se cierre. Las definitivas ya entregadas siguen vigentes hasta la nueva entrega.',
+    confirm: 'Abrir la planilla',
+    done: 'La planilla quedó abierta',
+    until: 'Abierta hasta el {{date}}',
+    note: 'Reabierta hasta el {{date}}. Los cambios cuentan al entregarla.\nMotivo: {{reason}}',
+    ended:
+      'La reapertura terminó el {{date}} sin entrega. Solo Registro Académico puede abrirla de nuevo',
+  },
+  submissions: {
+    title: 'Entrega de notas',
+    search: 'Asignatura o docente',
+    submitted: 'Entregadas',
+    unsubmitted: 'Sin entregar',
+    pending_one: '{{count}} grupo sin entregar notas',
+    pending_other: '{{count}} grupos sin entregar notas',
+    progress: 'Entregadas: {{submitted}} de {{total}}',
+    empty:
+      'Solo aparecen los grupos con estudiantes. Prueba con otro filtro o periodo.',
+    doneHint: 'Elige Entregadas para ver sus planillas.',
+  },
+  log: {
+    fields: {
+      assessment: 'Evaluación',
+      weight: 'Peso %',
+      released: 'Publicada',
+      score: 'Nota',
+      finalScore: 'Nota definitiva',
+      gradeState: 'Notas',
+      reopenedUntil: 'Planilla abierta hasta',
+      dependents: 'Por revisar: dependían de esa nota',
+    },
+    values: { gradeState: { draft: 'Borrador', submitted: 'Entregadas' } },
+  },
+};
