@@ -58,7 +58,8 @@ begin
   ), written as (
     insert into assessments (id, section_id, position, name, weight)
     select id, p_section_id, position, name, weight from matched
-    on conflict (id) do update set position = excluded.position, name = excluded.name, weight = excluded.weight
+    on conflict (id) do update
+    set position = excluded.position, name = excluded.name, weight = excluded.weight
   )
   select array(select id from assessments where section_id = p_section_id except select id from matched),
     to_jsonb(array(
@@ -72,7 +73,8 @@ begin
     ))
   into v_left_out, v_changes;
 
-  perform internal.log_grading(v_section, v_changes || internal.remove_assessments(v_left_out, p_discard_ids));
+  v_changes := v_changes || internal.remove_assessments(v_left_out, p_discard_ids);
+  perform internal.log_grading(v_section, v_changes);
 end $$;
 
 create function app.release_assessment(p_id uuid, p_released boolean) returns void
