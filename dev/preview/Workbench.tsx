@@ -1,13 +1,18 @@
+import { roleNames } from '@aulario/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { CACHE_KEY } from '../../src/services/queryCache';
 import { apiClient } from '../apiClient';
 import { browserDevice } from './browserDevice';
-import { DEV_STATE_PATH, type DevState, type TestLogin } from './devState';
+import { DEV_STATE_PATH, type DevState } from './devState';
 
 const POLL_MS = 1000;
 
 function useDevState(): DevState {
-  const [state, setState] = useState<DevState>({ logins: [], mails: [] });
+  const [state, setState] = useState<DevState>({
+    logins: [],
+    password: '',
+    mails: [],
+  });
   useEffect(() => {
     const read = (): Promise<void> =>
       fetch(DEV_STATE_PATH)
@@ -21,11 +26,11 @@ function useDevState(): DevState {
 }
 
 export function Workbench(): ReactElement {
-  const { logins, mails } = useDevState();
+  const { logins, password, mails } = useDevState();
   const [restarts, setRestarts] = useState(0);
   const [failure, setFailure] = useState<Error>();
 
-  async function signInAs({ email, password }: TestLogin): Promise<void> {
+  async function signInAs(email: string): Promise<void> {
     const { refreshToken } = await apiClient('/api').accounts.signIn({
       body: { email, password, deviceName: browserDevice.name },
     });
@@ -46,14 +51,17 @@ export function Workbench(): ReactElement {
         <h2>Test logins</h2>
         <p>
           Click one, or type its address and the password{' '}
-          <strong>{logins[0]?.password}</strong>.
+          <strong>{password}</strong>.
         </p>
         {logins.map(login => (
           <button
             key={login.email}
-            onClick={() => signInAs(login).catch(setFailure)}
+            onClick={() => signInAs(login.email).catch(setFailure)}
           >
-            <strong>{login.title}</strong> {login.email}
+            <strong>
+              {login.roles.map(role => roleNames.en[role]).join(', ')}
+            </strong>{' '}
+            {login.email}
           </button>
         ))}
         {failure && <p role="alert">{failure.message}</p>}

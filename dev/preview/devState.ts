@@ -1,14 +1,11 @@
+import type { MenuItem } from '../../src/hooks/useShell';
+import type { TestLogin } from '../demo/testLogins';
 import type { ReceivedMail } from '../mailbox/mailbox';
-
-export interface TestLogin {
-  title: string;
-  email: string;
-  password: string;
-}
 
 /** What the workbench shows beside the phone. */
 export interface DevState {
   logins: TestLogin[];
+  password: string;
   mails: ReceivedMail[];
 }
 
@@ -16,3 +13,6 @@ export const DEV_STATE_PATH = '/dev-state';
 
 /** Where the browser's keystore keeps the refresh token. */
 export const KEYSTORE_KEY = 'aulario.keystore';
+
+/** The page offers these as `screenTable`, to scripts that cannot import React Native. */
+export type TableRow = Pick<MenuItem, 'name' | 'link' | 'roles'>;

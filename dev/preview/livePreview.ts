@@ -5,14 +5,14 @@ import { viteConfig } from './viteConfig';
 
 const MAILS_SHOWN = 20;
 
-function devPages({ logins, mails }: DevState): Plugin {
+function devPages({ mails, ...logins }: DevState): Plugin {
   return {
     name: 'dev-pages',
     configureServer({ middlewares }) {
       middlewares.use(DEV_STATE_PATH, (_request, response) => {
         response.setHeader('content-type', 'application/json');
         response.end(
-          JSON.stringify({ logins, mails: mails.slice(0, MAILS_SHOWN) }),
+          JSON.stringify({ ...logins, mails: mails.slice(0, MAILS_SHOWN) }),
         );
       });
       middlewares.use('/mailbox', (_request, response) => {

@@ -1,0 +1,49 @@
+import {
+  openPool,
+  ownerLogin,
+  queryBuilder,
+} from '../../server/src/platform/database/connections';
+import type { Settings } from '../../server/src/platform/settings';
+import { runTerms, type University } from './academicYears';
+import { addCampus } from './campus';
+import { addRegistrar, startDemo, type Demo, type Installation } from './demo';
+import { addWorkInProgress } from './workInProgress';
+
+async function withOwner<Result>(
+  settings: Settings,
+  apiUrl: string,
+  load: (installation: Installation) => Promise<Result>,
+): Promise<Result> {
+  const db = queryBuilder(
+    openPool({ ...ownerLogin(settings), max: 2 }, console.error),
+  );
+  return load({ db, settings, apiUrl }).finally(() => db.destroy());
+}
+
+export function loadRegistrarOnly(
+  settings: Settings,
+  apiUrl: string,
+): Promise<unknown> {
+  return withOwner(settings, apiUrl, addRegistrar);
+}
+
+/** Each adds its area's records to the university, in this order. */
+const AREAS: ((demo: Demo, university: University) => Promise<void>)[] = [
+  addWorkInProgress,
+];
+
+export function loadDemo(settings: Settings, apiUrl: string): Promise<Demo> {
+  return withOwner(settings, apiUrl, async installation => {
+    const demo = await startDemo(installation);
+    const university = await runTerms(demo, await addCampus(demo));
+    for (const addArea of AREAS) {
+      await addArea(demo, university);
+    }
+    await Promise.all(
+      Object.values(demo.logins).map(({ api }) =>
+        api.accounts.updateMe({ body: { mailNotices: true } }),
+      ),
+    );
+    return demo;
+  });
+}
