@@ -1,0 +1,84 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
+import type { Settings } from '../server/src/platform/settings';
+
+export interface ServerProcess {
+  url: string;
+  pid?: number;
+  /** The process and its children, with the memory that each holds. */
+  processes(): Promise<{ pid: number; megabytes: number }[]>;
+  /** Sends SIGTERM, and resolves to the exit code. */
+  stop(): Promise<number | null>;
+}
+
+async function freePort(): Promise<number> {
+  const listener = createServer().listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const { port } = listener.address() as AddressInfo;
+  await once(listener.close(), 'close');
+  return port;
+}
+
+const ENTRY = join(__dirname, '../server/src/commands/start.ts');
+
+async function family(
+  rootPid?: number,
+): ReturnType<ServerProcess['processes']> {
+  const { stdout } = await promisify(execFile)('ps', [
+    '-Awwo',
+    'pid=,ppid=,rss=,args=',
+  ]);
+  return stdout
+    .split('\n')
+    .filter(line => line.includes(ENTRY))
+    .map(line => line.trim().split(/\s+/).map(Number))
+    .filter(([pid, parent]) => pid === rootPid || parent === rootPid)
+    .map(([pid = 0, , kilobytes = 0]) => ({
+      pid,
+      megabytes: kilobytes / 1024,
+    }));
+}
+
+/** Runs the production entry on a free port. `log` is an open file for its output. */
+export async function spawnServer(
+  settings: Settings,
+  log?: number,
+): Promise<ServerProcess> {
+  const port = await freePort();
+  const variables = Object.entries({ ...settings, PORT: port }).map(
+    ([name, value]) => [name, String(value)],
+  );
+  const child = spawn(process.execPath, ['--import', 'tsx', ENTRY], {
+    cwd: join(__dirname, '../server'),
+    env: { ...process.env, ...Object.fromEntries(variables) },
+    stdio: ['ignore', log ?? 'ignore', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const url = `http://127.0.0.1:${port}`;
+  const isHealthy = (): Promise<boolean> =>
+    fetch(`${url}/health`).then(
+      response => response.ok,
+      () => false,
+    );
+
+  while (!(await isHealthy())) {
+    if (child.exitCode !== null || child.signalCode) {
+      throw new Error('The server did not start');
+    }
+    await sleep(100);
+  }
+  return {
+    url,
+    pid: child.pid,
+    processes: () => family(child.pid),
+    stop: async () => {
+      child.kill('SIGTERM');
+      await exited;
+      return child.exitCode;
+    },
+  };
+}
