@@ -47,13 +47,16 @@ end $$;
 create function internal.lock_for_move(p_subject text, p_id uuid, p_rule jsonb) returns text
 language plpgsql as $$
 declare
-  v_since timestamptz := (select since from internal.flows where subject = p_subject and id = p_id);
-  v_parts text[] := internal.parts_played(p_subject, p_id);
+  v_before record;
+  v_parts text[];
   v_now record;
 begin
+  select since, owner_id into v_before from internal.flows where subject = p_subject and id = p_id;
+  v_parts := internal.parts_played(p_subject, p_id);
   -- A refusal names the state. Whoever made the last move knows it, even if their part ended there.
+  -- An office's own record says nothing to someone who has left the office.
   if v_parts = '{}' and (
-    select actor_id = app.caller_id() from change_log
+    select actor_id = app.caller_id() and v_before.owner_id is not null from change_log
     where subject = p_subject and subject_id = p_id order by id desc limit 1
   ) is not true then
     perform app.refuse('forbidden');
@@ -67,7 +70,7 @@ begin
   v_parts := internal.parts_played(p_subject, p_id);
 
   -- Without `since`, an approval sent twice at once could pass two steps of the same state.
-  if not p_rule -> 'from' ? v_now.state or v_now.since <> v_since or v_parts = '{}' then
+  if not p_rule -> 'from' ? v_now.state or v_now.since <> v_before.since or v_parts = '{}' then
     perform app.refuse('move_out_of_order', jsonb_build_object('subject', p_subject, 'state', v_now.state));
   elsif p_rule -> 'by' ?| v_parts then
     return v_now.state;
