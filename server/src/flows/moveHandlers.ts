@@ -1,6 +1,7 @@
 import { perMove, type Flow, type PerMove } from '@aulario/contract';
 import type { Database } from '../platform/database/connections';
 import { callFunction } from '../platform/database/functions';
+import { Refusal } from '../platform/refusal';
 
 type MoveHandler<Row> = (request: {
   db: Database;
@@ -22,4 +23,29 @@ export function moveHandlers<Subject extends string, Move extends string, Row>(
         return read(db, id);
       },
   );
+}
+
+/** For a body that names a status: makes the caller's move that leads there, if it is another. */
+export async function moveTo(
+  db: Database,
+  { subject, moves }: Flow,
+  record: { id: string; state: string; moves: string[] },
+  state: string = record.state,
+  comment: string | null = null,
+): Promise<void> {
+  if (state === record.state) {
+    return;
+  }
+  // A move that is not open is tried too, so that the refusal gives its own reason.
+  const move = [...record.moves, ...Object.keys(moves)].find(
+    name => moves[name]?.to === state,
+  );
+  if (!move) {
+    throw new Refusal({
+      code: 'move_out_of_order',
+      subject,
+      state: record.state,
+    });
+  }
+  await callFunction(db, 'make_move', subject, record.id, move, comment);
 }

@@ -2,6 +2,7 @@ import { sql, type InsertObject, type Updateable } from 'kysely';
 import type { Database } from '../database/connections';
 import { patchRecord, readRecord } from '../database/records';
 import type { DB } from '../database/tables';
+import { Refusal } from '../refusal';
 
 interface ById {
   db: Database;
@@ -15,6 +16,7 @@ interface RecordHandlers<Table extends keyof DB, Row> {
     body: InsertObject<DB, Table>;
   }) => Promise<Row>;
   update: (request: ById & { body: Updateable<DB[Table]> }) => Promise<Row>;
+  remove: (request: ById) => Promise<void>;
 }
 
 /** Handlers for a record whose body is its table's columns and whose rules are all in SQL. */
@@ -38,6 +40,16 @@ export function recordHandlers<Table extends keyof DB, Row>(
     update: async ({ db, params, body }) => {
       await patchRecord(db, table, params.id, body);
       return readRecord(db, view, params.id);
+    },
+
+    remove: async ({ db, params }) => {
+      const { numAffectedRows } =
+        await sql`delete from ${sql.table(table)} where id = ${params.id}`.execute(
+          db,
+        );
+      if (!numAffectedRows) {
+        throw new Refusal({ code: 'not_found' });
+      }
     },
   };
 }
