@@ -1,10 +1,14 @@
 import type { Flow, Language } from './core';
 import { applicationFlow } from './admissions/flow';
+import { legalCaseFlow } from './legal/flow';
+import { projectFlow } from './projects/flow';
 
 /** Every flow. The database's rules, the queue and the history derive from it. */
 export const flowTable = [
   // In the order in which Home counts them.
   applicationFlow,
+  projectFlow,
+  legalCaseFlow,
 ] as const;
 
 export const flowSubjects = flowTable.map(flow => flow.subject);

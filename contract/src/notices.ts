@@ -2,17 +2,23 @@ import type { Language, NoticeDefinition, NoticeText } from './core';
 import { enrollmentNotices } from './enrollment/notices';
 import { flowsNotices } from './flows/notices';
 import { gradesNotices } from './grades/notices';
+import { legalNotices } from './legal/notices';
 import { offerNotices } from './offer/notices';
 import { peopleNotices } from './people/notices';
+import { projectsNotices } from './projects/notices';
 import { registryNotices } from './registry/notices';
+import { remindersNotices } from './reminders/notices';
 
 export const notices = {
   ...enrollmentNotices,
   ...flowsNotices,
   ...gradesNotices,
+  ...legalNotices,
   ...offerNotices,
   ...peopleNotices,
+  ...projectsNotices,
   ...registryNotices,
+  ...remindersNotices,
 };
 
 export type NoticeKind = keyof typeof notices;

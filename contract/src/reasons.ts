@@ -12,10 +12,13 @@ import { admissionsReasons } from './admissions/reasons';
 import { enrollmentReasons } from './enrollment/reasons';
 import { flowsReasons } from './flows/reasons';
 import { gradesReasons } from './grades/reasons';
+import { legalReasons } from './legal/reasons';
 import { offerReasons } from './offer/reasons';
 import { peopleReasons } from './people/reasons';
 import { plansReasons } from './plans/reasons';
+import { projectsReasons } from './projects/reasons';
 import { registryReasons } from './registry/reasons';
+import { remindersReasons } from './reminders/reasons';
 
 export const reasons = {
   ...fieldReasons,
@@ -25,10 +28,13 @@ export const reasons = {
   ...enrollmentReasons,
   ...flowsReasons,
   ...gradesReasons,
+  ...legalReasons,
   ...offerReasons,
   ...peopleReasons,
   ...plansReasons,
+  ...projectsReasons,
   ...registryReasons,
+  ...remindersReasons,
 };
 
 export type ReasonCode = keyof typeof reasons;

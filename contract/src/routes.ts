@@ -5,11 +5,14 @@ import { flowsRoutes } from './flows/routes';
 import { gradesRoutes } from './grades/routes';
 import { historyRoutes } from './history/routes';
 import { inboxRoutes } from './inbox/routes';
+import { legalRoutes } from './legal/routes';
 import { offerRoutes } from './offer/routes';
 import { peopleRoutes } from './people/routes';
 import { plansRoutes } from './plans/routes';
+import { projectsRoutes } from './projects/routes';
 import { registryRoutes } from './registry/routes';
 import { bindRoutes, type Calls, type Send } from './core';
+import { remindersRoutes } from './reminders/routes';
 import { scheduleRoutes } from './schedule/routes';
 import { serviceRoutes } from './service/routes';
 import { transcriptRoutes } from './transcript/routes';
@@ -22,10 +25,13 @@ export const routes = {
   grades: gradesRoutes,
   history: historyRoutes,
   inbox: inboxRoutes,
+  legal: legalRoutes,
   offer: offerRoutes,
   people: peopleRoutes,
   plans: plansRoutes,
+  projects: projectsRoutes,
   registry: registryRoutes,
+  reminders: remindersRoutes,
   schedule: scheduleRoutes,
   service: serviceRoutes,
   transcript: transcriptRoutes,

@@ -6,10 +6,13 @@ import { flowsHandlers } from './flows/handlers';
 import { gradesHandlers } from './grades/handlers';
 import { historyHandlers } from './history/handlers';
 import { inboxHandlers } from './inbox/handlers';
+import { legalHandlers } from './legal/handlers';
 import { offerHandlers } from './offer/handlers';
 import { peopleHandlers } from './people/handlers';
 import { plansHandlers } from './plans/handlers';
+import { projectsHandlers } from './projects/handlers';
 import { registryHandlers } from './registry/handlers';
+import { remindersHandlers } from './reminders/handlers';
 import { scheduleHandlers } from './schedule/handlers';
 import { serviceHandlers } from './service/handlers';
 import { transcriptHandlers } from './transcript/handlers';
@@ -25,10 +28,13 @@ export const handlers: { [Area in keyof Areas]: Handlers<Areas[Area]> } = {
   grades: gradesHandlers,
   history: historyHandlers,
   inbox: inboxHandlers,
+  legal: legalHandlers,
   offer: offerHandlers,
   people: peopleHandlers,
   plans: plansHandlers,
+  projects: projectsHandlers,
   registry: registryHandlers,
+  reminders: remindersHandlers,
   schedule: scheduleHandlers,
   service: serviceHandlers,
   transcript: transcriptHandlers,

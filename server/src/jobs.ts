@@ -1,8 +1,10 @@
 import { clearExpired } from './accounts/clearExpired';
 import { mailNotification } from './inbox/mailNotification';
 import type { Job } from './platform/jobs';
+import { sendReminders } from './reminders/sendReminders';
 
 export const jobs: Record<string, Job> = {
   clear_expired: clearExpired,
   mail_notification: mailNotification,
+  send_reminders: sendReminders,
 };

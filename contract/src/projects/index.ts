@@ -1,0 +1,4 @@
+export * from './flow';
+export * from './money';
+export * from './routes';
+export * from './schemas';

@@ -1,0 +1,15 @@
+grant select, update (kind, title, parties, owner_id) on legal_cases to :requests;
+create policy office on legal_cases using ((select app.has_role('legal_officer')));
+
+grant select, insert (case_id, title, due), update (title, due, done), delete on legal_deadlines to :requests;
+create policy office on legal_deadlines using ((select app.has_role('legal_officer')));
+
+grant select, insert (case_id, author_id, noted_on, body) on legal_notes to :requests;
+create policy office on legal_notes using ((select app.has_role('legal_officer')))
+  with check ((select app.has_role('legal_officer')) and author_id = (select app.caller_id()));
+
+-- Restrictive, so that no other area's policy can let anyone else in.
+create policy legal on change_log as restrictive
+  using (subject <> 'legal_case' or (select app.has_role('legal_officer')));
+create policy legal on notifications as restrictive
+  using (not facts @> '{"subject": "legal_case"}' or (select app.has_role('legal_officer')));
