@@ -2,7 +2,7 @@ import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from '../../App';
 import { name } from '../../app.json';
-import { discardLeftoverPhotos, nativeDevice } from '../../src/device';
+import { discardLeftoverFiles, nativeDevice } from '../../src/device';
 import { createInboxPushChannel } from '../push/inboxPushChannel';
 import { findDevServerUrl } from './devServerUrl';
 
@@ -13,4 +13,4 @@ const props = {
 };
 
 AppRegistry.registerComponent(name, () => () => createElement(App, props));
-void discardLeftoverPhotos();
+void discardLeftoverFiles();

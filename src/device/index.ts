@@ -7,13 +7,15 @@ import { connectivity } from './connectivity';
 import { IosDatePicker } from './IosDatePicker';
 import { keystore } from './keystore';
 import { links } from './links';
+import { pickFile } from './pickFile';
 import { pickPhoto } from './pickPhoto';
+import { saveFile } from './saveFile';
 import { shareText } from './shareText';
 import { storage } from './storage';
 import { readDeviceName, readSystemLocale } from './system';
 import { upload } from './upload';
 
-export { discardLeftoverPhotos } from './files';
+export { discardLeftoverFiles } from './files';
 
 export const nativeDevice: Device = {
   name: readDeviceName(),
@@ -25,7 +27,9 @@ export const nativeDevice: Device = {
   alerts: createAlerts(),
   DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
   pickPhoto,
+  pickFile,
   upload,
+  saveFile,
   shareText,
   copyText: text => Clipboard.setString(text),
 };

@@ -1,7 +1,6 @@
 import { Platform, Share } from 'react-native';
-import BlobUtil from 'react-native-blob-util';
 import type { TextToShare } from '../types/device';
-import { discardFile } from './files';
+import { withTemporaryFile } from './files';
 
 export async function shareText(content: TextToShare): Promise<void> {
   const { title, fileName, text } = content;
@@ -12,12 +11,8 @@ export async function shareText(content: TextToShare): Promise<void> {
     return;
   }
 
-  const safeName = fileName.replace(/[/\\?#:]/g, '-');
-  const path = `${BlobUtil.fs.dirs.CacheDir}/${safeName}`;
-  await BlobUtil.fs.writeFile(path, text, 'utf8');
-  try {
-    await Share.share({ url: encodeURI(`file://${path}`) }, { subject: title });
-  } finally {
-    await discardFile(path);
-  }
+  await withTemporaryFile(
+    { name: fileName, contents: text, encoding: 'utf8' },
+    url => Share.share({ url }, { subject: title }),
+  );
 }

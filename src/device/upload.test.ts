@@ -8,7 +8,10 @@ jest.mock(
 
 const path = '/app/cache/a.jpg';
 
-function startUpload(controller = new AbortController()) {
+function startUpload(
+  controller = new AbortController(),
+  sentRepeatedly = false,
+) {
   const onProgress = jest.fn();
   let reply = (_status: number, _text: string) => {};
   let fail = (_error: Error) => {};
@@ -36,6 +39,7 @@ function startUpload(controller = new AbortController()) {
         name: 'photo.jpg',
         mimeType: 'image/jpeg',
         bytes: 5,
+        sentRepeatedly,
       },
     },
     signal: controller.signal,
@@ -69,6 +73,14 @@ test('an accepted photo is deleted from the phone', async () => {
 
   expect(await result).toEqual({ status: 201, text: '{"id":"1"}' });
   expect(phoneFiles.has(path)).toBe(false);
+});
+
+test('a file that will be sent again stays', async () => {
+  const { result, reply } = startUpload(undefined, true);
+  reply(202, '{"id":"1"}');
+  await result;
+
+  expect(phoneFiles.has(path)).toBe(true);
 });
 
 test.each([401, 409, 500])(

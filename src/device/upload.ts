@@ -17,7 +17,9 @@ export async function upload(
   // After any other reply the form still needs its files, to try again.
   if (response.status >= 200 && response.status < 300) {
     await Promise.all(
-      Object.values(request.files).map(({ uri }) => discardFile(toPath(uri))),
+      Object.values(request.files)
+        .filter(file => !file.sentRepeatedly)
+        .map(({ uri }) => discardFile(toPath(uri))),
     );
   }
   return response;

@@ -1,4 +1,4 @@
-import type { Language } from '@aulario/contract';
+import type { DownloadedFile, Language } from '@aulario/contract';
 import type { ComponentType } from 'react';
 import type { TransportResponse } from './transport';
 
@@ -33,7 +33,16 @@ export interface PickedFile {
   name: string;
   mimeType: string;
   bytes: number;
+  /** Otherwise the phone's copy is deleted once an upload is accepted. */
+  sentRepeatedly?: boolean;
 }
+
+/** A spreadsheet is CSV or xlsx, and an attachment is PDF, JPEG or PNG. */
+export type FileKind = 'spreadsheet' | 'attachment';
+
+export type FileOutcome =
+  | { kind: 'picked'; file: PickedFile }
+  | { kind: 'cancelled' | 'unavailable' | 'wrong_format' };
 
 export type PhotoOutcome =
   | { kind: 'picked'; photo: PickedFile }
@@ -105,7 +114,10 @@ export interface Device {
   alerts: LocalAlerts;
   DatePicker: ComponentType<DatePickerProps>;
   pickPhoto(source: 'camera' | 'gallery'): Promise<PhotoOutcome>;
+  pickFile(kind: FileKind): Promise<FileOutcome>;
   upload(request: UploadRequest): Promise<TransportResponse>;
+  /** Lets the person keep or share it, and leaves no copy. Resolves to false if they cancel. */
+  saveFile(file: DownloadedFile): Promise<boolean>;
   shareText(content: TextToShare): Promise<void>;
   copyText(text: string): void;
 }

@@ -18,13 +18,20 @@ export const fakeBlobUtil = {
     async ls(folder: string): Promise<string[]> {
       return [...phoneFiles.keys()]
         .filter(path => path.startsWith(`${folder}/`))
-        .map(path => path.slice(folder.length + 1));
+        .map(path => path.slice(folder.length + 1).replace(/\/.*/, ''));
+    },
+    async stat(path: string): Promise<{ size: number }> {
+      return { size: contentsOf(path).length };
     },
     async readFile(path: string, encoding: BufferEncoding): Promise<string> {
       return contentsOf(path).toString(encoding);
     },
-    async writeFile(path: string, text: string): Promise<void> {
-      phoneFiles.set(path, Buffer.from(text));
+    async writeFile(
+      path: string,
+      text: string,
+      encoding: BufferEncoding,
+    ): Promise<void> {
+      phoneFiles.set(path, Buffer.from(text, encoding));
     },
     async slice(
       from: string,
@@ -35,7 +42,9 @@ export const fakeBlobUtil = {
       phoneFiles.set(to, contentsOf(from).subarray(start, end));
     },
     async unlink(path: string): Promise<void> {
-      phoneFiles.delete(path);
+      [...phoneFiles.keys()]
+        .filter(held => `${held}/`.startsWith(`${path}/`))
+        .forEach(held => phoneFiles.delete(held));
     },
   },
 };

@@ -11,6 +11,7 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
+  fileSaved: 'The file is ready',
   filter: 'Filter',
   hideTyped: 'Hide what is typed',
   showTyped: 'Show what is typed',

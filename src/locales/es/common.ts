@@ -13,6 +13,7 @@ export const common: typeof en = {
   delete: 'Eliminar',
   done: 'Listo',
   edit: 'Editar',
+  fileSaved: 'El archivo está listo',
   filter: 'Filtro',
   hideTyped: 'Ocultar lo escrito',
   showTyped: 'Mostrar lo escrito',
