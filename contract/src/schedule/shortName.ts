@@ -1,12 +1,13 @@
-const MIN_LETTERS = 4;
-
-/** Abbreviates the words that would break across lines: `Programación` in 8 is `Program.` */
+/**
+ * Abbreviates the words that would break across lines: `Programación` in 8 is
+ * `Program.` Numbers stay whole, since part of one names another room.
+ */
 export function shortName(name: string, lettersPerLine: number): string {
-  const room = Math.max(MIN_LETTERS, Math.floor(lettersPerLine));
+  const room = Math.floor(lettersPerLine);
   return name
     .split(' ')
     .map(word =>
-      word.length > room
+      word.length > room && !/\d/.test(word)
         ? `${word.slice(0, room - 1).replace(/(.)[aeiouáéíóú]+$/i, '$1')}.`
         : word,
     )

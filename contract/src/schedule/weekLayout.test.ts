@@ -72,6 +72,7 @@ it('uses a lane again once it is free', () => {
     at(1, 480, 600),
     at(1, 600, 720),
   ]).days;
+  expect(monday.lanes).toBe(2);
   expect(monday.blocks.map(({ lane, lanes }) => [lane, lanes])).toEqual([
     [0, 2],
     [1, 2],

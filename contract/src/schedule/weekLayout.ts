@@ -10,7 +10,8 @@ export interface Block<Time> {
 export interface WeekLayout<Time> {
   /** One after another. Each is a row: 8 runs from 08:00 to 09:00. */
   hours: number[];
-  days: { weekday: number; blocks: Block<Time>[] }[];
+  /** A day is as wide as the most `lanes` that it needs. */
+  days: { weekday: number; lanes: number; blocks: Block<Time>[] }[];
 }
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -54,12 +55,13 @@ export function layOutWeek<Time extends WeeklyTime>(
     firstHour + MIN_HOURS,
     ...times.map(({ endMin }) => Math.ceil(endMin / 60)),
   );
-  const days = WEEKDAYS.map(weekday => ({
-    weekday,
-    blocks: overlappingRuns(
+  const days = WEEKDAYS.map(weekday => {
+    const blocks = overlappingRuns(
       times.filter(time => time.weekday === weekday),
-    ).flatMap(inLanes),
-  }));
+    ).flatMap(inLanes);
+    const lanes = Math.max(1, ...blocks.map(block => block.lanes));
+    return { weekday, lanes, blocks };
+  });
   return {
     hours: Array.from(
       { length: lastHour - firstHour },

@@ -17,7 +17,7 @@ interface Props {
 }
 
 const LINE_HEIGHT = 14;
-const LETTER_WIDTH = 6.4;
+const LETTER_WIDTH = 6.1;
 const FRAME = 8;
 
 /** Its text ignores the phone's text size, which the list view follows. */

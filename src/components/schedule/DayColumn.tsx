@@ -28,7 +28,7 @@ const percent = (share: number): `${number}%` => `${share * 100}%`;
 /** Places everything in percent, so a pinch resizes the grid without a render. */
 export function DayColumn({
   week: { hours, now },
-  day: { weekday, blocks },
+  day: { weekday, blocks, lanes: flex },
   width,
   height,
   onOpen,
@@ -41,7 +41,7 @@ export function DayColumn({
     <View
       role="group"
       aria-label={weekdayName(weekday, language)}
-      style={layout.fill}
+      style={[layout.fill, { flex }]}
     >
       <View aria-hidden style={[styles.name, isToday && styles.today]}>
         <Text

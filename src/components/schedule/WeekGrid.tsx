@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { cardSurface, layout, Text } from '..';
-import { space } from '../../config/theme';
+import { sizes, space } from '../../config/theme';
 import type { GridZoom } from '../../hooks/schedule/useGridZoom';
 import type { Week } from '../../hooks/schedule/useWeek';
 import { DAY_NAME_HEIGHT, DayColumn } from './DayColumn';
@@ -25,10 +25,15 @@ export function WeekGrid({ week, zoom, onOpen }: Props): ReactElement {
   const { live, settled, pinch } = zoom;
   const [width, setWidth] = useState(0);
   const hourCount = week.hours.length;
+  // A crowded week scrolls sideways rather than make a class too narrow to tap.
+  const laneCount = week.days.reduce((sum, day) => sum + day.lanes, 0);
+  const laneWidth = Math.max(width / laneCount, sizes.target);
   const liveHeight = useAnimatedStyle(() => ({
     height: DAY_NAME_HEIGHT + hourCount * hourHeightAt(live.get()) + space.md,
   }));
-  const liveWidth = useAnimatedStyle(() => ({ width: width * live.get() }));
+  const liveWidth = useAnimatedStyle(() => ({
+    width: laneCount * laneWidth * live.get(),
+  }));
 
   // Days widen around today, or around wherever the person has scrolled since.
   const days = useRef<ScrollView>(null);
@@ -74,7 +79,7 @@ export function WeekGrid({ week, zoom, onOpen }: Props): ReactElement {
                 key={day.weekday}
                 week={week}
                 day={day}
-                width={(width * settled) / week.days.length}
+                width={day.lanes * laneWidth * settled}
                 height={hourCount * hourHeightAt(settled)}
                 onOpen={onOpen}
               />
@@ -89,9 +94,9 @@ export function WeekGrid({ week, zoom, onOpen }: Props): ReactElement {
 const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
-    paddingRight: space.xs,
+    paddingRight: 2,
     paddingBottom: space.md,
   },
   // Raised by half a line, so that each hour stands beside its rule.
-  hours: { width: 26, paddingTop: DAY_NAME_HEIGHT, top: -9 },
+  hours: { width: 24, paddingTop: DAY_NAME_HEIGHT, top: -9 },
 });
