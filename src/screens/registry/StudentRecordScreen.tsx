@@ -34,6 +34,11 @@ export function StudentRecordScreen({ id }: { id: string }): ReactElement {
               label={t('registry.students.person')}
               onPress={() => navigate('Person', { id: record.userId })}
             />
+            <ListRow
+              icon="description"
+              label={t('transcript.title')}
+              onPress={() => navigate('StudentTranscript', { id })}
+            />
           </Card>
         </Screen>
       )}
