@@ -19,25 +19,31 @@ export function ClassSheet({
   const teaches =
     section.teacherId === me.id ||
     section.coTeachers.some(({ id }) => id === me.id);
+  const openGrades = (): void => {
+    onClose();
+    if (teaches) {
+      navigate('GradeBook', { id: section.id });
+    } else {
+      navigate('MyGrades', { termId: section.termId });
+    }
+  };
 
   return (
     <Sheet title={section.courseName} onClose={onClose}>
       <Stack gap="sm">
         <Text variant="label">
-          {`${section.courseCode} · ${t('schedule.groupNamed', { label: section.groupLabel })}`}
+          {t('offer.codeAndGroup', {
+            code: section.courseCode,
+            group: section.groupLabel,
+          })}
         </Text>
         <SectionRows section={section} />
       </Stack>
-      {!teaches && (
-        <Button
-          icon="grading"
-          label={t('transcript.grades.title')}
-          onPress={() => {
-            onClose();
-            navigate('MyGrades', { termId: section.termId });
-          }}
-        />
-      )}
+      <Button
+        icon="grading"
+        label={t(teaches ? 'grades.book.title' : 'transcript.grades.title')}
+        onPress={openGrades}
+      />
     </Sheet>
   );
 }

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '..';
 import { useAccount } from '../../hooks/accounts/useAccount';
-import { useShell } from '../../hooks/useShell';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 export function EmptySchedule(): ReactElement {
   const { t } = useTranslation();
-  const { openLink } = useShell();
+  const { navigate } = useAppNavigation();
   return useAccount().activeRole === 'teacher' ? (
     <EmptyState icon="calendar-month" message={t('schedule.empty.teacher')} />
   ) : (
@@ -15,7 +15,7 @@ export function EmptySchedule(): ReactElement {
       message={t('schedule.empty.student')}
       action={{
         label: t('schedule.seeOffer'),
-        onPress: () => openLink('/enrollment'),
+        onPress: () => navigate('Enrollment'),
       }}
     />
   );

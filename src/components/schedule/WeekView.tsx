@@ -79,7 +79,10 @@ export function WeekView({
             <ListRow
               key={section.id}
               label={section.courseName}
-              detail={t('schedule.groupNamed', { label: section.groupLabel })}
+              detail={t('offer.codeAndGroup', {
+                code: section.courseCode,
+                group: section.groupLabel,
+              })}
               onPress={() => open(section)}
             />
           ))}

@@ -52,7 +52,10 @@ export function CourseGradesCard({
   return (
     <Card
       title={courseName}
-      subtitle={`${courseCode} · ${t('schedule.groupNamed', { label: groupLabel })}`}
+      subtitle={t('offer.codeAndGroup', {
+        code: courseCode,
+        group: groupLabel,
+      })}
       badge={result ? verdictBadge(result.passed, t) : undefined}
     >
       {assessments.length === 0 && (

@@ -1,11 +1,10 @@
 export const transcript = {
   title: 'Transcript',
+  ofProgram: 'Transcripts',
   average: 'Average',
   cumulativeAverage: 'Cumulative average',
   earnedCredits: 'Credits earned',
   earnedCreditsShort: 'Credits earned',
-  credits_one: '{{count}} credit',
-  credits_other: '{{count}} credits',
   passed: 'Passed',
   failed: 'Failed',
   external: 'Transferred or earlier result',
@@ -15,6 +14,8 @@ export const transcript = {
       'A course shows here once its teacher submits the final grades. Until then, follow it in My grades.',
     unrecorded:
       'No results are recorded for you. If some are missing, ask the registrar.',
+    program:
+      'The students of your programs show here once the registrar makes their records.',
     staff:
       'Results show here once teachers submit them or the registrar records them.',
   },

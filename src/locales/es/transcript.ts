@@ -2,12 +2,11 @@ import type { transcript as en } from '../en/transcript';
 
 export const transcript: typeof en = {
   title: 'Historia académica',
+  ofProgram: 'Historias académicas',
   average: 'Promedio',
   cumulativeAverage: 'Promedio acumulado',
   earnedCredits: 'Créditos aprobados',
   earnedCreditsShort: 'Créditos',
-  credits_one: '{{count}} crédito',
-  credits_other: '{{count}} créditos',
   passed: 'Aprobada',
   failed: 'Reprobada',
   external: 'Homologada o anterior',
@@ -17,6 +16,8 @@ export const transcript: typeof en = {
       'Cada asignatura aparece aquí cuando su docente entrega las notas finales. Mientras tanto, síguela en Mis notas.',
     unrecorded:
       'No tienes resultados registrados. Si falta alguno, consulta a Registro Académico.',
+    program:
+      'Verás aquí a los estudiantes de tus programas cuando Registro Académico los vincule.',
     staff:
       'Los resultados aparecen aquí cuando los docentes los entregan o Registro Académico los registra.',
   },

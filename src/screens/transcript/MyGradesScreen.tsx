@@ -4,11 +4,11 @@ import { ListScreen } from '../../components';
 import { TermChips } from '../../components/registry/TermChips';
 import { CourseGradesCard } from '../../components/transcript/CourseGradesCard';
 import { useMyGrades } from '../../hooks/transcript/useMyGrades';
-import { useShell } from '../../hooks/useShell';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 export function MyGradesScreen({ termId }: { termId?: string }): ReactElement {
   const { t } = useTranslation();
-  const { openLink } = useShell();
+  const { navigate } = useAppNavigation();
   const { choice, courses } = useMyGrades(termId);
   const { term } = choice;
   return (
@@ -21,7 +21,7 @@ export function MyGradesScreen({ termId }: { termId?: string }): ReactElement {
         message: t('transcript.grades.empty'),
         action: {
           label: t('schedule.seeOffer'),
-          onPress: () => openLink('/enrollment'),
+          onPress: () => navigate('Enrollment'),
         },
       }}
     >

@@ -1,5 +1,6 @@
 import type { ScreenTable } from '../../types/screens';
 import { MyGradesScreen } from './MyGradesScreen';
+import { ProgramTranscriptsScreen } from './ProgramTranscriptsScreen';
 import { StudentTranscriptScreen, TranscriptScreen } from './TranscriptScreen';
 
 export const transcriptScreens = {
@@ -20,6 +21,14 @@ export const transcriptScreens = {
     link: '/transcript',
     menu: 'studies',
     shortcut: true,
+  },
+  ProgramTranscripts: {
+    component: ProgramTranscriptsScreen,
+    title: 'transcript.ofProgram',
+    icon: 'description',
+    roles: ['director'],
+    link: '/transcripts',
+    menu: 'program',
   },
   StudentTranscript: {
     component: StudentTranscriptScreen,

@@ -27,5 +27,5 @@ export function resultFacts(
   { courseCode, credits }: TranscriptResult,
   t: TFunction,
 ): string {
-  return `${courseCode} · ${t('transcript.credits', { count: credits })}`;
+  return `${courseCode} · ${t('plans.credits', { count: credits })}`;
 }
