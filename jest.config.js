@@ -5,6 +5,7 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['<rootDir>/test/screens/setup.js'],
       testMatch: [
         '<rootDir>/{src,test/screens,dev/phone,dev/push}/**/*.test.{ts,tsx}',
       ],

@@ -3,22 +3,31 @@ import type { Database } from '../../server/src/platform/database/connections';
 export const daysFromToday = days =>
   new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10);
 
-/** Records that a test starts from, written straight to the tables. Triggers still run. */
-export function givenRecords(owner: Database, signedIn) {
-  let serial = 0;
-  const insert = (table, values) =>
+export const tablesOf = (owner: Database) => ({
+  insert: (table, values) =>
     owner
       .insertInto(table)
       .values(values)
       .returningAll()
-      .executeTakeFirstOrThrow();
-  const setStatus = (table, { id }, status) =>
+      .executeTakeFirstOrThrow(),
+  find: (table, id) =>
+    owner
+      .selectFrom(table)
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(),
+  setStatus: (table, { id }, status) =>
     owner
       .updateTable(table)
       .set({ status })
       .where('id', '=', id)
       .returningAll()
-      .executeTakeFirstOrThrow();
+      .executeTakeFirstOrThrow(),
+});
+
+/** Records that a test starts from, written straight to the tables. Triggers still run. */
+export function givenRecords({ insert, find, setStatus }, signedIn) {
+  let serial = 0;
 
   const given = {
     /** Signed in, with `api` and `sql` acting as them. */
@@ -125,10 +134,7 @@ export function givenRecords(owner: Database, signedIn) {
         courseId: course.id,
         courseCode: course.code,
         courseName: course.name,
-        programId: owner
-          .selectFrom('studyPlans')
-          .select('programId')
-          .where('id', '=', course.planId),
+        programId: (await find('studyPlans', course.planId)).programId,
         termId: term.id,
         groupLabel: String(++serial),
         capacity: 30,
@@ -149,6 +155,14 @@ export function givenRecords(owner: Database, signedIn) {
         sectionId: section.id,
         termId: section.termId,
         courseCode: section.courseCode,
+      }),
+
+    assessment: (section, name, weight) =>
+      insert('assessments', {
+        sectionId: section.id,
+        position: ++serial,
+        name,
+        weight,
       }),
 
     result: (student, course, term, finalScore) =>

@@ -13,7 +13,7 @@ import {
 } from '../../server/src/platform/database/connections';
 import { sha256 } from '../../server/src/platform/secrets';
 import { startServer } from '../../server/src/startServer';
-import { givenRecords } from './given';
+import { givenRecords, tablesOf } from './given';
 
 /** Also fails on a reply that lacks a field of the contract, or leaks one beyond it. */
 export function checkedApi(send) {
@@ -80,7 +80,7 @@ export async function startWorld() {
     apiWith,
     signedIn,
     anonymous: { api: apiWith(undefined), sql: sqlWith(undefined) },
-    given: givenRecords(owner, signedIn),
+    given: givenRecords(tablesOf(owner), signedIn),
     lastCode: email =>
       /\d{6}/.exec(mailbox.mails.find(mail => mail.to === email).text)[0],
     async stop() {

@@ -1,7 +1,15 @@
 import { termWindows } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, RecordScreen, Screen, Stack } from '../../components';
+import {
+  Button,
+  Card,
+  ListRow,
+  RecordScreen,
+  Screen,
+  Stack,
+} from '../../components';
+import { UnsubmittedNote } from '../../components/grades/UnsubmittedNote';
 import { HistoryAction } from '../../components/history/HistoryAction';
 import { TermCard } from '../../components/registry/TermCard';
 import { WindowSwitch } from '../../components/registry/WindowSwitch';
@@ -28,9 +36,24 @@ export function TermScreen({ id }: { id: string }): ReactElement {
           <Card title={t('registry.terms.windows')}>
             <Stack>
               {termWindows.map(window => (
-                <WindowSwitch key={window} term={term} window={window} />
+                <WindowSwitch
+                  key={window}
+                  term={term}
+                  window={window}
+                  beforeClosing={
+                    window === 'gradesOpen' && <UnsubmittedNote termId={id} />
+                  }
+                />
               ))}
             </Stack>
+          </Card>
+          <Card>
+            <ListRow
+              icon="grading"
+              label={t('grades.submissions.title')}
+              onPress={() => navigate('GradeSubmissions', { termId: id })}
+            />
+            <UnsubmittedNote termId={id} />
           </Card>
         </Screen>
       )}
