@@ -59,4 +59,8 @@ export const requestReasons = {
     en: 'Something went wrong on the server. Try again',
     es: 'Algo falló en el servidor. Inténtalo de nuevo',
   }),
+  unavailable: defineReason<{ retryAfter: number }>(503, {
+    en: 'The server is busy. Try again in a few seconds',
+    es: 'El servidor está ocupado. Inténtalo de nuevo en unos segundos',
+  }),
 };

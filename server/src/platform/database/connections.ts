@@ -1,5 +1,12 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
-import { Pool, TypeOverrides, types, type PoolConfig } from 'pg';
+import {
+  DatabaseError,
+  Pool,
+  TypeOverrides,
+  types,
+  type PoolConfig,
+  type QueryConfig,
+} from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
 import { keyedHash } from '../secrets';
 import type { Settings } from '../settings';
@@ -48,6 +55,40 @@ export function openPool(
   pool.on('connect', client => client.on('error', onError));
   pool.on('error', onError);
   return pool;
+}
+
+// A broken connection, none to spare, or a server that is stopping or starting.
+const UNREACHABLE_STATES = /^(08(?!P01)|53300|57P0)/;
+const NETWORK_CODES =
+  /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/;
+// The driver's own errors have no code.
+const DRIVER_MESSAGES =
+  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+
+/** Whether a query failed for want of a connection, so that it may work a moment later. */
+export function isUnreachable(error: NodeJS.ErrnoException): boolean {
+  const { code = '', message, syscall } = error;
+  return error instanceof DatabaseError
+    ? UNREACHABLE_STATES.test(code)
+    : syscall === 'connect' ||
+        NETWORK_CODES.test(code) ||
+        DRIVER_MESSAGES.test(message);
+}
+
+/** `pool.query` would close the connection, with all its cached plans, at every refusal. */
+export async function runStatement<Row extends object>(
+  pool: Pool,
+  statement: QueryConfig,
+): Promise<Row[]> {
+  const client = await pool.connect();
+  try {
+    const { rows } = await client.query<Row>(statement);
+    client.release();
+    return rows;
+  } catch (error) {
+    client.release(isUnreachable(error as Error));
+    throw error;
+  }
 }
 
 export function queryBuilder(pool: Pool): Database {

@@ -1,35 +1,25 @@
 import { toProblem } from '@aulario/contract';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { version } from '../../../package.json';
+import { isUnreachable } from '../database/connections';
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
 import { reasonsOf } from './errors';
 import { languageOf } from './language';
+import { loggingOptions } from './logging';
 
 export async function createHttpServer(
   settings: Settings,
 ): Promise<FastifyInstance> {
   const app = fastify({
     trustProxy: settings.TRUST_PROXY ?? false,
-    logger: {
-      level: settings.LOG_LEVEL,
-      // Addresses, query strings and a database error's detail hold personal data.
-      serializers: {
-        req: request => ({
-          method: request.method,
-          route: request.routeOptions.url,
-        }),
-        err: error => ({
-          type: error.name,
-          message: error.message,
-          stack: error.stack ?? '',
-        }),
-      },
-    },
+    // A request that has already reached a closing server is served like any other.
+    return503OnClosing: false,
+    ...loggingOptions(settings),
   });
 
   // Schemas are given to Fastify for OpenAPI alone: a route checks its input
@@ -50,7 +40,7 @@ export async function createHttpServer(
   });
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     const reasons = reasonsOf(error);
-    if (!reasons) {
+    if (!reasons || isUnreachable(error)) {
       request.log.error(error);
     }
     const problem = toProblem(
@@ -72,7 +62,22 @@ export async function createHttpServer(
     done();
   });
 
-  await app.register(helmet);
+  // Helmet's Fastify plugin would build this anew for each request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
+
+  // A connection that is kept alive after its last reply would hold up the exit.
+  app.addHook('preClose', done => {
+    const sweep = setInterval(
+      () => app.server.closeIdleConnections(),
+      100,
+    ).unref();
+    app.server.once('close', () => clearInterval(sweep));
+    done();
+  });
+
   await app.register(multipart);
   await app.register(swagger, {
     transform: jsonSchemaTransform,

@@ -1,7 +1,10 @@
 import { isReasonCode, type Reason } from '@aulario/contract';
 import { NoResultError } from 'kysely';
 import { DatabaseError } from 'pg';
+import { isUnreachable } from '../database/connections';
 import { Refusal } from '../refusal';
+
+export const UNAVAILABLE = { code: 'unavailable', retryAfter: 2 } as const;
 
 const RAISED_BY_A_RULE = 'AU001';
 
@@ -38,6 +41,9 @@ export function reasonsOf(
   }
   if (error instanceof NoResultError) {
     return [{ code: 'not_found' }];
+  }
+  if (isUnreachable(error)) {
+    return [UNAVAILABLE];
   }
   if (error instanceof DatabaseError) {
     return databaseReasons(error);

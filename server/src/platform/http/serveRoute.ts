@@ -1,7 +1,7 @@
 import { isDownload, validate, type Route } from '@aulario/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Pool } from 'pg';
-import type { Database } from '../database/connections';
+import { runStatement, type Database } from '../database/connections';
 import { rowsOfFunction } from '../database/functions';
 import { Refusal } from '../refusal';
 import { sha256 } from '../secrets';
@@ -56,7 +56,7 @@ function sqlResponder(
     const credentials = credentialsOf(route, request);
     const args = call.args(inputOf(route, request));
     const placeholders = args.map((_arg, index) => `$${index + 3}`).join(', ');
-    const { rows } = await pool.query<{ reply: string | null }>({
+    const rows = await runStatement<{ reply: string | null }>(pool, {
       name: `${route.method} ${route.path}`,
       text: `select app.${call.sqlFunction}(${placeholders})::text as reply from app.authenticate($1, $2)`,
       values: [...credentials, ...args],
