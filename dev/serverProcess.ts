@@ -23,7 +23,7 @@ async function freePort(): Promise<number> {
   return port;
 }
 
-const ENTRY = join(__dirname, '../server/src/commands/start.ts');
+const COMMANDS = join(__dirname, '../server/src/commands');
 
 async function family(
   rootPid?: number,
@@ -34,7 +34,7 @@ async function family(
   ]);
   return stdout
     .split('\n')
-    .filter(line => line.includes(ENTRY))
+    .filter(line => line.includes(COMMANDS))
     .map(line => line.trim().split(/\s+/).map(Number))
     .filter(([pid, parent]) => pid === rootPid || parent === rootPid)
     .map(([pid = 0, , kilobytes = 0]) => ({
@@ -52,11 +52,15 @@ export async function spawnServer(
   const variables = Object.entries({ ...settings, PORT: port }).map(
     ([name, value]) => [name, String(value)],
   );
-  const child = spawn(process.execPath, ['--import', 'tsx', ENTRY], {
-    cwd: join(__dirname, '../server'),
-    env: { ...process.env, ...Object.fromEntries(variables) },
-    stdio: ['ignore', log ?? 'ignore', 'inherit'],
-  });
+  const child = spawn(
+    process.execPath,
+    ['--import', 'tsx', join(COMMANDS, 'start.ts')],
+    {
+      cwd: join(__dirname, '../server'),
+      env: { ...process.env, ...Object.fromEntries(variables) },
+      stdio: ['ignore', log ?? 'ignore', 'inherit'],
+    },
+  );
   const exited = once(child, 'exit');
   const url = `http://127.0.0.1:${port}`;
   const isHealthy = (): Promise<boolean> =>

@@ -7,6 +7,7 @@ import {
   queryBuilder,
   requestLogin,
 } from './platform/database/connections';
+import { shedExcessLoad } from './platform/http/capacity';
 import { createHttpServer } from './platform/http/createHttpServer';
 import { serveRoute, type AnyHandler } from './platform/http/serveRoute';
 import { startJobs } from './platform/jobs';
@@ -22,7 +23,10 @@ export interface RunningServer {
 const JOB_CONNECTIONS = 3;
 
 /** Serves the API and runs background jobs, on a database that is already prepared. */
-export async function startServer(settings: Settings): Promise<RunningServer> {
+export async function startServer(
+  settings: Settings,
+  { runsJobs = true } = {},
+): Promise<RunningServer> {
   const app = await createHttpServer(settings);
   const warn = (error: Error): void => app.log.warn(error);
   const pool = openPool(
@@ -35,6 +39,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   );
   const mailer = createMailer(settings);
   const services = { settings, mailer, pool, db: queryBuilder(pool) };
+  shedExcessLoad(app, pool, settings.MAX_WAITING_REQUESTS);
 
   const byArea = handlers as Record<string, Record<string, unknown>>;
   for (const [area, areaRoutes] of Object.entries<Routes>(routes)) {
@@ -48,16 +53,18 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   }
 
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
-  const runner = await startJobs(jobs, {
-    settings,
-    mailer,
-    pool: jobPool,
-    log: app.log,
-  });
+  const runner = runsJobs
+    ? await startJobs(jobs, {
+        settings,
+        mailer,
+        pool: jobPool,
+        log: app.log,
+      })
+    : undefined;
   return {
     url,
     stop: async () => {
-      await Promise.all([app.close(), runner.stop()]);
+      await Promise.all([app.close(), runner?.stop()]);
       await Promise.all([pool.end(), jobPool.end()]);
     },
   };

@@ -1,12 +1,9 @@
+import { join } from 'node:path';
 import { prepareDatabase } from '../platform/database/prepare';
-import { startServer } from '../startServer';
+import { superviseWorkers } from '../platform/processes';
 import { runCommand } from './runCommand';
 
 runCommand(async settings => {
   await prepareDatabase(settings);
-  const server = await startServer(settings);
-  await new Promise(resolve =>
-    process.once('SIGINT', resolve).once('SIGTERM', resolve),
-  );
-  await server.stop();
+  await superviseWorkers(join(__dirname, 'worker.ts'), settings.PROCESSES);
 });

@@ -1,4 +1,7 @@
+import { availableParallelism } from 'node:os';
 import { z } from 'zod';
+
+const count = z.coerce.number().int().min(1);
 
 const settingsSchema = z.object({
   DATABASE_URL: z.url({
@@ -26,7 +29,10 @@ const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   TRUST_PROXY: z.string().optional(),
   DATABASE_REQUEST_ROLE: z.string().max(63).optional(),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(16),
+  PROCESSES: count.default(Math.min(availableParallelism(), 8)),
+  // The processes share these two between them.
+  DATABASE_POOL_SIZE: count.default(24),
+  MAX_WAITING_REQUESTS: count.default(2000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 
