@@ -1,4 +1,5 @@
 export * from './Badge';
+export * from './BarChart';
 export * from './Button';
 export * from './Card';
 export * from './Checkbox';
@@ -21,6 +22,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './ItemList';
 export * from './Layout';
+export * from './LineChart';
 export * from './ListRow';
 export * from './ListScreen';
 export * from './Logo';
