@@ -12,6 +12,7 @@ export * from './notices';
 export * from './offer';
 export * from './people';
 export * from './plans';
+export * from './progress';
 export * from './projects';
 export * from './reasons';
 export * from './registry';

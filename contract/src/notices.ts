@@ -5,6 +5,7 @@ import { gradesNotices } from './grades/notices';
 import { legalNotices } from './legal/notices';
 import { offerNotices } from './offer/notices';
 import { peopleNotices } from './people/notices';
+import { progressNotices } from './progress/notices';
 import { projectsNotices } from './projects/notices';
 import { registryNotices } from './registry/notices';
 import { remindersNotices } from './reminders/notices';
@@ -16,6 +17,7 @@ export const notices = {
   ...legalNotices,
   ...offerNotices,
   ...peopleNotices,
+  ...progressNotices,
   ...projectsNotices,
   ...registryNotices,
   ...remindersNotices,

@@ -16,6 +16,7 @@ import { legalReasons } from './legal/reasons';
 import { offerReasons } from './offer/reasons';
 import { peopleReasons } from './people/reasons';
 import { plansReasons } from './plans/reasons';
+import { progressReasons } from './progress/reasons';
 import { projectsReasons } from './projects/reasons';
 import { registryReasons } from './registry/reasons';
 import { remindersReasons } from './reminders/reasons';
@@ -32,6 +33,7 @@ export const reasons = {
   ...offerReasons,
   ...peopleReasons,
   ...plansReasons,
+  ...progressReasons,
   ...projectsReasons,
   ...registryReasons,
   ...remindersReasons,

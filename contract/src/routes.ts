@@ -9,6 +9,7 @@ import { legalRoutes } from './legal/routes';
 import { offerRoutes } from './offer/routes';
 import { peopleRoutes } from './people/routes';
 import { plansRoutes } from './plans/routes';
+import { progressRoutes } from './progress/routes';
 import { projectsRoutes } from './projects/routes';
 import { registryRoutes } from './registry/routes';
 import { bindRoutes, type Calls, type Send } from './core';
@@ -29,6 +30,7 @@ export const routes = {
   offer: offerRoutes,
   people: peopleRoutes,
   plans: plansRoutes,
+  progress: progressRoutes,
   projects: projectsRoutes,
   registry: registryRoutes,
   reminders: remindersRoutes,

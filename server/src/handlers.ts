@@ -10,6 +10,7 @@ import { legalHandlers } from './legal/handlers';
 import { offerHandlers } from './offer/handlers';
 import { peopleHandlers } from './people/handlers';
 import { plansHandlers } from './plans/handlers';
+import { progressHandlers } from './progress/handlers';
 import { projectsHandlers } from './projects/handlers';
 import { registryHandlers } from './registry/handlers';
 import { remindersHandlers } from './reminders/handlers';
@@ -32,6 +33,7 @@ export const handlers: { [Area in keyof Areas]: Handlers<Areas[Area]> } = {
   offer: offerHandlers,
   people: peopleHandlers,
   plans: plansHandlers,
+  progress: progressHandlers,
   projects: projectsHandlers,
   registry: registryHandlers,
   reminders: remindersHandlers,

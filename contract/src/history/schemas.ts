@@ -3,6 +3,7 @@ import { id, instant, pageQuery } from '../core';
 import { flowSubjects, flowTable } from '../flowTable';
 
 const subjectsWithoutFlow = [
+  'equivalence',
   'institution',
   'plan',
   'program',

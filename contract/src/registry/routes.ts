@@ -176,7 +176,7 @@ export const registryRoutes = {
   updateStudentRecord: {
     method: 'PATCH',
     path: '/student-records/:id',
-    summary: "Change a student's code or status",
+    summary: "Change a student's code",
     access: ['registrar'],
     params: byId,
     body: studentRecordChange,

@@ -112,7 +112,7 @@ export const newStudentRecord = z.object({
 });
 
 export const studentRecordChange = z
-  .object({ studentCode: shortCode, status: studentStatus })
+  .object({ studentCode: shortCode })
   .partial();
 
 export const studentRecord = z.object({

@@ -17,6 +17,30 @@ begin
   ), ',');
 end $$;
 
+-- What a course still asks of a student, as members of a JSON array. Null when it asks nothing.
+-- It returns a table of one row, since only then does the planner fold it into its caller.
+create function internal.requisite_reasons(
+  p_record_id uuid, p_course_id uuid, p_course_name text, p_min_credits int, p_passed text[], p_taking text[]
+) returns table (reasons text)
+language sql stable as $$
+  select nullif(array_to_string(
+    case when p_min_credits > 0 and p_min_credits > (select internal.earned_credits(p_record_id))
+      then json_build_object(
+        'code', 'missing_prereq', 'course', p_course_name,
+        'minCredits', p_min_credits, 'earnedCredits', (select internal.earned_credits(p_record_id))
+      )::text end
+    || array(
+      select internal.course_reason(
+        case q.kind when 'pre' then 'missing_prereq' else 'missing_coreq' end, required.name
+      )
+      from requisites q join courses required on required.id = q.required_course_id
+      where q.course_id = p_course_id and required.code <> all (p_passed)
+        and (q.kind = 'pre' or required.code <> all (p_taking))
+      order by q.kind, required.code
+    ), ','
+  ), '')
+$$;
+
 -- The one enrollment check. For each section of a term it gives the seat that the student holds there,
 -- or else every reason that refuses them, the main one first, as the text of a JSON array.
 --
@@ -31,7 +55,10 @@ language sql stable as $$
   ),
   student as materialized (
     select array(select code from internal.passed_codes(p_record.id)) as passed,
-      array(select course_code from held) as taking,
+      array(
+        select code
+        from (select array_agg(course_code) as codes from held) own, internal.counted_as(own.codes)
+      ) as taking,
       array(select section_id from held) as section_ids,
       array(select t from slots t where section_id = any (array(select section_id from held))) as timetable
   )
@@ -51,20 +78,11 @@ language sql stable as $$
         then internal.course_reason('already_passed', s.course_name) end,
       case when s.enrolled >= s.capacity
         then internal.course_reason('full', s.course_name) end,
-      case when c.min_credits > 0 and c.min_credits > (select internal.earned_credits(p_record.id))
-        then json_build_object(
-          'code', 'missing_prereq', 'course', s.course_name,
-          'minCredits', c.min_credits, 'earnedCredits', (select internal.earned_credits(p_record.id))
-        ) end,
-      nullif(array_to_string(array(
-        select internal.course_reason(
-          case q.kind when 'pre' then 'missing_prereq' else 'missing_coreq' end, required.name
+      (
+        select reasons from internal.requisite_reasons(
+          p_record.id, c.id, s.course_name, c.min_credits, student.passed, student.taking
         )
-        from requisites q join courses required on required.id = q.required_course_id
-        where q.course_id = c.id and required.code <> all (student.passed)
-          and (q.kind = 'pre' or required.code <> all (student.taking))
-        order by q.kind, required.code
-      ), ','), ''),
+      ),
       internal.clash_reasons(nullif(array(
         select busy
         from slots wanted join unnest(student.timetable) busy on internal.slots_overlap(wanted, busy)

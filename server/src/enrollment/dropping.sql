@@ -10,7 +10,7 @@ language sql stable as $$
     join requisites q on q.course_id = c.id and q.kind = 'co'
     join courses required on required.id = q.required_course_id
     where c.plan_id = (select plan_id from student_records where id = e.record_id) and c.code = e.course_code
-      and required.code = p_course_code
+      and required.code in (select code from internal.counted_as(array[p_course_code]))
       and not exists (select from internal.passed_codes(e.record_id) p where p.code = required.code)
     limit 1
   ) needing

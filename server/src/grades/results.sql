@@ -77,7 +77,11 @@ language sql stable as $$
       c.min_credits > (select internal.earned_credits(p_result.record_id))
       or exists (
         select from requisites q join courses required on required.id = q.required_course_id
-        where q.course_id = c.id and required.code = p_result.course_code
+        where q.course_id = c.id
+          and required.code in (
+            select code from internal.counted_as(array[p_result.course_code])
+            except select code from internal.passed_codes(p_result.record_id)
+          )
           -- A corequisite taken in the same term needed no pass.
           and (q.kind = 'pre' or e.term_id <> p_result.term_id)
       )
@@ -85,3 +89,25 @@ language sql stable as $$
     order by c.name
   )
 $$;
+
+-- Takes a result as it was before a change, and returns the changes to log. Nothing that relied
+-- on a lost pass is undone here: the registrar is told, and decides.
+create function internal.flag_lost_pass(p_record student_records, p_old course_results) returns jsonb
+language plpgsql as $$
+declare
+  v_lost_pass boolean := p_old.passed
+    and p_old.course_code not in (select code from internal.passed_codes(p_record.id));
+  v_dependents text[] := case when v_lost_pass then internal.relying_on(p_old) else '{}' end;
+begin
+  if v_dependents <> '{}' or v_lost_pass and p_record.status = 'graduated' then
+    perform internal.notify(internal.holders_of('registrar'), 'pass_reversed', jsonb_build_object(
+      'recordId', p_record.id, 'student', full_name, 'course', p_old.course_name,
+      'dependents', v_dependents, 'graduated', p_record.status = 'graduated'
+    ), p_by_mail => true)
+    from users where id = p_record.user_id;
+  end if;
+  return to_jsonb(array(
+    select jsonb_build_object('field', 'dependents', 'old', null, 'new', v_dependents)
+    where v_dependents <> '{}'
+  ));
+end $$;

@@ -4,36 +4,22 @@ create trigger keep_submitted after update of score or delete on grades
 create trigger keep_submitted before delete on course_results
   for each row when (old.enrollment_id is not null) execute function internal.refuse_change('grades_locked');
 
--- Nothing that relied on a lost pass is undone here: the registrar decides.
 create function internal.follow_corrected_result() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   v_record student_records := (select r from student_records r where id = new.record_id);
-  v_lost_pass boolean := old.passed
-    and new.course_code not in (select code from internal.passed_codes(new.record_id));
-  v_dependents text[] := case when v_lost_pass then internal.relying_on(new) else '{}' end;
   v_changes jsonb := jsonb_build_array(jsonb_build_object(
     'field', 'finalScore', 'about', new.course_name, 'old', old.final_score, 'new', new.final_score
-  ));
+  )) || internal.flag_lost_pass(v_record, old);
 begin
-  if v_dependents <> '{}' then
-    v_changes := v_changes || jsonb_build_object('field', 'dependents', 'old', null, 'new', v_dependents);
-  end if;
   perform internal.log('student_record', v_record.id, v_record.student_code, v_changes, (
     select reason from grade_reopenings join enrollments e using (section_id) where e.id = new.enrollment_id
   ));
   perform internal.notify(array[v_record.user_id], 'result_corrected',
     jsonb_build_object('course', new.course_name), p_by_mail => true);
-
-  if v_dependents <> '{}' or v_lost_pass and v_record.status = 'graduated' then
-    perform internal.notify(internal.holders_of('registrar'), 'pass_reversed', jsonb_build_object(
-      'recordId', v_record.id, 'student', full_name, 'course', new.course_name,
-      'dependents', v_dependents, 'graduated', v_record.status = 'graduated'
-    ), p_by_mail => true)
-    from users where id = v_record.user_id;
-  end if;
   return null;
 end $$;
 
 create trigger corrected after update of final_score on course_results
-  for each row when (new.final_score <> old.final_score) execute function internal.follow_corrected_result();
+  for each row when (new.final_score <> old.final_score and new.enrollment_id is not null)
+  execute function internal.follow_corrected_result();

@@ -19,7 +19,7 @@ grant select, insert (name, capacity), update (name, capacity) on rooms to :requ
 create policy read on rooms for select using ((select app.caller_id()) is not null);
 create policy manage on rooms using ((select app.has_role('registrar')));
 
-grant select, update (student_code, status) on student_records to :requests;
+grant select, update (student_code) on student_records to :requests;
 create policy read on student_records for select
   using (user_id = (select app.caller_id()) or program_id in (select app.directed_programs()));
 create policy manage on student_records using ((select app.has_role('registrar')));

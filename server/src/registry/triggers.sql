@@ -43,5 +43,6 @@ create trigger log after insert or update on terms
   );
 create trigger log after insert or update on rooms
   for each row execute function internal.log_fields('room', 'name', 'name', 'capacity');
-create trigger log after insert or update on student_records
+-- A later change of status is logged with its reason, by internal.set_student_status.
+create trigger log after insert or update of student_code on student_records
   for each row execute function internal.log_fields('student_record', 'student_code', 'student_code', 'status');

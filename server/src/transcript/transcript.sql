@@ -3,18 +3,6 @@ create function internal.average_json(p_points numeric, p_credits numeric) retur
 language sql stable
 return coalesce(round(p_points / nullif(p_credits, 0), 2)::text, 'null');
 
--- A course that was passed twice counts once.
-create function internal.earned_credits(p_record_id uuid) returns int
-language plpgsql stable as $$
-begin
-  return (
-    select coalesce(sum(credits), 0) from (
-      select max(credits) as credits from course_results
-      where record_id = p_record_id and passed group by course_code
-    ) passed
-  );
-end $$;
-
 -- Written as text, because json_build_object works out the types of its arguments anew for each result.
 create function internal.result_json(
   p_code text, p_name text, p_credits int, p_score numeric, p_passed boolean, p_external boolean

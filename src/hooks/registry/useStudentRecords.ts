@@ -50,11 +50,10 @@ export function useMatriculationForm({
 export function useStudentRecordForm({
   id,
   studentCode,
-  status,
 }: StudentRecord): ApiForm<z.input<typeof studentRecordChange>> {
   return useApiForm({
     schema: studentRecordChange,
-    initial: { studentCode, status },
+    initial: { studentCode },
     save: (body, call) => call(updateStudentRecord, { params: { id }, body }),
     success: useTranslation().t('registry.students.saved'),
     onDone: useAppNavigation().goBack,

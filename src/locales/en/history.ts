@@ -5,6 +5,7 @@ export const history = {
   empty: 'Each change is listed here, with who made it and when.',
   showMore: 'Show {{count}} more',
   subjects: {
+    equivalence: 'Equivalence',
     institution: 'Institution',
     plan: 'Study plan',
     program: 'Program',

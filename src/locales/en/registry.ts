@@ -75,7 +75,6 @@ export const registry = {
     entryTerm: 'Entry term',
     person: 'Personal details and roles',
     codeHint: 'Left blank, the next free code is given.',
-    statusHint: 'Only an active student can enroll.',
     empty: 'A record puts a person on the published plan of a program.',
     created: 'Record made, with code {{studentCode}}',
     saved: 'Record saved',

@@ -7,6 +7,7 @@ export const history: typeof en = {
   empty: 'Aquí aparece cada cambio, con quién lo hizo y cuándo.',
   showMore: 'Ver {{count}} más',
   subjects: {
+    equivalence: 'Equivalencia',
     institution: 'Institución',
     plan: 'Plan de estudios',
     program: 'Programa',

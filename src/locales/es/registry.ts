@@ -78,7 +78,6 @@ export const registry: typeof en = {
     entryTerm: 'Periodo de ingreso',
     person: 'Datos personales y roles',
     codeHint: 'Si lo dejas vacío, se asigna el siguiente código libre.',
-    statusHint: 'Solo un estudiante activo puede matricular asignaturas.',
     empty:
       'Un registro vincula a una persona con el plan publicado de un programa.',
     created: 'Registro creado, con el código {{studentCode}}',

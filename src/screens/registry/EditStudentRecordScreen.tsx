@@ -1,12 +1,7 @@
-import { studentStatus, type StudentRecord } from '@aulario/contract';
+import type { StudentRecord } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ChipsField,
-  FormScreen,
-  RecordScreen,
-  TextField,
-} from '../../components';
+import { FormScreen, RecordScreen, TextField } from '../../components';
 import {
   useStudentRecord,
   useStudentRecordForm,
@@ -19,10 +14,6 @@ function StudentRecordForm({
 }): ReactElement {
   const { t } = useTranslation();
   const form = useStudentRecordForm(record);
-  const statuses = studentStatus.options.map(value => ({
-    value,
-    label: t(`registry.log.values.status.${value}`),
-  }));
   return (
     <FormScreen form={form} context={record.fullName}>
       <TextField
@@ -31,13 +22,6 @@ function StudentRecordForm({
         label={t('registry.log.fields.studentCode')}
         autoCapitalize="characters"
         autoCorrect={false}
-      />
-      <ChipsField
-        control={form.control}
-        name="status"
-        label={t('registry.log.fields.status')}
-        hint={t('registry.students.statusHint')}
-        options={statuses}
       />
     </FormScreen>
   );
