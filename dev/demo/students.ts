@@ -1,4 +1,5 @@
 import type { StudentRecord, Term } from '@aulario/contract';
+import type { RefusedCall } from '../apiClient';
 import type { Campus, DemoProgram } from './campus';
 import type { Actor, Demo } from './demo';
 import { addPeople } from './names';
@@ -54,19 +55,30 @@ export async function enrollStudent(
   term: Term,
   wish: { semester: number; group: string; courses: number },
 ): Promise<void> {
-  for (let taken = 0; taken < wish.courses; taken++) {
-    const { items } = await api.enrollment.listSections({
-      query: { termId: term.id },
-    });
-    const open = items.filter(
-      ({ enrollment, reasons, semester }) =>
-        !enrollment && reasons.length === 0 && semester <= wish.semester,
+  const { items } = await api.enrollment.listSections({
+    query: { termId: term.id },
+  });
+  // A corequisite comes earlier in the list than the course that needs it.
+  const candidates = items
+    .filter(
+      ({ semester, reasons }) =>
+        semester <= wish.semester &&
+        reasons.every(({ code }) => code === 'missing_coreq'),
+    )
+    .sort(
+      (a, b) =>
+        Number(b.groupLabel === wish.group) -
+        Number(a.groupLabel === wish.group),
     );
-    const choice =
-      open.find(({ groupLabel }) => groupLabel === wish.group) ?? open[0];
-    if (!choice) {
-      return;
+
+  const taken = new Set<string>();
+  for (const { id: sectionId, courseCode } of candidates) {
+    if (taken.size < wish.courses && !taken.has(courseCode)) {
+      await api.enrollment.enroll({ body: { sectionId } }).then(
+        () => taken.add(courseCode),
+        (error: RefusedCall) =>
+          error.problem?.status === 409 || Promise.reject(error),
+      );
     }
-    await api.enrollment.enroll({ body: { sectionId: choice.id } });
   }
 }

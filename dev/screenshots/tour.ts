@@ -71,7 +71,7 @@ export async function* tourScreens(
     demo.samples.get(name)?.as ?? (roles === 'everyone' ? 'student' : roles[0]);
 
   for (const role of Object.keys(demo.logins) as Role[]) {
-    const { api, refreshToken } = await demo.signIn(demo.logins[role].id);
+    const { api, refreshToken } = demo.logins[role];
     await api.accounts.updateMe({ body: { language: options.locale } });
     const page = await openPhone(browser, previewUrl, {
       ...options,
