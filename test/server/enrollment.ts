@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 export const enroll = (student, section, recordId?) =>
   student.api.enrollment.enroll({ body: { sectionId: section.id, recordId } });
 
@@ -36,3 +38,19 @@ export async function givenOffer({ given }, outline, sectionFields = {}) {
 /** Changes a record behind the API's back. */
 export const change = ({ owner }, table, { id }, fields) =>
   owner.updateTable(table).set(fields).where('id', '=', id).execute();
+
+export const studentsOf = ({ given }, { plan, term }, length) =>
+  Promise.all(Array.from({ length }, () => given.student(plan, term)));
+
+/** The ids of the sections in which a student holds a seat. */
+export const seatsOf = async student =>
+  (
+    await student.sql(
+      `select section_id from enrollments where status = 'active' order by course_code`,
+    )
+  ).map(row => row.section_id);
+
+export const grantExtraSeat = ({ owner }, student, section) =>
+  sql`select internal.grant_extra_seat(${student.record.id}, ${section.id})`.execute(
+    owner,
+  );

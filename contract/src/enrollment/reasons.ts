@@ -60,6 +60,10 @@ export const enrollmentReasons = {
     es: ({ course, times }) =>
       `Cruce de horario con ${course}: ${describeTimes(times, 'es')}`,
   }),
+  different_terms: defineReason(409, {
+    en: 'These sections belong to different terms',
+    es: 'Estos grupos son de periodos distintos',
+  }),
   needed_as_coreq: defineReason<AboutCourse & { neededBy: string }>(409, {
     en: ({ course, neededBy }) =>
       `${neededBy} needs ${course} as a corequisite. Drop them together`,

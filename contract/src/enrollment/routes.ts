@@ -3,6 +3,7 @@ import {
   dropRequest,
   enrollment,
   newEnrollment,
+  newTimetable,
   offeredSection,
   recordEnrollment,
   termOfferQuery,
@@ -25,6 +26,16 @@ export const enrollmentRoutes = {
     access: ['student'],
     body: newEnrollment,
     response: enrollment,
+    status: 201,
+  },
+  enrollBatch: {
+    method: 'POST',
+    path: '/enrollments/batch',
+    summary:
+      'Take every seat of a timetable, or none. Each reason names its `sectionId`',
+    access: ['student'],
+    body: newTimetable,
+    response: page(enrollment),
     status: 201,
   },
   drop: {

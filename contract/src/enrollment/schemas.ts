@@ -23,6 +23,11 @@ export const newEnrollment = z.object({
   recordId: id.nullish(),
 });
 
+export const newTimetable = newEnrollment.pick({ recordId: true }).extend({
+  /** Of one term, in any order. */
+  sectionIds: z.array(id).min(1).max(20),
+});
+
 export const dropRequest = z.object({
   /** The registrar must give one. */
   reason: comment.nullish(),

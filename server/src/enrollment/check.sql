@@ -43,11 +43,13 @@ $$;
 
 -- The one enrollment check. For each section of a term it gives the seat that the student holds there,
 -- or else every reason that refuses them, the main one first, as the text of a JSON array.
+-- `p_alongside` are the codes of courses that are taken with these or not at all.
 --
 -- Pass plain variables: the planner then folds this into the caller's cached plan. What the student
 -- has passed and holds is read once, however many sections are asked about.
-create function internal.check_sections(p_record student_records, p_term_id uuid, p_section_ids uuid[])
-returns table (section sections, credits int, semester int, is_held boolean, reasons text)
+create function internal.check_sections(
+  p_record student_records, p_term_id uuid, p_section_ids uuid[], p_alongside text[] default '{}'
+) returns table (section sections, credits int, semester int, is_held boolean, reasons text)
 language sql stable as $$
   with held as (
     select section_id, course_code from enrollments
@@ -80,7 +82,7 @@ language sql stable as $$
         then internal.course_reason('full', s.course_name) end,
       (
         select reasons from internal.requisite_reasons(
-          p_record.id, c.id, s.course_name, c.min_credits, student.passed, student.taking
+          p_record.id, c.id, s.course_name, c.min_credits, student.passed, student.taking || p_alongside
         )
       ),
       internal.clash_reasons(nullif(array(

@@ -86,7 +86,37 @@ begin
   );
 end $$;
 
--- Dropping what is already dropped changes nothing. A registrar's own seats follow a student's rules.
+-- Starts whatever gives up these seats of one student and term, perhaps for one in `p_wanted_id`.
+create function internal.lock_seats(p_ids uuid[], p_wanted_id uuid default null) returns void
+language plpgsql as $$
+declare
+  v_section_ids uuid[] := array(select section_id from enrollments where id = any (p_ids));
+begin
+  perform internal.lock_student(student_id, term_id) from enrollments where id = p_ids[1];
+  -- Saving and submitting grades hold these rows too, so no score arrives after the check.
+  perform internal.lock_sections(v_section_ids || p_wanted_id);
+end $$;
+
+-- Drops seats of one student and term, all or none, by the registrar's rules unless told otherwise.
+-- What is already dropped stays as it is. It takes its own locks: call it holding no student or section.
+create function internal.drop_seats(p_ids uuid[], p_reason text, p_by_student boolean default false)
+returns void
+language plpgsql as $$
+begin
+  perform internal.lock_seats(p_ids);
+  perform internal.refuse_any(internal.drop_reasons(p_ids, p_by_student));
+
+  perform internal.notify(array[e.student_id], 'dropped_by_registrar', jsonb_build_object(
+    'course', s.course_name, 'reason', p_reason, 'termId', e.term_id, 'recordId', e.record_id
+  ), p_by_mail => true)
+  from enrollments e join sections s on s.id = e.section_id
+  where not p_by_student and e.id = any (p_ids) and e.status = 'active';
+
+  update enrollments set status = 'dropped', dropped_at = now(), drop_reason = p_reason
+  where id = any (p_ids) and status = 'active';
+end $$;
+
+-- A registrar's own seats follow a student's rules.
 create function app.drop_enrollment(p_id uuid, p_together uuid[], p_reason text) returns json
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
@@ -106,20 +136,6 @@ begin
     perform app.refuse('required', '{"field": "reason"}');
   end if;
 
-  perform internal.lock_student(v_seat.student_id, v_seat.term_id);
-  -- Saving and submitting grades hold these rows too, so no score arrives after the check.
-  perform from sections where id in (select section_id from enrollments where id = any (v_ids))
-  order by id for no key update;
-  perform app.refuse_all(reasons) from internal.drop_reasons(v_ids, v_by_student) reasons
-  where reasons is not null;
-
-  perform internal.notify(array[e.student_id], 'dropped_by_registrar', jsonb_build_object(
-    'course', s.course_name, 'reason', v_reason, 'termId', e.term_id, 'recordId', e.record_id
-  ), p_by_mail => true)
-  from enrollments e join sections s on s.id = e.section_id
-  where not v_by_student and e.id = any (v_ids) and e.status = 'active';
-
-  update enrollments set status = 'dropped', dropped_at = now(), drop_reason = v_reason
-  where id = any (v_ids) and status = 'active';
+  perform internal.drop_seats(v_ids, v_reason, v_by_student);
   return (select internal.enrollment_json(e) from enrollments e where id = p_id);
 end $$;

@@ -16,6 +16,12 @@ begin
   perform pg_advisory_xact_lock(hashtext('aulario.student'), uuid_hash(p_student_id));
 end $$;
 
+create function internal.lock_sections(p_ids uuid[]) returns void
+language plpgsql as $$
+begin
+  perform from sections where id = any (p_ids) order by id for no key update;
+end $$;
+
 -- Each plan is made once per connection, perhaps while a table is still empty, so none may scan one.
 create function app.enroll(p_section_id uuid, p_record_id uuid) returns json
 language plpgsql security definer set search_path = public, pg_temp

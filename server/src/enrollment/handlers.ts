@@ -21,6 +21,11 @@ export const enrollmentHandlers: Handlers<typeof enrollmentRoutes> = {
     args: ({ body }) => [body.sectionId, body.recordId],
   },
 
+  enrollBatch: {
+    sqlFunction: 'enroll_batch',
+    args: ({ body }) => [body.sectionIds, body.recordId],
+  },
+
   drop: ({ db, params, body: { together, reason = null } }) =>
     callFunction(db, 'drop_enrollment', params.id, together, reason),
 

@@ -6,18 +6,17 @@ import {
   givenOffer,
   monday,
   offerFor,
+  studentsOf,
 } from '../../../test/server/enrollment';
 
 // Calls that are in flight together run on separate connections of the server's pool.
 const world = sharedWorld();
 
-const studentsOf = ({ plan, term }, length) =>
-  Promise.all(Array.from({ length }, () => world.given.student(plan, term)));
 const race = calls => Promise.all(calls.map(outcomeOf));
 
 it('gives one seat to one of 200 students', async () => {
   const offer = await givenOffer(world, { A: {} }, { A: { capacity: 1 } });
-  const students = await studentsOf(offer, 200);
+  const students = await studentsOf(world, offer, 200);
   const outcomes = await race(
     students.map(student => enroll(student, offer.sections.A)),
   );
@@ -37,7 +36,7 @@ it('gives a student one of two clashing sections that they ask for at once', asy
     { A: {}, B: {} },
     { A: monday(480, 600), B: monday(540, 660) },
   );
-  for (const student of await studentsOf(offer, 30)) {
+  for (const student of await studentsOf(world, offer, 30)) {
     const outcomes = await race([
       enroll(student, offer.sections.A),
       enroll(student, offer.sections.B),
@@ -68,7 +67,7 @@ async function overlapping(section, calls) {
 
 it('refuses the second of two students who both saw the last seat free', async () => {
   const offer = await givenOffer(world, { A: {} }, { A: { capacity: 1 } });
-  const calls = (await studentsOf(offer, 2)).map(
+  const calls = (await studentsOf(world, offer, 2)).map(
     student => () => enroll(student, offer.sections.A),
   );
   expect((await overlapping(offer.sections.A, calls)).sort()).toEqual([

@@ -61,7 +61,7 @@ export const enrollment = {
     droppedOn: 'Dropped {{when}}',
   },
   log: {
-    fields: { enrollment: 'Enrollment' },
+    fields: { enrollment: 'Enrollment', extraSeat: 'Extra seat' },
     values: { enrollment: { active: 'Active', dropped: 'Dropped' } },
   },
 };

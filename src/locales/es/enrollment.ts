@@ -67,7 +67,7 @@ export const enrollment: typeof en = {
     droppedOn: 'Cancelada el {{when}}',
   },
   log: {
-    fields: { enrollment: 'Matrícula' },
+    fields: { enrollment: 'Matrícula', extraSeat: 'Sobrecupo' },
     values: { enrollment: { active: 'Activa', dropped: 'Cancelada' } },
   },
 };
