@@ -1,5 +1,6 @@
 import { extensionsOf, traitsOf } from '../../src/services/fileKinds';
 import type { Device, PickedFile } from '../../src/types/device';
+import { PHOTOS_DENIED_KEY } from './devState';
 
 function chooseFile(accept: string): Promise<File | undefined> {
   return new Promise(resolve => {
@@ -33,6 +34,9 @@ export const browserFiles: Pick<
   'pickPhoto' | 'pickFile' | 'upload' | 'saveFile' | 'shareText'
 > = {
   pickPhoto: async () => {
+    if (localStorage.getItem(PHOTOS_DENIED_KEY)) {
+      return { kind: 'denied' };
+    }
     const file = await chooseFile('image/jpeg,image/png');
     return file
       ? { kind: 'picked', photo: asPicked(file) }

@@ -16,3 +16,6 @@ export const KEYSTORE_KEY = 'aulario.keystore';
 
 /** The page offers these as `screenTable`, to scripts that cannot import React Native. */
 export type TableRow = Pick<MenuItem, 'name' | 'link' | 'roles'>;
+
+/** While local storage holds this key, the photo permission counts as denied. */
+export const PHOTOS_DENIED_KEY = 'aulario.photosDenied';

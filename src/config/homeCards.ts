@@ -1,3 +1,4 @@
+import { admissionsHomeCards } from '../components/admissions/homeCards';
 import { enrollmentHomeCards } from '../components/enrollment/homeCards';
 import { flowsHomeCards } from '../components/flows/homeCards';
 import { gradesHomeCards } from '../components/grades/homeCards';
@@ -11,6 +12,7 @@ import type { HomeCard } from '../types/screens';
 /** In the order in which Home shows them. */
 export const homeCards: HomeCard[] = [
   ...flowsHomeCards,
+  ...admissionsHomeCards,
   ...registryHomeCards,
   ...scheduleHomeCards,
   ...enrollmentHomeCards,

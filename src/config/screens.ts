@@ -1,5 +1,6 @@
 import type { MenuItem } from '../hooks/useShell';
 import { accountsScreens } from '../screens/accounts/table';
+import { admissionsScreens } from '../screens/admissions/table';
 import { enrollmentScreens } from '../screens/enrollment/table';
 import { flowsScreens } from '../screens/flows/table';
 import { gradesScreens } from '../screens/grades/table';
@@ -24,6 +25,7 @@ export const screenTable = {
   ...gradesScreens,
   ...plansScreens,
   ...offerScreens,
+  ...admissionsScreens,
   ...peopleScreens,
   ...registryScreens,
   ...historyScreens,

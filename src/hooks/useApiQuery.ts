@@ -23,6 +23,7 @@ function useSharedOptions(traits: QueryTraits): {
   meta: QueryTraits;
   subscribed: boolean;
   gcTime?: number;
+  staleTime?: 'static';
 } {
   // A covered screen fetches nothing, and catches up when it shows again.
   const subscribed = useContext(ScreenFocusContext);
@@ -30,6 +31,7 @@ function useSharedOptions(traits: QueryTraits): {
     meta: traits,
     subscribed,
     ...(traits.offline && { gcTime: Infinity }),
+    ...(traits.unchanging && { staleTime: 'static' }),
   };
 }
 

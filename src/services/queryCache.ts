@@ -13,6 +13,8 @@ export interface QueryTraits extends Record<string, unknown> {
   offline?: boolean;
   /** Not what a screen is about, so left out of its "last updated". */
   ambient?: boolean;
+  /** Never differs, so it is not read again after a write or a refresh. */
+  unchanging?: boolean;
 }
 
 declare module '@tanstack/react-query' {

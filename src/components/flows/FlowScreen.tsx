@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Screen, type ScreenProps } from '..';
 import { useMove } from '../../hooks/flows/useMove';
 import { StatusTimeline } from './StatusTimeline';
@@ -7,6 +7,8 @@ import { useMoveControls, type MoveControls } from './useMoveControls';
 interface Props
   extends ScreenProps, Pick<MoveControls, 'flow' | 'name' | 'warnings'> {
   record: { id: string; moves: readonly string[] };
+  /** What follows the timeline. */
+  below?: ReactNode;
 }
 
 /** The screen of a record in a flow: its own cards, its timeline, and the moves open to the caller. */
@@ -17,6 +19,7 @@ export function FlowScreen({
   warnings,
   footer,
   children,
+  below,
   ...header
 }: Props): ReactElement {
   const makeMove = useMove(flow, id);
@@ -41,6 +44,7 @@ export function FlowScreen({
     >
       {children}
       <StatusTimeline flow={flow} id={id} />
+      {below}
       {dialog}
     </Screen>
   );

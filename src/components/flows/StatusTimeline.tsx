@@ -33,7 +33,8 @@ function MilestoneRow({
       </Stack>
       <Stack gap="none" fill style={!isLatest && styles.earlier}>
         <Text variant="label">{label}</Text>
-        <Text variant="caption">{`${actorName || t('history.system')} · ${when}`}</Text>
+        <Text variant="caption">{actorName || t('history.system')}</Text>
+        <Text variant="caption">{when}</Text>
         {!!reason && <IconRow icon="notes">{reason}</IconRow>}
       </Stack>
     </Row>

@@ -39,7 +39,7 @@ export function useMoveControls({
 } {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [asked, ask] = useState<FlowMove & { move: string }>();
+  const [asked, ask] = useState<FlowMove & { move: string; name: string }>();
   const open = Object.entries(flow.moves).filter(([move]) =>
     moves.includes(move),
   );
@@ -59,7 +59,7 @@ export function useMoveControls({
               variant={move === leading ? 'solid' : 'outline'}
               tone={toneOf(flow, rule)}
               write={{ isPending: false }}
-              onPress={() => ask({ ...rule, move })}
+              onPress={() => ask({ ...rule, move, name })}
             />
           </View>
         ))}
@@ -67,7 +67,7 @@ export function useMoveControls({
     ),
     dialog: asked && (
       <DecisionDialog
-        title={name}
+        title={asked.name}
         summary={asked[language].summary}
         confirmLabel={asked[language].label}
         tone={toneOf(flow, asked)}

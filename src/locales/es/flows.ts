@@ -7,5 +7,15 @@ export const flows: typeof en = {
   since: 'En espera desde el {{when}}',
   timeline: 'Seguimiento',
   comment: 'Comentario',
+  bulk: {
+    select: 'Seleccionar',
+    selectShown: 'Seleccionar {{count}} de la lista',
+    selected: 'Seleccionaste {{count}}',
+    clear: 'Quitar la selección',
+    mixed:
+      'Ningún paso sirve para toda la selección. Filtra primero por estado.',
+    done: 'Se aplicó a {{moved}} de {{total}}',
+    refused: 'Quedaron sin cambios',
+  },
   log: { fields: { state: 'Estado' } },
 };

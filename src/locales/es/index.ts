@@ -1,4 +1,5 @@
 import { accounts } from './accounts';
+import { admissions } from './admissions';
 import { common } from './common';
 import { enrollment } from './enrollment';
 import { flows } from './flows';
@@ -15,6 +16,7 @@ import { transcript } from './transcript';
 
 export const es = {
   accounts,
+  admissions,
   common,
   enrollment,
   flows,

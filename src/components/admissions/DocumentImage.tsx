@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, type ImageProps } from 'react-native';
+import { colors, radii } from '../../config/theme';
+
+/** The whole photo, as a preview unless a style gives it another size. */
+export function DocumentImage({
+  uri,
+  style = styles.preview,
+}: { uri: string } & Pick<ImageProps, 'style'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Image
+      accessible
+      aria-label={t('admissions.fields.photo')}
+      source={{ uri }}
+      resizeMode="contain"
+      style={style}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    height: 190,
+    borderRadius: radii.field,
+    backgroundColor: colors.divider,
+  },
+});

@@ -1,0 +1,30 @@
+import { routes, type Application, type Term } from '@aulario/contract';
+import type { Loadable, PagedList } from '../../types/loadable';
+import { mapLoadable } from '../loadable';
+import { useTerms } from '../registry/useTerms';
+import { useApiList, useApiQuery } from '../useApiQuery';
+
+const { listMyApplications, getApplication, getPhoto } = routes.admissions;
+
+export function useMyApplications(limit?: number): PagedList<Application> {
+  return useApiList(listMyApplications, { query: { limit } });
+}
+
+export function useApplication(id: string): Loadable<Application> {
+  return useApiQuery(getApplication, { params: { id } });
+}
+
+/** As a `data:` address, so that an identity document is never written to the phone. */
+export function useDocumentPhoto(id: string): Loadable<string> {
+  return mapLoadable(
+    useApiQuery(getPhoto, { params: { id } }, { unchanging: true }),
+    ({ mimeType, base64 }) => `data:${mimeType};base64,${base64}`,
+  );
+}
+
+/** The terms that take applications, the nearest first. */
+export function useAdmissionTerms(): Loadable<Term[]> {
+  return mapLoadable(useTerms(), terms =>
+    terms.filter(term => term.admissionsOpen).reverse(),
+  );
+}

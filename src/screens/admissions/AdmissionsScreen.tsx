@@ -1,0 +1,82 @@
+import {
+  applicationFlow,
+  MAX_MOVED_AT_ONCE,
+  type ApplicationState,
+} from '@aulario/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterChips, ListScreen, type Option } from '../../components';
+import { ProgramFilter } from '../../components/admissions/ProgramFilter';
+import {
+  ReviewCard,
+  toSelectable,
+} from '../../components/admissions/ReviewCard';
+import { SelectBox } from '../../components/flows/SelectBox';
+import { useBulkControls } from '../../components/flows/useBulkControls';
+import { TermChips } from '../../components/registry/TermChips';
+import {
+  useReviewQueue,
+  useReviewTerm,
+} from '../../hooks/admissions/useReviewQueue';
+import { useBulkMove } from '../../hooks/flows/useBulkMove';
+import { useStateBadge } from '../../hooks/flows/useStateBadge';
+import { useFormat } from '../../hooks/useFormat';
+import { useSearch } from '../../hooks/useSearch';
+
+export function AdmissionsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { number } = useFormat();
+  const badgeOf = useStateBadge(applicationFlow);
+  const search = useSearch();
+  const termChoice = useReviewTerm();
+  const [program, setProgram] = useState<Option>();
+  const [state, setState] = useState<ApplicationState>();
+  const { list, counts } = useReviewQueue(termChoice, {
+    search: search.term,
+    programId: program?.value,
+    state,
+  });
+  const bulk = useBulkMove(applicationFlow);
+  const { footer, dialog } = useBulkControls(bulk);
+  const selectable = (list.data ?? [])
+    .map(toSelectable)
+    .filter(bulk.canSelect)
+    .slice(0, MAX_MOVED_AT_ONCE);
+
+  return (
+    <ListScreen
+      context={
+        termChoice.term &&
+        t('registry.termNamed', { name: termChoice.term.name })
+      }
+      list={list}
+      search={{ ...search, label: t('admissions.queue.search') }}
+      renderItem={application => (
+        <ReviewCard application={application} bulk={bulk} />
+      )}
+      empty={{ icon: 'how-to-reg', message: t('admissions.queue.empty') }}
+      footer={footer}
+    >
+      <ProgramFilter program={program} onChange={setProgram} />
+      <TermChips choice={termChoice} />
+      {counts.length > 0 && (
+        <FilterChips
+          options={counts.map(each => ({
+            value: each.state,
+            label: `${badgeOf(each.state).label} · ${number(each.count)}`,
+          }))}
+          value={state}
+          onChange={setState}
+        />
+      )}
+      {selectable.length > 1 && (
+        <SelectBox
+          bulk={bulk}
+          records={selectable}
+          label={t('flows.bulk.selectShown', { count: selectable.length })}
+        />
+      )}
+      {dialog}
+    </ListScreen>
+  );
+}
