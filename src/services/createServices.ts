@@ -1,4 +1,5 @@
 import {
+  keepsReceipt,
   routes,
   type Route,
   type RouteInput,
@@ -84,11 +85,11 @@ export function createServices({
       session.authorized(token =>
         send(route, input, { ...headers, ...bearing(token) }),
       );
-    return route.method === 'GET' || route.readOnly
-      ? sendSignedIn()
-      : withRetryKey(route, input, key =>
+    return keepsReceipt(route)
+      ? withRetryKey(route, input, key =>
           sendSignedIn({ 'idempotency-key': key }),
-        );
+        )
+      : sendSignedIn();
   }
 
   return {

@@ -16,10 +16,17 @@ export interface Route {
   response?: z.ZodType;
   /** A POST that changes nothing, whose question does not fit in a query string. */
   readOnly?: true;
+  /** A write of which nothing may be kept for retries. Its own rules make a repeat harmless. */
+  noReceipt?: true;
   status?: 201 | 202 | 302;
 }
 
 export type Routes = Record<string, Route>;
+
+/** Whether a call takes an Idempotency-Key, under which the server keeps a receipt. */
+export function keepsReceipt(route: Route): boolean {
+  return route.method !== 'GET' && !route.readOnly && !route.noReceipt;
+}
 
 type Part = 'params' | 'query' | 'body';
 

@@ -2,7 +2,7 @@ import { callFunction } from '../platform/database/functions';
 import type { PublicContext } from '../platform/http/handler';
 import { serverKey } from '../platform/secrets';
 
-/** Calls one of the sign-in functions, which take the server's key first. */
+/** Calls a function that takes the server's key first, as those for signing in do. */
 export function callAsServer<Result = void>(
   { db, settings }: Pick<PublicContext, 'db' | 'settings'>,
   name: string,

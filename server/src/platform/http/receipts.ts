@@ -16,7 +16,7 @@ export async function applyOnce(
   write: () => Promise<unknown>,
 ): Promise<unknown> {
   const retryKey = request.headers['idempotency-key'];
-  if (request.method === 'GET' || typeof retryKey !== 'string') {
+  if (typeof retryKey !== 'string') {
     return write();
   }
   if (retryKey.length > MAX_KEY_LENGTH) {

@@ -1,4 +1,9 @@
-import { isDownload, validate, type Route } from '@aulario/contract';
+import {
+  isDownload,
+  keepsReceipt,
+  validate,
+  type Route,
+} from '@aulario/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Pool } from 'pg';
 import { runStatement, type Database } from '../database/connections';
@@ -95,7 +100,9 @@ function procedureResponder(
         file,
         ...inputOf(route, request),
       };
-      return applyOnce(request, context, () => procedure(context));
+      return keepsReceipt(route)
+        ? applyOnce(request, context, () => procedure(context))
+        : procedure(context);
     });
   };
 }
