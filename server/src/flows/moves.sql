@@ -99,3 +99,11 @@ begin
     using p_id, p_move, v_rule ->> 'to', v_comment;
   perform internal.announce_move(p_subject, p_id, v_from, p_move, v_comment);
 end $$;
+
+-- A trigger, with the subject as its argument, for a record that requests insert themselves.
+create function internal.start_flow() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform internal.announce_move(tg_argv[0], new.id);
+  return null;
+end $$;
