@@ -1,12 +1,17 @@
 import type { Flow, Language } from './core';
 import { applicationFlow } from './admissions/flow';
+import { callApplicationFlow, teachingCallFlow } from './calls/flow';
 import { legalCaseFlow } from './legal/flow';
 import { projectFlow } from './projects/flow';
+import { workPlanFlow } from './workPlans/flow';
 
 /** Every flow. The database's rules, the queue and the history derive from it. */
 export const flowTable = [
   // In the order in which Home counts them.
   applicationFlow,
+  workPlanFlow,
+  teachingCallFlow,
+  callApplicationFlow,
   projectFlow,
   legalCaseFlow,
 ] as const;

@@ -1,7 +1,9 @@
 export * from './accounts';
 export * from './admissions';
+export * from './calls';
 export * from './core';
 export * from './enrollment';
+export * from './evaluations';
 export * from './flows';
 export * from './flowTable';
 export * from './grades';
@@ -21,3 +23,4 @@ export * from './routes';
 export * from './schedule';
 export * from './transcript';
 export * from './validation';
+export * from './workPlans';

@@ -9,7 +9,9 @@ import { fieldReasons } from './core/fieldReasons';
 import { requestReasons } from './core/requestReasons';
 import { accountsReasons } from './accounts/reasons';
 import { admissionsReasons } from './admissions/reasons';
+import { callsReasons } from './calls/reasons';
 import { enrollmentReasons } from './enrollment/reasons';
+import { evaluationsReasons } from './evaluations/reasons';
 import { flowsReasons } from './flows/reasons';
 import { gradesReasons } from './grades/reasons';
 import { legalReasons } from './legal/reasons';
@@ -20,13 +22,16 @@ import { progressReasons } from './progress/reasons';
 import { projectsReasons } from './projects/reasons';
 import { registryReasons } from './registry/reasons';
 import { remindersReasons } from './reminders/reasons';
+import { workPlansReasons } from './workPlans/reasons';
 
 export const reasons = {
   ...fieldReasons,
   ...requestReasons,
   ...accountsReasons,
   ...admissionsReasons,
+  ...callsReasons,
   ...enrollmentReasons,
+  ...evaluationsReasons,
   ...flowsReasons,
   ...gradesReasons,
   ...legalReasons,
@@ -37,6 +42,7 @@ export const reasons = {
   ...projectsReasons,
   ...registryReasons,
   ...remindersReasons,
+  ...workPlansReasons,
 };
 
 export type ReasonCode = keyof typeof reasons;

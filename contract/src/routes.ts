@@ -1,6 +1,8 @@
 import { accountsRoutes } from './accounts/routes';
 import { admissionsRoutes } from './admissions/routes';
+import { callsRoutes } from './calls/routes';
 import { enrollmentRoutes } from './enrollment/routes';
+import { evaluationsRoutes } from './evaluations/routes';
 import { flowsRoutes } from './flows/routes';
 import { gradesRoutes } from './grades/routes';
 import { historyRoutes } from './history/routes';
@@ -17,11 +19,14 @@ import { remindersRoutes } from './reminders/routes';
 import { scheduleRoutes } from './schedule/routes';
 import { serviceRoutes } from './service/routes';
 import { transcriptRoutes } from './transcript/routes';
+import { workPlansRoutes } from './workPlans/routes';
 
 export const routes = {
   accounts: accountsRoutes,
   admissions: admissionsRoutes,
+  calls: callsRoutes,
   enrollment: enrollmentRoutes,
+  evaluations: evaluationsRoutes,
   flows: flowsRoutes,
   grades: gradesRoutes,
   history: historyRoutes,
@@ -37,6 +42,7 @@ export const routes = {
   schedule: scheduleRoutes,
   service: serviceRoutes,
   transcript: transcriptRoutes,
+  workPlans: workPlansRoutes,
 };
 
 type Areas = typeof routes;

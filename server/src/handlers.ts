@@ -1,7 +1,9 @@
 import type { routes } from '@aulario/contract';
 import { accountsHandlers } from './accounts/handlers';
 import { admissionsHandlers } from './admissions/handlers';
+import { callsHandlers } from './calls/handlers';
 import { enrollmentHandlers } from './enrollment/handlers';
+import { evaluationsHandlers } from './evaluations/handlers';
 import { flowsHandlers } from './flows/handlers';
 import { gradesHandlers } from './grades/handlers';
 import { historyHandlers } from './history/handlers';
@@ -17,6 +19,7 @@ import { remindersHandlers } from './reminders/handlers';
 import { scheduleHandlers } from './schedule/handlers';
 import { serviceHandlers } from './service/handlers';
 import { transcriptHandlers } from './transcript/handlers';
+import { workPlansHandlers } from './workPlans/handlers';
 import type { Handlers } from './platform/http/handler';
 
 type Areas = typeof routes;
@@ -24,7 +27,9 @@ type Areas = typeof routes;
 export const handlers: { [Area in keyof Areas]: Handlers<Areas[Area]> } = {
   accounts: accountsHandlers,
   admissions: admissionsHandlers,
+  calls: callsHandlers,
   enrollment: enrollmentHandlers,
+  evaluations: evaluationsHandlers,
   flows: flowsHandlers,
   grades: gradesHandlers,
   history: historyHandlers,
@@ -40,4 +45,5 @@ export const handlers: { [Area in keyof Areas]: Handlers<Areas[Area]> } = {
   schedule: scheduleHandlers,
   service: serviceHandlers,
   transcript: transcriptHandlers,
+  workPlans: workPlansHandlers,
 };

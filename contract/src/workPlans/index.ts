@@ -1,0 +1,4 @@
+export * from './flow';
+export * from './hours';
+export * from './routes';
+export * from './schemas';

@@ -1,0 +1,64 @@
+import {
+  callApplicationFlow,
+  teachingCallFlow,
+  type CallApplication,
+  type callsRoutes,
+  type TeachingCall,
+} from '@aulario/contract';
+import { moveHandlers } from '../flows/moveHandlers';
+import type { Database } from '../platform/database/connections';
+import { callFunction } from '../platform/database/functions';
+import { readFunctionPage } from '../platform/database/pages';
+import { readFound, readRecord } from '../platform/database/records';
+import type { Handlers } from '../platform/http/handler';
+import { recordHandlers } from '../platform/http/recordHandlers';
+import { findCalls } from './findCalls';
+
+const CALLS = 'teachingCallDetails';
+const APPLICATIONS = 'callApplicationDetails';
+
+const calls = recordHandlers<'teachingCalls', TeachingCall>(
+  'teachingCalls',
+  CALLS,
+);
+
+const readApplication = (db: Database, id: string): Promise<CallApplication> =>
+  readRecord(db, APPLICATIONS, id);
+
+function titleFrom(profile: string): string {
+  return profile.replace(/\s+/g, ' ').replace(/^(.{80}).+/u, '$1…');
+}
+
+export const callsHandlers: Handlers<typeof callsRoutes> = {
+  ...moveHandlers(teachingCallFlow, (db, id) =>
+    readRecord<TeachingCall>(db, CALLS, id),
+  ),
+  ...moveHandlers(callApplicationFlow, readApplication),
+
+  listCalls: async ({ db, caller, query }) =>
+    readFound<TeachingCall>(db, CALLS, await findCalls(db, caller.id, query)),
+  getCall: calls.get,
+  createCall: ({ db, body }) =>
+    calls.create({
+      db,
+      body: { ...body, title: body.title ?? titleFrom(body.profile) },
+    }),
+  updateCall: calls.update,
+
+  applyToCall: async ({ db, params, body }) =>
+    readApplication(
+      db,
+      await callFunction<string>(db, 'apply_to_call', params.id, body.note),
+    ),
+
+  getCallApplication: ({ db, params }) => readApplication(db, params.id),
+
+  listCallApplications: async ({ db, params, query }) => {
+    const filters = [params.id, query.search, query.state];
+    return readFound<CallApplication>(
+      db,
+      APPLICATIONS,
+      await readFunctionPage(db, 'search_call_applications', filters, query),
+    );
+  },
+};
