@@ -114,6 +114,16 @@ describe('the database', () => {
       select distinct (regexp_matches(prosrc, ${pattern}, 'g'))[1] as name
       from pg_proc where pronamespace::regnamespace::text in ('app', 'internal')`);
 
+  // PostgreSQL resolves the names in a function's body only when it runs.
+  it('calls only functions that exist', async () => {
+    const called = await literalsIn(String.raw`\m((?:app|internal)\.\w+)\(`);
+    const defined = await namesFrom(
+      sql`select pronamespace::regnamespace || '.' || proname as name from pg_proc`,
+    );
+    expect(called).toContain('internal.caller');
+    expect(called.filter(name => !defined.includes(name))).toEqual([]);
+  });
+
   it('refuses only with reasons that the contract can put into words', async () => {
     const codes = await literalsIn(String.raw`(?:refuse\(|'code',)\s*'(\w+)'`);
     expect(codes).toContain('last_registrar');

@@ -74,7 +74,7 @@ begin
   into v_left_out, v_changes;
 
   v_changes := v_changes || internal.remove_assessments(v_left_out, p_discard_ids);
-  perform internal.log_grading(v_section, v_changes);
+  perform internal.log_section(v_section, v_changes);
 end $$;
 
 create function app.release_assessment(p_id uuid, p_released boolean) returns void
@@ -89,7 +89,7 @@ begin
     return;
   end if;
 
-  perform internal.log_grading(v_section, jsonb_build_array(
+  perform internal.log_section(v_section, jsonb_build_array(
     jsonb_build_object('field', 'released', 'about', v_name, 'old', not p_released, 'new', p_released)
   ));
   perform internal.notify(array_agg(e.student_id), 'scores_released', jsonb_build_object(

@@ -58,7 +58,7 @@ begin
   update sections set grades_submitted_at = now() where id = p_section_id and grades_submitted_at is null;
   delete from grade_reopenings where section_id = p_section_id;
 
-  perform internal.log_grading(
+  perform internal.log_section(
     v_section, '[{"field": "gradeState", "old": "draft", "new": "submitted"}]' || coalesce(v_changes, '[]')
   );
   perform internal.notify(v_first_timers, 'result_submitted',

@@ -60,7 +60,7 @@ begin
     perform app.refuse('stale_scores', jsonb_build_object('scores', v_save.newer));
   end if;
 
-  perform internal.log_grading(v_section, v_save.changes);
+  perform internal.log_section(v_section, v_save.changes);
   if v_save.to_notify is not null then
     perform internal.notify(v_save.to_notify, 'released_score_changed',
       jsonb_build_object('course', v_section.course_name, 'termId', v_section.term_id));

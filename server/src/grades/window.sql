@@ -83,7 +83,7 @@ begin
     v_changes := '[{"field": "gradeState", "old": "submitted", "new": "draft"}]';
   end if;
 
-  perform internal.log_grading(
+  perform internal.log_section(
     v_section,
     v_changes || jsonb_build_object('field', 'reopenedUntil', 'old', v_old_until, 'new', p_until),
     p_reason
@@ -93,8 +93,3 @@ begin
     'until', p_until, 'reason', p_reason
   ), p_by_mail => true);
 end $$;
-
-create function internal.log_grading(s sections, p_changes jsonb, p_reason text default null) returns void
-language sql as $$
-  select internal.log('section', s.id, s.course_name || ' · ' || s.group_label, p_changes, p_reason)
-$$;

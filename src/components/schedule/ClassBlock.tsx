@@ -36,10 +36,14 @@ export function ClassBlock({
   const letters = (width - FRAME) / LETTER_WIDTH;
   const lines = Math.floor((height - FRAME) / LINE_HEIGHT) - (dates ? 1 : 0);
   const roomLines = lines > 2 && (roomName?.length ?? 0) > letters ? 2 : 1;
+  const course = shortName(section.courseName, letters);
+  const room = roomName && shortName(roomName, letters);
+  // It starts with the words on screen, which voice control matches.
   const label = [
-    section.courseName,
+    course,
+    room,
+    course !== section.courseName && section.courseName,
     describeTimes([meeting], language),
-    roomName,
     dates,
     isOff && t('schedule.notThisWeek'),
   ];
@@ -62,9 +66,9 @@ export function ClassBlock({
           numberOfLines={Math.max(1, lines - roomLines)}
           style={styles.name}
         >
-          {shortName(section.courseName, letters)}
+          {course}
         </Text>
-        {!!roomName && (
+        {!!room && (
           <Text
             variant="tag"
             color={colors.body}
@@ -72,7 +76,7 @@ export function ClassBlock({
             numberOfLines={roomLines}
             style={styles.room}
           >
-            {shortName(roomName, letters)}
+            {room}
           </Text>
         )}
         {!!dates && <Icon name="date-range" size={LINE_HEIGHT} color={color} />}
