@@ -4,6 +4,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import { scripts } from '../server/package.json';
 import type { Settings } from '../server/src/platform/settings';
 
 export interface ServerProcess {
@@ -23,8 +24,6 @@ async function freePort(): Promise<number> {
   return port;
 }
 
-const COMMANDS = join(__dirname, '../server/src/commands');
-
 async function family(
   rootPid?: number,
 ): ReturnType<ServerProcess['processes']> {
@@ -34,7 +33,7 @@ async function family(
   ]);
   return stdout
     .split('\n')
-    .filter(line => line.includes(COMMANDS))
+    .filter(line => line.includes('src/commands/'))
     .map(line => line.trim().split(/\s+/).map(Number))
     .filter(([pid, parent]) => pid === rootPid || parent === rootPid)
     .map(([pid = 0, , kilobytes = 0]) => ({
@@ -43,7 +42,7 @@ async function family(
     }));
 }
 
-/** Runs the production entry on a free port. `log` is an open file for its output. */
+/** Runs the command of `npm start -w server` on a free port. `log` is an open file for its output. */
 export async function spawnServer(
   settings: Settings,
   log?: number,
@@ -52,15 +51,11 @@ export async function spawnServer(
   const variables = Object.entries({ ...settings, PORT: port }).map(
     ([name, value]) => [name, String(value)],
   );
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', join(COMMANDS, 'start.ts')],
-    {
-      cwd: join(__dirname, '../server'),
-      env: { ...process.env, ...Object.fromEntries(variables) },
-      stdio: ['ignore', log ?? 'ignore', 'inherit'],
-    },
-  );
+  const child = spawn(process.execPath, scripts.start.split(' ').slice(1), {
+    cwd: join(__dirname, '../server'),
+    env: { ...process.env, ...Object.fromEntries(variables) },
+    stdio: ['ignore', log ?? 'ignore', 'inherit'],
+  });
   const exited = once(child, 'exit');
   const url = `http://127.0.0.1:${port}`;
   const isHealthy = (): Promise<boolean> =>

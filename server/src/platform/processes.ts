@@ -3,6 +3,9 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 const RESTART_DELAY_MS = 1000;
 
+// Under a larger limit, V8 lets the heap grow to four times what is in use before it collects.
+const HEAP_LIMIT = '--max-old-space-size=1024';
+
 /** Later signals are ignored, since a terminal or systemd sends one to every process. */
 export function stopRequested(): Promise<unknown> {
   return new Promise(resolve =>
@@ -57,7 +60,12 @@ export async function superviseWorkers(
     }
   }
 
-  cluster.setupPrimary({ exec: entry });
+  // Workers inherit the environment, so they need not look for .env again.
+  const flags = process.execArgv.filter(flag => !flag.startsWith('--env-file'));
+  cluster.setupPrimary({
+    exec: entry,
+    execArgv: [HEAP_LIMIT, ...flags],
+  });
   stopRequested().then(stop);
   await Promise.all([...Array(count).keys()].map(keepRunning));
   if (couldNotStart) {
