@@ -1,6 +1,6 @@
 create function internal.course_reason(p_code text, p_course_name text) returns text
 language sql stable as $$
-  select json_build_object('code', p_code, 'course', p_course_name)::text
+  select '{"code":"' || p_code || '","course":' || to_json(p_course_name)::text || '}'
 $$;
 
 -- Apart from the check, which then spends nothing on wording when there is no clash.

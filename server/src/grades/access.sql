@@ -39,6 +39,11 @@ begin
     where e.student_id = (select id from internal.caller()) and e.status = 'active';
 end $$;
 
+-- Reopening returns scores to draft, so a student sees no edit that the teacher has not released.
+create function app.shows_to_student(p_state grade_state, p_released boolean) returns boolean
+language sql immutable
+return p_state = 'submitted' or p_released;
+
 -- Nobody grades themselves, so the registrar may score a student who also teaches the section.
 create function internal.may_score(p_caller_id uuid, p_roles text[], p_student_id uuid, p_graders uuid[])
 returns boolean

@@ -5,10 +5,9 @@ create policy read on assessments for select using (
   section_id in (select seat.section_id from app.graded_seats() seat) or app.reads_grade_book(section_id)
 );
 
--- Reopening returns scores to draft, so a student sees no edit that the teacher has not released.
 create policy read on grades for select using (
   enrollment_id in (select seat.enrollment_id from app.graded_seats() seat)
-    and (state = 'submitted' or (select released from assessments where id = assessment_id))
+    and app.shows_to_student(state, (select released from assessments where id = assessment_id))
   or (select app.reads_grade_book(section_id) from assessments where id = assessment_id)
 );
 

@@ -1,11 +1,14 @@
--- The contract's `section`, with the members of `p_more`, which is null or an object that has some.
+-- The contract's `section`, with `p_more`, which is null or further members, each after a comma.
 -- The busiest reads send it, so it is joined from stored text and touches no other table.
+create function internal.section_text(s sections, p_more text default null) returns text
+language sql stable as $$
+  select concat('{', s.json_members, ',"enrolled":', s.enrolled, p_more, '}')
+$$;
+
+-- The same as JSON, with the members of `p_more`, which is null or an object that has some.
 create function internal.section_json(s sections, p_more json default null) returns json
 language sql stable as $$
-  select (
-    '{' || s.json_members || ',"enrolled":' || s.enrolled::text
-      || coalesce(',' || substr(p_more::text, 2), '}')
-  )::json
+  select internal.section_text(s, ',' || left(substr(p_more::text, 2), -1))::json
 $$;
 
 create function internal.section_members(s sections) returns text

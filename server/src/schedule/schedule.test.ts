@@ -81,7 +81,7 @@ it('leaves out what is dropped, cancelled or a draft, but not what is closed', a
 
 it("cannot show anyone's sections to the anonymous", async () => {
   const [{ reply }] = await world.anonymous.sql(
-    'select app.my_schedule($1) as reply',
+    'select app.my_schedule($1)::json as reply',
     [term.id],
   );
   expect(reply.items).toEqual([]);

@@ -94,9 +94,10 @@ it("cannot show a student's courses to anyone else", async () => {
     await world.given.person(['registrar']),
     world.anonymous,
   ]) {
-    const [{ reply }] = await person.sql('select app.my_grades($1) as reply', [
-      term.id,
-    ]);
+    const [{ reply }] = await person.sql(
+      'select app.my_grades($1)::json as reply',
+      [term.id],
+    );
     expect(reply.items).toEqual([]);
   }
 });

@@ -17,6 +17,12 @@ language sql immutable as $$
   from regexp_split_to_table(public.fold(p_search), '\s+') word
 $$;
 
+-- The contract's page of these items, each the text of a JSON value. A cast to json would parse them all.
+create function internal.single_page(p_items text[]) returns text
+language sql stable as $$
+  select '{"nextCursor":null,"items":[' || array_to_string(p_items, ',') || ']}'
+$$;
+
 -- A trigger that refuses its event, with the reason named as its argument.
 create function internal.refuse_change() returns trigger
 language plpgsql as $$
