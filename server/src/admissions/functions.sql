@@ -19,7 +19,8 @@ begin
     perform app.refuse('already_studying');
   end if;
 
-  insert into applications (reference, user_id, email, program_id, term_id, full_name, doc_number, prior_school)
+  insert into applications
+    (reference, user_id, email, program_id, term_id, full_name, doc_number, prior_school)
   select to_char(v_term.start, '"ADM"-YYYY-') || to_char(nextval('application_serial'), 'FM999900000'),
     id, email, p_program_id, p_term_id, p_full_name, p_doc_number, p_prior_school
   from users where id = v_user_id
@@ -65,6 +66,7 @@ begin
       update applications a set student_record_id = internal.matriculate_applicant(a), moved_at = now()
       where id = p_id;
     else
-      update applications set status = p_to, note = coalesce(p_comment, ''), moved_at = now() where id = p_id;
+      update applications set status = p_to, note = coalesce(p_comment, ''), moved_at = now()
+      where id = p_id;
   end case;
 end $$;

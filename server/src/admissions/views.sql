@@ -8,12 +8,20 @@ from applications a
 join programs p on p.id = a.program_id
 join terms t on t.id = a.term_id;
 
--- The director admits, and then the registrar matriculates.
+create view internal.application_standing as
+select id, state, full_name as name, search_text, moved_at as since, user_id as owner_id, program_id,
+  (select p.name || ' · ' || t.name from programs p, terms t where p.id = program_id and t.id = term_id)
+    as detail
+from applications;
+
+-- The director admits, and then the registrar matriculates. As two selects, a director's queue
+-- can start from their programs instead of from every application.
 create view internal.application_flow as
-select a.id, a.state, a.full_name as name, p.name || ' · ' || t.name as detail, a.search_text,
-  a.moved_at as since, a.user_id as owner_id,
-  case when a.status = 'admitted' then 'registrar' else 'director' end as approver_role,
-  case when a.status <> 'admitted' then p.director_id end as approver_id
-from applications a
-join programs p on p.id = a.program_id
-left join terms t on t.id = a.term_id;
+select a.id, state, a.name, detail, search_text, since, owner_id,
+  'director' as approver_role, p.director_id as approver_id
+from internal.application_standing a join programs p on p.id = a.program_id
+where state in ('submitted', 'under_review', 'rejected', 'withdrawn')
+union all
+select id, state, name, detail, search_text, since, owner_id, 'registrar', null::uuid
+from internal.application_standing
+where state in ('admitted', 'matriculated');

@@ -5,7 +5,8 @@ begin
   return array(
     select part
     from internal.flow_parties f,
-      lateral (values ('owner', is_owner), ('approver', is_approver), ('watcher', is_watcher)) p (part, plays)
+      lateral (values ('owner', is_owner), ('approver', is_approver), ('watcher', is_watcher))
+        p (part, plays)
     where f.subject = p_subject and f.id = p_id and plays
   );
 end $$;

@@ -3,7 +3,7 @@ call internal.unite_views('flow');
 -- Who decides on each record: `decider_id`, or without one any holder of `decider_role` but the owner.
 -- The registrar stands in for an approver who is the owner, is missing, or no longer holds the role.
 create view internal.flow_standings as
-select f.*,
+select f.*, approver.can_decide,
   case when approver.can_decide then f.approver_role when f.approver_role is not null then 'registrar' end
     as decider_role,
   case when approver.can_decide then f.approver_id end as decider_id
@@ -29,12 +29,11 @@ create view internal.flow_parties as
 select f.*,
   coalesce(f.owner_id = me.id, owner.role in ('registrar', 'research_officer', 'legal_officer'))
     and (owner.role is null or owner.role = any (me.roles)) as is_owner,
-  f.owner_id is distinct from me.id
-    and coalesce(f.decider_id = me.id, true) and f.decider_role = any (me.roles) as is_approver,
+  f.approver_role is not null and f.owner_id is distinct from me.id and case
+    when f.can_decide then coalesce(f.approver_id = me.id, f.approver_role = any (me.roles))
+    else 'registrar' = any (me.roles)
+  end as is_approver,
   me.id = any (f.watcher_ids) and (f.owner_id is not null or owner.role = any (me.roles)) as is_watcher
 from internal.flow_standings f,
   (select (select id from internal.caller()) as id, (select roles from internal.caller()) as roles) me,
   lateral (select internal.flow_definition(f.subject) ->> 'ownerRole' as role) owner;
-
-create view internal.pending_approvals as
-select * from internal.flow_parties where is_approver and state = any (internal.pending_states(subject));
