@@ -8,6 +8,7 @@ export * from './flows';
 export * from './flowTable';
 export * from './grades';
 export * from './history';
+export * from './imports';
 export * from './inbox';
 export * from './legal';
 export * from './notices';

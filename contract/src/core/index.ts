@@ -11,4 +11,5 @@ export * from './reason';
 export * from './roles';
 export * from './route';
 export * from './search';
+export * from './sheets';
 export * from './week';
