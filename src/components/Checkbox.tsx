@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes, space } from '../config/theme';
+import type { WriteState } from '../types/loadable';
 import { Icon } from './Icon';
+import { Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -10,12 +12,17 @@ interface Props {
   'aria-label'?: string;
   checked: boolean;
   onChange(checked: boolean): void;
+  /** Shown under the label. */
+  detail?: ReactNode;
+  /** Given when a tick writes at once. */
+  write?: WriteState;
 }
 
 export function Checkbox({
   label,
   checked,
   onChange,
+  detail,
   ...rest
 }: Props): ReactElement {
   return (
@@ -27,7 +34,10 @@ export function Checkbox({
       style={styles.target}
     >
       <Icon name={checked ? 'check-box' : 'check-box-outline-blank'} />
-      <Text style={styles.label}>{label}</Text>
+      <Stack gap="none" style={styles.label}>
+        <Text>{label}</Text>
+        {detail}
+      </Stack>
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import { lateRequisites, type StudyPlan } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DecisionButton, IconRow } from '..';
+import { DecisionButton, IconRow, RemovalButton } from '..';
 import {
   useDeletion,
   useNewVersion,
@@ -64,19 +64,11 @@ export function DeleteButton({
 }: Deletable & { summary: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <DecisionButton
-      variant="plain"
-      tone="bad"
-      icon="delete-outline"
+    <RemovalButton
       label={t(`plans.delete.${record.kind}.action`)}
-      decision={{
-        title: t(`plans.delete.${record.kind}.title`),
-        summary,
-        irreversible: true,
-        confirmLabel: t('common.delete'),
-        tone: 'bad',
-        onConfirm: useDeletion(record),
-      }}
+      title={t(`plans.delete.${record.kind}.title`)}
+      summary={summary}
+      onConfirm={useDeletion(record)}
     />
   );
 }

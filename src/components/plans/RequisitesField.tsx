@@ -6,9 +6,8 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
-import { Button, FieldFrame, IconButton, OptionSheet, Row, Text } from '..';
-import { colors, radii, space } from '../../config/theme';
+import { Keyboard } from 'react-native';
+import { Button, ChosenRow, FieldFrame, OptionSheet } from '..';
 import type { CourseValues } from '../../hooks/plans/usePlanForms';
 
 interface Props {
@@ -45,20 +44,13 @@ export function RequisitesField({
       hint={t(`plans.requisites.${kind}.hint`)}
     >
       {requiredCourses(others, requisites, kind).map(({ id, name }) => (
-        <Row key={id} style={styles.chosen}>
-          <Text variant="label" fill>
-            {name}
-          </Text>
-          <IconButton
-            plain
-            icon="close"
-            color={colors.muted}
-            label={t('common.clear', { what: name })}
-            onPress={() =>
-              onChange(requisites.filter(each => each.requiredCourseId !== id))
-            }
-          />
-        </Row>
+        <ChosenRow
+          key={id}
+          name={name}
+          onRemove={() =>
+            onChange(requisites.filter(each => each.requiredCourseId !== id))
+          }
+        />
       ))}
       <Button
         variant="outline"
@@ -83,12 +75,3 @@ export function RequisitesField({
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  chosen: {
-    paddingLeft: space.md,
-    paddingVertical: 2,
-    borderRadius: radii.field,
-    backgroundColor: colors.primaryTint,
-  },
-});
