@@ -23,6 +23,16 @@ export function flowOf(subject: string): Flow | undefined {
   return flowTable.find(flow => flow.subject === subject);
 }
 
+export function recordLink({
+  subject,
+  id,
+}: {
+  subject: string;
+  id: string;
+}): string {
+  return `${flowOf(subject)?.path}/${id}`;
+}
+
 export interface Standing {
   subject: string;
   state: string;

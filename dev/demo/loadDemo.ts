@@ -7,6 +7,8 @@ import type { Settings } from '../../server/src/platform/settings';
 import { runTerms, type University } from './academicYears';
 import { addCampus } from './campus';
 import { addRegistrar, startDemo, type Demo, type Installation } from './demo';
+import { addProjects } from './projects';
+import { addLegalCases } from './legal';
 import { addWorkInProgress } from './workInProgress';
 
 async function withOwner<Result>(
@@ -30,6 +32,8 @@ export function loadRegistrarOnly(
 /** Each adds its area's records to the university, in this order. */
 const AREAS: ((demo: Demo, university: University) => Promise<void>)[] = [
   addWorkInProgress,
+  addProjects,
+  addLegalCases,
 ];
 
 export function loadDemo(settings: Settings, apiUrl: string): Promise<Demo> {

@@ -2,8 +2,10 @@ import { admissionsHomeCards } from '../components/admissions/homeCards';
 import { enrollmentHomeCards } from '../components/enrollment/homeCards';
 import { flowsHomeCards } from '../components/flows/homeCards';
 import { gradesHomeCards } from '../components/grades/homeCards';
+import { legalHomeCards } from '../components/legal/homeCards';
 import { offerHomeCards } from '../components/offer/homeCards';
 import { plansHomeCards } from '../components/plans/homeCards';
+import { projectsHomeCards } from '../components/projects/homeCards';
 import { registryHomeCards } from '../components/registry/homeCards';
 import { scheduleHomeCards } from '../components/schedule/homeCards';
 import { transcriptHomeCards } from '../components/transcript/homeCards';
@@ -20,4 +22,6 @@ export const homeCards: HomeCard[] = [
   ...gradesHomeCards,
   ...offerHomeCards,
   ...plansHomeCards,
+  ...projectsHomeCards,
+  ...legalHomeCards,
 ];

@@ -7,9 +7,11 @@ import { gradesScreens } from '../screens/grades/table';
 import { historyScreens } from '../screens/history/table';
 import { homeScreens } from '../screens/home/table';
 import { inboxScreens } from '../screens/inbox/table';
+import { legalScreens } from '../screens/legal/table';
 import { offerScreens } from '../screens/offer/table';
 import { peopleScreens } from '../screens/people/table';
 import { plansScreens } from '../screens/plans/table';
+import { projectsScreens } from '../screens/projects/table';
 import { registryScreens } from '../screens/registry/table';
 import { scheduleScreens } from '../screens/schedule/table';
 import { transcriptScreens } from '../screens/transcript/table';
@@ -29,6 +31,8 @@ export const screenTable = {
   ...peopleScreens,
   ...registryScreens,
   ...historyScreens,
+  ...projectsScreens,
+  ...legalScreens,
   ...inboxScreens,
   ...accountsScreens,
 };

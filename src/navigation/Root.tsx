@@ -2,6 +2,7 @@ import { routes, type Me } from '@aulario/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { AccountContext, useAccountOf } from '../hooks/accounts/useAccount';
 import { usePushChannel } from '../hooks/inbox/usePushChannel';
+import { useReminderAlerts } from '../hooks/reminders/useReminderAlerts';
 import { useApiQuery } from '../hooks/useApiQuery';
 import { useStartup } from '../hooks/useStartup';
 import { AccountLoadingScreen } from '../screens/accounts/AccountLoadingScreen';
@@ -18,6 +19,7 @@ function AccountProvider({
   children: ReactNode;
 }): ReactNode {
   const account = useAccountOf(me);
+  useReminderAlerts(me.roles);
   return account && <AccountContext value={account}>{children}</AccountContext>;
 }
 

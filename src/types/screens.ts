@@ -13,6 +13,8 @@ export const MENU_GROUPS = [
   'teaching',
   'program',
   'registry',
+  'projects',
+  'legal',
   'account',
 ] as const;
 

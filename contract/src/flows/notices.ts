@@ -1,14 +1,16 @@
 import { defineNotice, type Language, type NoticeText } from '../core';
-import { flowOf, stateName, type Standing } from '../flowTable';
+import {
+  flowOf,
+  recordLink as link,
+  stateName,
+  type Standing,
+} from '../flowTable';
 
 interface Moved extends Standing {
   id: string;
   name: string;
   comment: string | null;
 }
-
-const link = ({ subject, id }: Moved): string =>
-  `${flowOf(subject)?.path}/${id}`;
 
 function announce(moved: Moved, news: string, language: Language): NoticeText {
   return {

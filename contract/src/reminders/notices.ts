@@ -4,7 +4,7 @@ import {
   type Language,
   type NoticeText,
 } from '../core';
-import { flowOf } from '../flowTable';
+import { flowOf, recordLink } from '../flowTable';
 
 interface Due {
   subject: string;
@@ -47,7 +47,7 @@ function remind(
 
 export const remindersNotices = {
   deadline_near: defineNotice<Due>({
-    link: ({ subject, id }) => `${flowOf(subject)?.path}/${id}`,
+    link: recordLink,
     en: due => remind(due, 'en'),
     es: due => remind(due, 'es'),
   }),

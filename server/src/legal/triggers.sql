@@ -46,7 +46,8 @@ end $$;
 
 -- AFTER, so the policy turns an outsider away before a refusal here could tell them of a case.
 create trigger record after insert or update or delete on legal_deadlines
-  for each row when (row_security_active('legal_deadlines')) execute function internal.record_legal_deadline();
+  for each row when (row_security_active('legal_deadlines'))
+  execute function internal.record_legal_deadline();
 
 create trigger not_ahead before insert on legal_notes
   for each row when (new.noted_on > app.today()) execute function internal.refuse_change('note_in_future');

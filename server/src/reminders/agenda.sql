@@ -3,7 +3,8 @@ language sql stable as $$
   select p.*
   from app.today() today, lateral (select today + 7 - extract(isodow from today)::int as sunday) week,
     lateral (
-      values ('overdue', date '-infinity', today - 1), ('week', today, sunday), ('later', sunday + 1, 'infinity')
+      values ('overdue', date '-infinity', today - 1), ('week', today, sunday),
+        ('later', sunday + 1, 'infinity')
     ) p
 $$;
 
@@ -13,7 +14,8 @@ returns table (id uuid, title text, due date, record_id uuid, record_title text,
 language sql stable as $$
   select id, title, due, record_id, record_title, owner_id from internal.deadlines
   where subject = p_subject and title is not null
-    and (owner_id = p_user_id and owner_role = any (p_roles) or p_mine is not true and office = any (p_roles))
+    and (owner_id = p_user_id and owner_role = any (p_roles)
+      or p_mine is not true and office = any (p_roles))
 $$;
 
 create function app.agenda(

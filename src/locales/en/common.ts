@@ -64,6 +64,8 @@ export const common = {
     teaching: 'Teaching',
     program: 'Program',
     registry: 'Registry',
+    projects: 'Research and extension',
+    legal: 'Legal office',
     account: 'Account',
   },
 };

@@ -66,6 +66,8 @@ export const common: typeof en = {
     teaching: 'Docencia',
     program: 'Programa',
     registry: 'Registro',
+    projects: 'Investigación y extensión',
+    legal: 'Oficina jurídica',
     account: 'Cuenta',
   },
 };

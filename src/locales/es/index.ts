@@ -7,10 +7,13 @@ import { grades } from './grades';
 import { history } from './history';
 import { home } from './home';
 import { inbox } from './inbox';
+import { legal } from './legal';
 import { offer } from './offer';
 import { people } from './people';
 import { plans } from './plans';
+import { projects } from './projects';
 import { registry } from './registry';
+import { reminders } from './reminders';
 import { schedule } from './schedule';
 import { transcript } from './transcript';
 
@@ -24,10 +27,13 @@ export const es = {
   history,
   home,
   inbox,
+  legal,
   offer,
   people,
   plans,
+  projects,
   registry,
+  reminders,
   schedule,
   transcript,
 };

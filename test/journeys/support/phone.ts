@@ -59,6 +59,15 @@ export function phoneOn(page: Page) {
       await screen.tap(/^Men[uú]$/);
       await screen.dialog().tap(item);
     },
+    /** Makes a flow's move, and confirms it. */
+    async decide(move, comment?) {
+      await screen.tap(move);
+      if (comment) {
+        await screen.dialog().fill('Comment', comment);
+      }
+      await screen.dialog().tap(move);
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+    },
     follow: link => page.evaluate(path => (window.location.hash = path), link),
   };
 }

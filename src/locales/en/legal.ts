@@ -1,0 +1,71 @@
+export const legal = {
+  title: 'Cases and contracts',
+  matter: 'Legal matter',
+  add: 'New case or contract',
+  edit: 'Edit or reassign',
+  saved: 'Matter saved',
+  search: 'Reference, title or party',
+  empty: 'Register a case or a contract. Only the legal office can read it.',
+  noneFiltered: 'No matter fits these filters. Try others.',
+  only: {
+    label: 'Show only',
+    mine: 'Mine',
+    case: 'Cases',
+    contract: 'Contracts',
+  },
+  reference: 'Reference',
+  ownedBy: 'Owner: {{name}}',
+  needsOwner:
+    'Its owner has left the office. Until you reassign it, every officer gets its reminders.',
+  confidential: 'E-mails and alerts never show the title or the parties.',
+  firstDue: 'First due date',
+  firstDueHint: 'You can add more after saving.',
+  delete: {
+    summary:
+      'Only for a matter registered by mistake. Its due dates go with it.',
+    done: 'Matter deleted',
+  },
+  agenda: {
+    title: 'Agenda',
+    next: "The office's due dates",
+    onlyMine: 'Only my matters',
+    empty: 'Add due dates to a case or a contract, and they show here.',
+  },
+  deadlines: {
+    title: 'Due dates',
+    one: 'Due date',
+    add: 'Add a due date',
+    hint: 'The owner is reminded 7 days before, the day before and on the day.',
+    none: 'It has no due dates.',
+    example: 'Reply to the claim',
+    done: 'Met · was due {{date}}',
+    saved: 'Due date saved',
+    delete: 'Delete due date',
+    deleted: 'Due date deleted',
+    unmet_one: '{{count}} due date is not met',
+    unmet_other: '{{count}} due dates are not met',
+  },
+  notes: {
+    title: 'Notes',
+    add: 'Add a note',
+    none: 'Note each hearing, filing and call, so that anyone in the office can take over.',
+    earlier: 'Earlier notes',
+    date: 'Date',
+    body: 'Note',
+    permanent: 'A saved note cannot be edited or deleted.',
+    saved: 'Note saved',
+  },
+  log: {
+    fields: {
+      kind: 'Type',
+      parties: 'Parties',
+      caseOwner: 'Owner',
+    },
+    values: {
+      kind: {
+        case: 'Case',
+        contract: 'Contract',
+      },
+    },
+  },
+};
