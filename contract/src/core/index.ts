@@ -3,6 +3,7 @@ export * from './fields';
 export * from './files';
 export * from './flow';
 export * from './language';
+export * from './longDate';
 export * from './moveRoutes';
 export * from './notice';
 export * from './numbers';

@@ -1,5 +1,6 @@
 import {
   defineNotice,
+  longDate,
   type InBothLanguages,
   type Language,
   type NoticeText,
@@ -26,22 +27,15 @@ const NEARNESS: InBothLanguages<(days: number) => string> = {
       : `un plazo vence ${['hoy', 'mañana'][days] ?? `en ${days} días`}`,
 };
 
-const LONG_DATE = { dateStyle: 'long', timeZone: 'UTC' } as const;
 const DUE_ON: InBothLanguages<string> = { en: 'Due date', es: 'Fecha límite' };
-// Making a formatter is slow, so each is made once, when first used.
-const formatters: Partial<InBothLanguages<Intl.DateTimeFormat>> = {};
 
 function remind(
   { subject, name, due, daysLeft }: Due,
   language: Language,
 ): NoticeText {
-  const day = (formatters[language] ??= new Intl.DateTimeFormat(
-    language === 'en' ? 'en-GB' : language,
-    LONG_DATE,
-  )).format(new Date(due));
   return {
     title: `${flowOf(subject)?.name[language].one}: ${NEARNESS[language](daysLeft)}`,
-    body: `${name}\n${DUE_ON[language]}: ${day}`,
+    body: `${name}\n${DUE_ON[language]}: ${longDate(due, language)}`,
   };
 }
 

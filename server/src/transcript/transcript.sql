@@ -1,7 +1,11 @@
 -- Numeric arithmetic is exact, and its round() takes a half upwards.
+create function internal.average(p_points numeric, p_credits numeric) returns numeric
+language sql immutable
+return round(p_points / nullif(p_credits, 0), 2);
+
 create function internal.average_json(p_points numeric, p_credits numeric) returns text
 language sql stable
-return coalesce(round(p_points / nullif(p_credits, 0), 2)::text, 'null');
+return coalesce(internal.average(p_points, p_credits)::text, 'null');
 
 -- Written as text, because json_build_object works out the types of its arguments anew for each result.
 create function internal.result_json(
