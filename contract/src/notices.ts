@@ -7,8 +7,10 @@ import { offerNotices } from './offer/notices';
 import { peopleNotices } from './people/notices';
 import { progressNotices } from './progress/notices';
 import { projectsNotices } from './projects/notices';
+import { registrationNotices } from './registration/notices';
 import { registryNotices } from './registry/notices';
 import { remindersNotices } from './reminders/notices';
+import { waitlistsNotices } from './waitlists/notices';
 
 export const notices = {
   ...enrollmentNotices,
@@ -19,8 +21,10 @@ export const notices = {
   ...peopleNotices,
   ...progressNotices,
   ...projectsNotices,
+  ...registrationNotices,
   ...registryNotices,
   ...remindersNotices,
+  ...waitlistsNotices,
 };
 
 export type NoticeKind = keyof typeof notices;

@@ -20,12 +20,15 @@ import { peopleReasons } from './people/reasons';
 import { plansReasons } from './plans/reasons';
 import { progressReasons } from './progress/reasons';
 import { projectsReasons } from './projects/reasons';
+import { registrationReasons } from './registration/reasons';
 import { registryReasons } from './registry/reasons';
 import { remindersReasons } from './reminders/reasons';
 import { workPlansReasons } from './workPlans/reasons';
+import { waitlistsReasons } from './waitlists/reasons';
 
 export const reasons = {
   ...fieldReasons,
+  ...registrationReasons,
   ...requestReasons,
   ...accountsReasons,
   ...admissionsReasons,
@@ -43,6 +46,7 @@ export const reasons = {
   ...registryReasons,
   ...remindersReasons,
   ...workPlansReasons,
+  ...waitlistsReasons,
 };
 
 export type ReasonCode = keyof typeof reasons;

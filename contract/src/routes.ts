@@ -13,6 +13,7 @@ import { peopleRoutes } from './people/routes';
 import { plansRoutes } from './plans/routes';
 import { progressRoutes } from './progress/routes';
 import { projectsRoutes } from './projects/routes';
+import { registrationRoutes } from './registration/routes';
 import { registryRoutes } from './registry/routes';
 import { bindRoutes, type Calls, type Send } from './core';
 import { remindersRoutes } from './reminders/routes';
@@ -20,6 +21,7 @@ import { scheduleRoutes } from './schedule/routes';
 import { serviceRoutes } from './service/routes';
 import { transcriptRoutes } from './transcript/routes';
 import { workPlansRoutes } from './workPlans/routes';
+import { waitlistsRoutes } from './waitlists/routes';
 
 export const routes = {
   accounts: accountsRoutes,
@@ -37,12 +39,14 @@ export const routes = {
   plans: plansRoutes,
   progress: progressRoutes,
   projects: projectsRoutes,
+  registration: registrationRoutes,
   registry: registryRoutes,
   reminders: remindersRoutes,
   schedule: scheduleRoutes,
   service: serviceRoutes,
   transcript: transcriptRoutes,
   workPlans: workPlansRoutes,
+  waitlists: waitlistsRoutes,
 };
 
 type Areas = typeof routes;

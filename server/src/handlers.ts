@@ -14,12 +14,14 @@ import { peopleHandlers } from './people/handlers';
 import { plansHandlers } from './plans/handlers';
 import { progressHandlers } from './progress/handlers';
 import { projectsHandlers } from './projects/handlers';
+import { registrationHandlers } from './registration/handlers';
 import { registryHandlers } from './registry/handlers';
 import { remindersHandlers } from './reminders/handlers';
 import { scheduleHandlers } from './schedule/handlers';
 import { serviceHandlers } from './service/handlers';
 import { transcriptHandlers } from './transcript/handlers';
 import { workPlansHandlers } from './workPlans/handlers';
+import { waitlistsHandlers } from './waitlists/handlers';
 import type { Handlers } from './platform/http/handler';
 
 type Areas = typeof routes;
@@ -40,10 +42,12 @@ export const handlers: { [Area in keyof Areas]: Handlers<Areas[Area]> } = {
   plans: plansHandlers,
   progress: progressHandlers,
   projects: projectsHandlers,
+  registration: registrationHandlers,
   registry: registryHandlers,
   reminders: remindersHandlers,
   schedule: scheduleHandlers,
   service: serviceHandlers,
   transcript: transcriptHandlers,
   workPlans: workPlansHandlers,
+  waitlists: waitlistsHandlers,
 };

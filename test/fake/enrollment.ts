@@ -72,6 +72,8 @@ function asOffered(db, record, section) {
     slots: db.all('slots', { sectionId: section.id }),
     enrolled: seats.length,
     seatsLeft: section.capacity - seats.length,
+    waiting: 0,
+    waitlistPlace: null,
     enrollment: mine ? { ...mine, neededBy: [] } : null,
     reasons: mine ? [] : reasonsAgainst(db, record, section),
   };

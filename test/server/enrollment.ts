@@ -54,3 +54,23 @@ export const grantExtraSeat = ({ owner }, student, section) =>
   sql`select internal.grant_extra_seat(${student.record.id}, ${section.id})`.execute(
     owner,
   );
+
+export const enrollAll = (student, sections) =>
+  student.api.enrollment.enrollBatch({
+    body: { sectionIds: sections.map(({ id }) => id) },
+  });
+
+export const swap = (student, { id }, section) =>
+  student.api.enrollment.swap({
+    params: { id },
+    body: { sectionId: section.id },
+  });
+
+export const join = (student, { id }) =>
+  student.api.waitlists.join({ params: { id }, body: {} });
+
+export const leave = (student, { id }) =>
+  student.api.waitlists.leave({ params: { id } });
+
+export const editSection = (director, { id }, body) =>
+  director.api.offer.updateSection({ params: { id }, body });

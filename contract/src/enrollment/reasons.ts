@@ -64,6 +64,10 @@ export const enrollmentReasons = {
     en: 'These sections belong to different terms',
     es: 'Estos grupos son de periodos distintos',
   }),
+  already_dropped: defineReason(409, {
+    en: 'You no longer hold the seat that you wanted to swap',
+    es: 'Ya no tienes el cupo que querías cambiar',
+  }),
   needed_as_coreq: defineReason<AboutCourse & { neededBy: string }>(409, {
     en: ({ course, neededBy }) =>
       `${neededBy} needs ${course} as a corequisite. Drop them together`,

@@ -47,6 +47,16 @@ export const enrollmentRoutes = {
     body: dropRequest,
     response: enrollment,
   },
+  swap: {
+    method: 'POST',
+    path: '/enrollments/:id/swap',
+    summary:
+      'Trade a seat for one in another section, which is the reply. A refusal leaves the old seat',
+    access: ['student'],
+    params: byId,
+    body: newEnrollment.pick({ sectionId: true }),
+    response: enrollment,
+  },
   listRecordEnrollments: {
     method: 'GET',
     path: '/student-records/:id/enrollments',

@@ -49,6 +49,9 @@ export const offeredSection = section.extend({
   enrollment: seat.nullable(),
   /** What would refuse this student now. */
   reasons: z.array(reason),
+  waiting: z.int(),
+  /** 1 is next in line. */
+  waitlistPlace: z.int().nullable(),
 });
 export type OfferedSection = z.infer<typeof offeredSection>;
 

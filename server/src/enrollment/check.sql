@@ -62,11 +62,18 @@ language sql stable as $$
         from (select array_agg(course_code) as codes from held) own, internal.counted_as(own.codes)
       ) as taking,
       array(select section_id from held) as section_ids,
-      array(select t from slots t where section_id = any (array(select section_id from held))) as timetable
+      array(select t from slots t where section_id = any (array(select section_id from held))) as timetable,
+      term.enroll_open, term.credit_limit,
+      case when term.credit_limit is not null then internal.term_credits(p_record, p_term_id) end as load,
+      case when exists (select from holds where record_id = p_record.id)
+        then internal.hold_reasons(p_record.id) end as hold_reasons,
+      case when term.turn_basis is not null
+        then '{"code": "before_turn"}' || internal.coming_turn(p_record.id, term) end as turn_reason
+    from terms term where term.id = p_term_id
   )
   select s, c.credits, c.semester, s.id = any (student.section_ids),
     case when s.id = any (student.section_ids) then '[]' else '[' || concat_ws(',',
-      case when not (select enroll_open from terms where id = p_term_id)
+      case when not student.enroll_open
         then internal.course_reason('enrollment_closed', s.course_name) end,
       case when s.status <> 'published' or s.grades_submitted_at is not null
         then internal.course_reason('not_published', s.course_name) end,
@@ -89,7 +96,14 @@ language sql stable as $$
         select busy
         from slots wanted join unnest(student.timetable) busy on internal.slots_overlap(wanted, busy)
         where wanted.section_id = s.id
-      ), '{}'))
+      ), '{}')),
+      student.hold_reasons,
+      student.turn_reason,
+      case when student.load + c.credits > student.credit_limit and s.course_code <> all (student.taking)
+        then json_build_object(
+          'code', 'credit_limit', 'course', s.course_name,
+          'total', student.load + c.credits, 'limit', student.credit_limit
+        ) end
     ) || ']' end
   from student
   cross join sections s

@@ -52,6 +52,7 @@ begin
   if cardinality(v_term_ids) > 1 then
     perform app.refuse('different_terms');
   end if;
+  v_codes := array(select code from internal.counted_as(v_codes));
 
   perform internal.lock_student(v_student_id, v_term_ids[1]);
   perform internal.lock_sections(p_section_ids);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { outcomeOf, refusalOf, sharedWorld } from '../../../test/server';
 import {
   enroll,
+  enrollAll,
   givenOffer,
   grantExtraSeat,
   monday,
@@ -11,11 +12,6 @@ import {
 } from '../../../test/server/enrollment';
 
 const world = sharedWorld();
-
-const enrollAll = (student, sections) =>
-  student.api.enrollment.enrollBatch({
-    body: { sectionIds: sections.map(({ id }) => id) },
-  });
 
 describe('a whole timetable', () => {
   it('takes corequisites in any order, and changes nothing when repeated', async () => {

@@ -92,7 +92,8 @@ language plpgsql as $$
 declare
   v_section_ids uuid[] := array(select section_id from enrollments where id = any (p_ids));
 begin
-  perform internal.lock_student(student_id, term_id) from enrollments where id = p_ids[1];
+  perform internal.lock_with_heirs(student_id, array[term_id], v_section_ids)
+  from enrollments where id = p_ids[1];
   -- Saving and submitting grades hold these rows too, so no score arrives after the check.
   perform internal.lock_sections(v_section_ids || p_wanted_id);
 end $$;
@@ -114,6 +115,7 @@ begin
 
   update enrollments set status = 'dropped', dropped_at = now(), drop_reason = p_reason
   where id = any (p_ids) and status = 'active';
+  perform internal.serve_waitlist(section_id) from enrollments where id = any (p_ids);
 end $$;
 
 -- A registrar's own seats follow a student's rules.

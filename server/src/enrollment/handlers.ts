@@ -29,6 +29,11 @@ export const enrollmentHandlers: Handlers<typeof enrollmentRoutes> = {
   drop: ({ db, params, body: { together, reason = null } }) =>
     callFunction(db, 'drop_enrollment', params.id, together, reason),
 
+  swap: {
+    sqlFunction: 'swap_enrollment',
+    args: ({ params, body }) => [params.id, body.sectionId],
+  },
+
   listRecordEnrollments: async ({ db, params, query }) => {
     const { userId } = await db
       .selectFrom('studentRecords')

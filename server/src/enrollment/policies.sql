@@ -7,7 +7,7 @@ begin
   );
 end $$;
 
--- Requests write only through app.enroll and app.drop_enrollment.
+-- Requests write only through this area's functions.
 grant select on enrollments to :requests;
 create policy read on enrollments for select using (
   student_id = (select app.caller_id())

@@ -1,11 +1,12 @@
 -- The contract's `offeredSection`. It stays text, since an offer holds hundreds and a cast would parse each.
 create function internal.offered_section(
-  s sections, p_credits int, p_semester int, p_enrollment jsonb, p_reasons text
+  s sections, p_credits int, p_semester int, p_enrollment jsonb, p_reasons text, p_place text
 ) returns text
 language sql stable as $$
   select internal.section_text(s, concat(
     ',"credits":', p_credits, ',"semester":', p_semester, ',"seatsLeft":', s.capacity - s.enrolled,
-    ',"enrollment":', coalesce(p_enrollment::text, 'null'), ',"reasons":', p_reasons
+    ',"enrollment":', coalesce(p_enrollment::text, 'null'), ',"reasons":', p_reasons,
+    ',"waiting":', s.waiting, ',"waitlistPlace":', coalesce(p_place, 'null')
   ))
 $$;
 
@@ -19,6 +20,7 @@ declare
   v_student_id uuid := (select id from internal.caller() where 'student' = any (roles));
   v_record student_records := internal.fitting_record(v_student_id, p_record_id, null);
   v_codes text[] := array(select code from courses where plan_id = v_record.plan_id);
+  v_places jsonb := internal.waitlist_places(v_student_id);
   v_seats jsonb;
   v_section_ids uuid[];
 begin
@@ -45,7 +47,7 @@ begin
       section,
       coalesce(credits, (select c.credits from courses c where c.id = (section).course_id)),
       coalesce(semester, (select c.semester from courses c where c.id = (section).course_id)),
-      v_seats -> (section).id::text, reasons
+      v_seats -> (section).id::text, reasons, v_places ->> (section).id::text
     )
     from internal.check_sections(v_record, p_term_id, v_section_ids)
     order by semester, (section).course_code, length((section).group_label), (section).group_label
@@ -57,7 +59,7 @@ create function app.listed_section(s sections, c courses) returns json
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
   -- It words only the rows that it is handed, so there is no caller to check.
-  return internal.offered_section(s, c.credits, c.semester, null, '[]');
+  return internal.offered_section(s, c.credits, c.semester, null, '[]', null);
 end $$;
 
 -- Runs with the caller's rights, so the policies on sections decide what is listed.

@@ -1,14 +1,19 @@
 -- The conditional update holds the section's row until commit, so the last seat has one taker.
 create function internal.take_seat() returns trigger
 language plpgsql as $$
+declare
+  v_waiting int;
 begin
   update public.sections set enrolled = enrolled + 1
-  where id = new.section_id and enrolled < capacity and grades_submitted_at is null;
+  where id = new.section_id and enrolled < capacity and grades_submitted_at is null
+  returning waiting into v_waiting;
   if not found then
     perform app.refuse(
       case when grades_submitted_at is null then 'full' else 'not_published' end,
       jsonb_build_object('course', course_name)
     ) from public.sections where id = new.section_id;
+  elsif v_waiting > 0 then
+    delete from public.waitlist_entries where student_id = new.student_id and section_id = new.section_id;
   end if;
   return new;
 end $$;

@@ -95,4 +95,6 @@ begin
   if p_old.status <> 'draft' and v_changes @? '$[*] ? (@.field == "room" || @.field == "slots")' then
     perform internal.announce_move(v_new, v_stayed);
   end if;
+  -- Only now, since those in line are checked against the section's new times.
+  perform internal.serve_waitlist(p_id) where v_new.waiting > 0;
 end $$;

@@ -6,7 +6,7 @@ language sql immutable as $$
 $$;
 
 -- Whatever publishes, cancels or moves a section holds this lock, and enrolling shares it.
--- Locks are taken in one order: the term, then the student, then section rows.
+-- Locks are taken in one order: waitlists, the term, students, then section rows.
 create function internal.lock_timetable(p_term_id uuid) returns void
 language sql as $$
   select pg_advisory_xact_lock(hashtext('aulario.timetable'), uuid_hash(p_term_id))

@@ -41,12 +41,37 @@ language sql as $$
   ), p_reason)
 $$;
 
+-- As edit_record, for a change that may free the record's seats, whose heirs are locked first.
+create function internal.edit_record_and_seats(p_record_id uuid, p_reason text) returns student_records
+language plpgsql as $$
+declare
+  v_record student_records := (select r from student_records r where id = p_record_id);
+  v_section_ids uuid[];
+  v_term_ids uuid[];
+begin
+  perform internal.require_role('registrar');
+  select coalesce(array_agg(section_id), '{}'), array_agg(term_id) || app.current_term_id()
+  into v_section_ids, v_term_ids from internal.ungraded_seats(v_record);
+  perform internal.lock_with_heirs(v_record.user_id, v_term_ids, v_section_ids);
+  v_record := internal.edit_record(p_record_id, p_reason);
+  if exists (select from internal.ungraded_seats(v_record) where section_id <> all (v_section_ids)) then
+    raise serialization_failure;
+  end if;
+  -- Submitting grades holds these rows too, so no seat is dropped as its result arrives.
+  perform internal.lock_sections(v_section_ids);
+  return v_record;
+exception when serialization_failure then
+  -- The student took a seat meanwhile. The locks have been let go, and are taken again in order.
+  return internal.edit_record_and_seats(p_record_id, p_reason);
+end $$;
+
 -- Whoever leaves gives up their ungraded seats, or their blanks would block each teacher's submission.
 create function app.change_student_status(p_record_id uuid, p_status student_status, p_reason text)
 returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
-  v_record student_records := internal.edit_record(p_record_id, p_reason);
+  v_record student_records := internal.edit_record_and_seats(p_record_id, p_reason);
+  v_section_ids uuid[] := array(select section_id from internal.ungraded_seats(v_record));
   v_dropped text[];
 begin
   if 'graduated' in (v_record.status, p_status) then
@@ -55,9 +80,6 @@ begin
     return;
   end if;
 
-  -- Submitting grades holds these rows too, so no seat is dropped as its result arrives.
-  perform from sections where id in (select section_id from internal.ungraded_seats(v_record))
-  order by id for no key update;
   with dropped as (
     update enrollments set status = 'dropped', dropped_at = now(), drop_reason = p_reason
     where p_status <> 'active' and id in (select id from internal.ungraded_seats(v_record))
@@ -65,6 +87,7 @@ begin
   )
   select array(select course_name from dropped join sections s on s.id = section_id order by course_name)
   into v_dropped;
+  perform internal.serve_waitlist(id) from unnest(v_section_ids) id;
 
   perform internal.set_student_status(v_record, p_status, p_reason);
   perform internal.notify(array[v_record.user_id], 'student_status_changed', jsonb_build_object(

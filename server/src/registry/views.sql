@@ -8,7 +8,9 @@ select p.*,
 from programs p;
 
 create view term_details with (security_invoker) as
-select *, id = (select app.current_term_id()) as current from terms;
+select id, name, start, "end", admissions_open, enroll_open, grades_open, eval_open,
+  id = (select app.current_term_id()) as current
+from terms;
 
 create view student_record_details with (security_invoker) as
 select r.id, r.user_id, app.person_name(r.user_id) as full_name, r.student_code, r.status,
