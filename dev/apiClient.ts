@@ -51,7 +51,8 @@ async function decodeReply(route: Route, response: Response): Promise<unknown> {
       base64: Buffer.from(await response.arrayBuffer()).toString('base64'),
     };
   }
-  return route.response && JSON.parse(await response.text());
+  const text = await response.text();
+  return route.mediaType ? text : route.response && JSON.parse(text);
 }
 
 export function sendOverHttp(

@@ -14,6 +14,8 @@ export interface Route {
   upload?: { field: string; maxBytes: number };
   /** Without one, the route answers 204. `downloadedFile` makes the reply a file. */
   response?: z.ZodType;
+  /** For a reply that browsers or calendars read. Its `response` is then the text itself. */
+  mediaType?: 'text/html' | 'text/calendar';
   /** A POST that changes nothing, whose question does not fit in a query string. */
   readOnly?: true;
   /** A write of which nothing may be kept for retries. Its own rules make a repeat harmless. */

@@ -15,14 +15,21 @@ function describeBody({ body, upload }: Route): FastifySchema | undefined {
   };
 }
 
+function describeReply(route: Route): object {
+  const { mediaType, response = z.undefined() } = route;
+  if (isDownload(route)) {
+    return { content: { '*/*': { schema: binary } } };
+  }
+  return mediaType
+    ? { content: { [mediaType]: { schema: response } } }
+    : response;
+}
+
 export function describeRoute(
   area: string,
   route: Route,
   status: number,
 ): FastifySchema {
-  const success = isDownload(route)
-    ? { content: { '*/*': { schema: binary } } }
-    : (route.response ?? z.undefined());
   return {
     tags: [area],
     summary: route.summary,
@@ -34,7 +41,7 @@ export function describeRoute(
     ...(route.query && { querystring: route.query }),
     ...describeBody(route),
     response: {
-      [status]: success,
+      [status]: describeReply(route),
       default: { content: { 'application/problem+json': { schema: problem } } },
     },
   };

@@ -123,6 +123,8 @@ export function serveRoute(
     url: route.path,
     schema: describeRoute(area, route, status),
     handler: async (request, reply) => {
+      // Set first, since a page may answer with a status of its own.
+      reply.code(status);
       const response = await respond(request, reply);
       if (response instanceof Refusal) {
         throw response;
@@ -130,7 +132,10 @@ export function serveRoute(
       if (isDownload(route)) {
         return sendFile(reply, response as FileToSend);
       }
-      return reply.code(status).send(route.response ? response : undefined);
+      if (route.mediaType) {
+        reply.type(`${route.mediaType}; charset=utf-8`);
+      }
+      return reply.send(route.response ? response : undefined);
     },
   });
 }
