@@ -1,7 +1,9 @@
 import type { Language, NoticeDefinition, NoticeText } from './core';
+import { certificatesNotices } from './certificates/notices';
 import { enrollmentNotices } from './enrollment/notices';
 import { flowsNotices } from './flows/notices';
 import { gradesNotices } from './grades/notices';
+import { graduatesNotices } from './graduates/notices';
 import { legalNotices } from './legal/notices';
 import { offerNotices } from './offer/notices';
 import { peopleNotices } from './people/notices';
@@ -13,9 +15,11 @@ import { remindersNotices } from './reminders/notices';
 import { waitlistsNotices } from './waitlists/notices';
 
 export const notices = {
+  ...certificatesNotices,
   ...enrollmentNotices,
   ...flowsNotices,
   ...gradesNotices,
+  ...graduatesNotices,
   ...legalNotices,
   ...offerNotices,
   ...peopleNotices,

@@ -10,10 +10,12 @@ import { requestReasons } from './core/requestReasons';
 import { accountsReasons } from './accounts/reasons';
 import { admissionsReasons } from './admissions/reasons';
 import { callsReasons } from './calls/reasons';
+import { certificatesReasons } from './certificates/reasons';
 import { enrollmentReasons } from './enrollment/reasons';
 import { evaluationsReasons } from './evaluations/reasons';
 import { flowsReasons } from './flows/reasons';
 import { gradesReasons } from './grades/reasons';
+import { graduatesReasons } from './graduates/reasons';
 import { legalReasons } from './legal/reasons';
 import { offerReasons } from './offer/reasons';
 import { peopleReasons } from './people/reasons';
@@ -33,10 +35,12 @@ export const reasons = {
   ...accountsReasons,
   ...admissionsReasons,
   ...callsReasons,
+  ...certificatesReasons,
   ...enrollmentReasons,
   ...evaluationsReasons,
   ...flowsReasons,
   ...gradesReasons,
+  ...graduatesReasons,
   ...legalReasons,
   ...offerReasons,
   ...peopleReasons,

@@ -1,10 +1,13 @@
 import { accountsRoutes } from './accounts/routes';
 import { admissionsRoutes } from './admissions/routes';
 import { callsRoutes } from './calls/routes';
+import { calendarRoutes } from './calendar/routes';
+import { certificatesRoutes } from './certificates/routes';
 import { enrollmentRoutes } from './enrollment/routes';
 import { evaluationsRoutes } from './evaluations/routes';
 import { flowsRoutes } from './flows/routes';
 import { gradesRoutes } from './grades/routes';
+import { graduatesRoutes } from './graduates/routes';
 import { historyRoutes } from './history/routes';
 import { inboxRoutes } from './inbox/routes';
 import { legalRoutes } from './legal/routes';
@@ -27,10 +30,13 @@ export const routes = {
   accounts: accountsRoutes,
   admissions: admissionsRoutes,
   calls: callsRoutes,
+  calendar: calendarRoutes,
+  certificates: certificatesRoutes,
   enrollment: enrollmentRoutes,
   evaluations: evaluationsRoutes,
   flows: flowsRoutes,
   grades: gradesRoutes,
+  graduates: graduatesRoutes,
   history: historyRoutes,
   inbox: inboxRoutes,
   legal: legalRoutes,

@@ -2,10 +2,13 @@ import type { routes } from '@aulario/contract';
 import { accountsHandlers } from './accounts/handlers';
 import { admissionsHandlers } from './admissions/handlers';
 import { callsHandlers } from './calls/handlers';
+import { calendarHandlers } from './calendar/handlers';
+import { certificatesHandlers } from './certificates/handlers';
 import { enrollmentHandlers } from './enrollment/handlers';
 import { evaluationsHandlers } from './evaluations/handlers';
 import { flowsHandlers } from './flows/handlers';
 import { gradesHandlers } from './grades/handlers';
+import { graduatesHandlers } from './graduates/handlers';
 import { historyHandlers } from './history/handlers';
 import { inboxHandlers } from './inbox/handlers';
 import { legalHandlers } from './legal/handlers';
@@ -30,10 +33,13 @@ export const handlers: { [Area in keyof Areas]: Handlers<Areas[Area]> } = {
   accounts: accountsHandlers,
   admissions: admissionsHandlers,
   calls: callsHandlers,
+  calendar: calendarHandlers,
+  certificates: certificatesHandlers,
   enrollment: enrollmentHandlers,
   evaluations: evaluationsHandlers,
   flows: flowsHandlers,
   grades: gradesHandlers,
+  graduates: graduatesHandlers,
   history: historyHandlers,
   inbox: inboxHandlers,
   legal: legalHandlers,

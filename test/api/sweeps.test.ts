@@ -15,10 +15,12 @@ const everyRoute = Object.entries(routes).flatMap(([area, areaRoutes]) =>
 );
 
 const PUBLIC_ROUTES = [
+  'GET /calendar/:token/classes.ics',
   'GET /health',
   'GET /institution',
   'GET /open',
   'GET /openapi.json',
+  'GET /verify',
   'POST /auth/code',
   'POST /auth/refresh',
   'POST /auth/reset-password',

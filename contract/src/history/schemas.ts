@@ -12,6 +12,8 @@ const subjectsWithoutFlow = [
   'student_record',
   'term',
   'user',
+  'graduate',
+  'certificate',
 ] as const;
 
 /** The kinds of record whose screen shows a history. */

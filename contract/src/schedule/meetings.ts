@@ -31,6 +31,17 @@ function nextDate(
   return date <= (slot.endDate ?? term.end) ? date : undefined;
 }
 
+/** Every day on which a slot meets, in order. */
+export function meetingDates(slot: Slot, term: TermDates): string[] {
+  const dates = [];
+  let date = nextDate(slot, term, term.start);
+  while (date) {
+    dates.push(date);
+    date = nextDate(slot, term, addDays(date, 1));
+  }
+  return dates;
+}
+
 export function meetsThisWeek(
   slot: Slot,
   term: TermDates,

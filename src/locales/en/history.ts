@@ -14,5 +14,7 @@ export const history = {
     student_record: 'Student',
     term: 'Term',
     user: 'Person',
+    graduate: 'Graduate',
+    certificate: 'Certificate',
   },
 };

@@ -16,5 +16,7 @@ export const history: typeof en = {
     student_record: 'Estudiante',
     term: 'Periodo',
     user: 'Persona',
+    graduate: 'Egresado',
+    certificate: 'Certificado',
   },
 };

@@ -1,0 +1,4 @@
+export * from './code';
+export * from './kindNames';
+export * from './routes';
+export * from './schemas';

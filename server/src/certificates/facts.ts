@@ -1,0 +1,31 @@
+import type { Term, Transcript } from '@aulario/contract';
+
+export interface EnrollmentFacts {
+  kind: 'enrollment';
+  term: Pick<Term, 'name' | 'start' | 'end'>;
+  courses: {
+    courseCode: string;
+    courseName: string;
+    groupLabel: string;
+    credits: number;
+  }[];
+}
+
+export interface GradesFacts extends Omit<Transcript, 'record' | 'asOf'> {
+  kind: 'grades';
+}
+
+interface DegreeFacts {
+  kind: 'degree';
+  conferredOn: string;
+}
+
+/** What app.issue_certificate stores. Old certificates keep their shape, so only add optional fields. */
+export type Facts = (EnrollmentFacts | GradesFacts | DegreeFacts) & {
+  institution: string;
+  fullName: string;
+  docNumber: string | null;
+  studentCode: string | null;
+  programName: string;
+  issuedOn: string;
+};

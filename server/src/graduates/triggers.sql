@@ -1,0 +1,38 @@
+create function internal.check_conferral_date() returns trigger
+language plpgsql as $$
+begin
+  if new.conferred_on = old.conferred_on then
+    return new;
+  elsif new.user_id = app.caller_id() then
+    perform app.refuse('own_degree');
+  elsif new.conferred_on > app.today() then
+    perform app.refuse('conferred_in_future');
+  end if;
+  return new;
+end $$;
+
+create trigger conferral_date before insert or update of conferred_on on graduates
+  for each row execute function internal.check_conferral_date();
+
+create trigger log after update of conferred_on on graduates
+  for each row execute function internal.log_fields('graduate', 'full_name', 'conferred_on');
+
+create function internal.rename_graduate() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update graduates set full_name = new.full_name where user_id = new.id;
+  return null;
+end $$;
+
+create trigger rename_graduate after update of full_name on users
+  for each row when (new.full_name <> old.full_name) execute function internal.rename_graduate();
+
+create function internal.date_graduate_profile() returns trigger
+language plpgsql as $$
+begin
+  new.updated_at := now();
+  return new;
+end $$;
+
+create trigger dated before update on graduate_profiles
+  for each row execute function internal.date_graduate_profile();
