@@ -12,7 +12,7 @@ const en = {
   grades: (program: string) =>
     `has obtained these results in the program ${program}:`,
   degree: (program: string, day: string) =>
-    `graduated from the program ${program}. The degree was conferred on ${day}.`,
+    `graduated from the program ${program}.\nThe degree was conferred on ${day}.`,
   term: 'Term',
   code: 'Code',
   course: 'Course',
@@ -61,7 +61,7 @@ const es: typeof en = {
     `tiene matrícula vigente en el programa ${program} para el periodo ${term}, que va del ${start} al ${end}, en estas asignaturas:`,
   grades: program => `obtuvo estos resultados en el programa ${program}:`,
   degree: (program, day) =>
-    `se graduó del programa ${program}. El título le fue otorgado el ${day}.`,
+    `se graduó del programa ${program}.\nEl título le fue otorgado el ${day}.`,
   term: 'Periodo',
   code: 'Código',
   course: 'Asignatura',

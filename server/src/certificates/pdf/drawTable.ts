@@ -1,14 +1,6 @@
 import { colors } from '../brand';
 import type { CourseTable } from '../statement';
-import {
-  breakUnlessFits,
-  drawRule,
-  LEFT,
-  styled,
-  WIDTH,
-  type Pdf,
-  type Style,
-} from './paper';
+import { drawRule, LEFT, styled, WIDTH, type Pdf, type Style } from './paper';
 
 const CODE_WIDTH = 80;
 const SHORT_WIDTH = 62;
@@ -56,8 +48,15 @@ function layOutRow(
   };
 }
 
-/** No row is split, and every page that the table reaches repeats its heading. */
-export function drawTable(pdf: Pdf, table: CourseTable): void {
+/**
+ * No row is split, and every page that the table reaches repeats its heading.
+ * The last row stays on one page with `roomAfter`.
+ */
+export function drawTable(
+  pdf: Pdf,
+  table: CourseTable,
+  roomAfter: number,
+): void {
   const short = table.columns.slice(2).map(() => SHORT_WIDTH);
   const nameWidth = WIDTH - CODE_WIDTH - short.length * SHORT_WIDTH;
   const grid = { widths: [CODE_WIDTH, nameWidth, ...short], rightFrom: 2 };
@@ -70,7 +69,12 @@ export function drawTable(pdf: Pdf, table: CourseTable): void {
   table.rows.forEach((texts, index) => {
     const row = layOutRow(pdf, texts, 'cell', grid);
     const above = index === 0 ? heading.height + columns.height : 0;
-    if (breakUnlessFits(pdf, above + row.height) || index === 0) {
+    const below = index === table.rows.length - 1 ? roomAfter : 0;
+    const overflows = pdf.y + above + row.height + below > pdf.page.maxY();
+    if (overflows) {
+      pdf.addPage();
+    }
+    if (overflows || index === 0) {
       heading.draw();
       columns.draw();
     }

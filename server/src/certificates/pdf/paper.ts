@@ -39,12 +39,3 @@ export function drawRule(
     .lineWidth(0.75)
     .stroke(color);
 }
-
-/** Starts a page unless that much still fits on this one, and says whether it did. */
-export function breakUnlessFits(pdf: Pdf, height: number): boolean {
-  const overflows = pdf.y + height > pdf.page.maxY();
-  if (overflows) {
-    pdf.addPage();
-  }
-  return overflows;
-}

@@ -1,12 +1,10 @@
 import { buffer } from 'node:stream/consumers';
-import PdfDocument from 'pdfkit';
 import { colors, fontFiles, mark } from '../brand';
 import type { Statement } from '../statement';
 import { wording } from '../wording';
 import { drawFooters, type Seal } from './drawFooters';
 import { drawTable } from './drawTable';
 import {
-  breakUnlessFits,
   drawRule,
   LEFT,
   PAPER,
@@ -18,7 +16,7 @@ import {
 
 const MARK_SIDE = 40;
 /** The totals, notes and closing line stay on one page. */
-const ENDING_HEIGHT = 100;
+const ENDING_HEIGHT = 110;
 
 function drawLetterhead(pdf: Pdf, institution: string, office: string): void {
   const top = pdf.y;
@@ -56,23 +54,32 @@ function drawStatement(pdf: Pdf, statement: Statement): void {
   centred('prose', statement.claim, 8 * air);
   for (const table of statement.tables) {
     pdf.y += 14;
-    drawTable(pdf, table);
+    drawTable(
+      pdf,
+      table,
+      table === statement.tables.at(-1) ? ENDING_HEIGHT : 0,
+    );
   }
-  breakUnlessFits(pdf, ENDING_HEIGHT);
   centred('heading', statement.totals.join('   ·   '), 14);
   statement.notes.forEach(note => centred('small', note, 2));
   centred('prose', statement.closing, 12);
 }
 
-export function renderPdf(statement: Statement, seal: Seal): Promise<Buffer> {
+export async function renderPdf(
+  statement: Statement,
+  seal: Seal,
+): Promise<Buffer> {
+  // It is slow to load, so a process waits until its first PDF.
+  const { default: PdfDocument } = await import('pdfkit');
   const { institution, title, holder } = statement;
+  const caption = `${title} · ${holder}`;
   const pdf = new PdfDocument({
     ...PAPER,
     bufferPages: true,
     lang: seal.language,
     displayTitle: true,
     info: {
-      Title: `${title} · ${holder}`,
+      Title: caption,
       Author: institution,
       Subject: seal.code,
       Creator: 'Aulario',
@@ -80,6 +87,9 @@ export function renderPdf(statement: Statement, seal: Seal): Promise<Buffer> {
   });
   fontFiles.forEach(({ name, content }) => pdf.registerFont(name, content));
 
+  pdf.on('pageAdded', () => {
+    styled(pdf, 'small').text(caption, { width: WIDTH }).moveDown();
+  });
   drawLetterhead(pdf, institution, wording[seal.language].office);
   drawStatement(pdf, statement);
   drawFooters(pdf, seal);
