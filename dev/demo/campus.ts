@@ -23,6 +23,7 @@ export interface Campus {
   /** Oldest first. */
   pastTerms: Term[];
   liveTerm: Term;
+  nextTerm: Term;
   rooms: Room[];
   teachers: Actor[];
 }
@@ -46,8 +47,8 @@ function addTerm({ today, logins }: Demo, termsAgo: number): Promise<Term> {
       name: `${Math.floor(half / 2)}-${(half % 2) + 1}`,
       start,
       end: addDays(start, 122),
-      enrollOpen: true,
-      gradesOpen: true,
+      enrollOpen: termsAgo >= 0,
+      gradesOpen: termsAgo >= 0,
     },
   });
 }
@@ -127,6 +128,7 @@ export async function addCampus(demo: Demo): Promise<Campus> {
       [3, 2, 1].map(termsAgo => addTerm(demo, termsAgo)),
     ),
     liveTerm: await addTerm(demo, 0),
+    nextTerm: await addTerm(demo, -1),
     rooms: await Promise.all(
       ROOMS.map((name, index) =>
         registrar.api.registry.createRoom({

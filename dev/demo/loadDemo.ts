@@ -5,6 +5,7 @@ import {
 } from '../../server/src/platform/database/connections';
 import type { Settings } from '../../server/src/platform/settings';
 import { runTerms, type University } from './academicYears';
+import { addAdmissions } from './admissions';
 import { addCampus } from './campus';
 import { addRegistrar, startDemo, type Demo, type Installation } from './demo';
 import { addProjects } from './projects';
@@ -32,6 +33,7 @@ export function loadRegistrarOnly(
 /** Each adds its area's records to the university, in this order. */
 const AREAS: ((demo: Demo, university: University) => Promise<void>)[] = [
   addWorkInProgress,
+  addAdmissions,
   addProjects,
   addLegalCases,
 ];

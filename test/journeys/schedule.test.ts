@@ -73,7 +73,7 @@ test('a student and a teacher find their classes', async ({ world, open }) => {
   await phone.card('Only on some dates').sees('Not this week');
   await phone.card('No times yet').sees('Thesis');
 
-  const algebra = 'Algebra, Tue 10:00–12:00, 19-204';
+  const algebra = 'Algebra, 19-204, Tue 10:00–12:00';
   const width = async () => (await phone.button(algebra).boundingBox()).width;
   const fitted = await width();
   await spreadFingers(phone);
