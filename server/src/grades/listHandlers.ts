@@ -1,7 +1,7 @@
 import type { gradesRoutes } from '@aulario/contract';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../platform/database/connections';
-import { matching, readPage, singlePage } from '../platform/database/pages';
+import { readPage, singlePage } from '../platform/database/pages';
 import type { Handlers } from '../platform/http/handler';
 import { selectGradeBooks } from './gradeBooks';
 
@@ -32,8 +32,10 @@ export const listHandlers = {
   listGradeBooks: ({ db, query }) =>
     readPage(
       selectDue(db, query.termId)
-        .where(
-          matching(query.search, 'courseCode', 'courseName', 'teacherName'),
+        .$if(Boolean(query.search), books =>
+          books.where(
+            sql<SqlBool>`id in (select app.sections_matching(${query.termId}, ${query.search}))`,
+          ),
         )
         .$if(query.submitted !== undefined, books =>
           books.where('state', query.submitted ? '=' : '<>', 'submitted'),

@@ -29,7 +29,11 @@ create function app.count_scores(p_section_id uuid) returns int
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
   return (
-    select count(g.score) from enrollments e join grades g on g.enrollment_id = e.id
-    where e.section_id = p_section_id and e.status = 'active' and (select app.reads_grade_book(p_section_id))
+    select count(score) filter (where enrollment_id in (
+      select id from enrollments where section_id = p_section_id and status = 'active'
+    ))
+    from grades
+    where assessment_id = any (array(select id from assessments where section_id = p_section_id))
+      and (select app.reads_grade_book(p_section_id))
   );
 end $$;
