@@ -23,7 +23,7 @@ begin
     select page.id, page.created_at::text from (
       select a.id, a.created_at from applications a
       where a.program_id = any (v_programs)
-        and (p_search is null or a.search_text like v_patterns[1] and a.search_text like all (v_patterns))
+        and (p_search is null or internal.has_words(a.search_text, v_patterns))
         and (p_term_id is null or a.term_id = p_term_id)
         and (p_state is null or a.state = p_state)
         and (p_after_id is null or (a.created_at, a.id) > (p_after_key, p_after_id))

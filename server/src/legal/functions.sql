@@ -63,7 +63,7 @@ begin
   return query
     select page.id, page.created_at::text from (
       select c.id, c.created_at from legal_cases c
-      where (p_search is null or c.search_text like v_patterns[1] and c.search_text like all (v_patterns))
+      where (p_search is null or internal.has_words(c.search_text, v_patterns))
         and (p_kind is null or c.kind = p_kind)
         and (p_status is null or c.status = p_status)
         and (p_mine is not true or c.owner_id = v_officer)

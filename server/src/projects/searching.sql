@@ -50,7 +50,7 @@ begin
       select p.id, p.created_at from projects p
       where (v_oversees and p.ever_submitted or p.leader_id = v_me or p.member_ids @> array[v_me])
         and (p_search is null or p.leader_id = any (v_leaders)
-          or p.search_text like v_patterns[1] and p.search_text like all (v_patterns))
+          or internal.has_words(p.search_text, v_patterns))
         and (p_type is null or p.type = p_type)
         and (p_status is null or p.status = p_status)
         and (p_after_id is null or (p.created_at, p.id) < (p_after_key, p_after_id))

@@ -70,13 +70,15 @@ begin
     from student_records r join users u on u.id = r.user_id
     where case
         when v_by_code then r.student_code ^@ upper(p_search)
-        else u.search_text like v_patterns[1] and u.search_text like all (v_patterns)
+        else internal.has_words(u.search_text, v_patterns)
       end
       and (v_programs is null or r.program_id = any (v_programs))
       and (p_user_id is null or r.user_id = p_user_id)
       and (p_program_id is null or r.program_id = p_program_id)
       and (p_status is null or r.status = p_status)
       and (p_after_id is null or u.search_text >= p_after_key and (u.search_text, r.id) > (p_after_key, p_after_id))
-    order by u.search_text, r.id
+    -- A program's few students are sorted, since the index would pass over everyone else to find them.
+    order by case when v_programs is null and p_program_id is null
+      then u.search_text else u.search_text || '' end, r.id
     limit p_limit;
 end $$;

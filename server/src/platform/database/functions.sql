@@ -17,6 +17,15 @@ language sql immutable as $$
   from regexp_split_to_table(public.fold(p_search), '\s+') word
 $$;
 
+-- An index serves LIKE but not LIKE ALL, so the three longest words are asked for one by one.
+create function internal.has_words(p_text text, p_patterns text[]) returns boolean
+language sql immutable as $$
+  select p_text like p_patterns[1]
+    and (p_patterns[2] is null or p_text like p_patterns[2])
+    and (p_patterns[3] is null or p_text like p_patterns[3])
+    and (p_patterns[4] is null or p_text like all (p_patterns[4:]))
+$$;
+
 -- The contract's page of these items, each the text of a JSON value. A cast to json would parse them all.
 create function internal.single_page(p_items text[]) returns text
 language sql stable as $$

@@ -20,6 +20,7 @@ async function ensureRequestRole(
   await owner.query(`
     ${rowCount ? 'alter' : 'create'} role ${role} login password ${escapeLiteral(password)};
     alter role ${role} set jit = off;
+    alter role ${role} set max_parallel_workers_per_gather = 0;
     alter role ${role} set datestyle = iso;
     alter role ${role} set statement_timeout = '20s';
   `);
