@@ -70,10 +70,7 @@ export async function createHttpServer(
 
   // A connection that is kept alive after its last reply would hold up the exit.
   app.addHook('preClose', done => {
-    const sweep = setInterval(
-      () => app.server.closeIdleConnections(),
-      100,
-    ).unref();
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
     app.server.once('close', () => clearInterval(sweep));
     done();
   });
