@@ -24,7 +24,7 @@ begin
     )
     from (
       select u.id, u.full_name, u.roles @> '{teacher}' as teaches from internal.people_named(v_patterns) u
-      where length(btrim(p_search)) >= 3
+      where length(replace(p_search, ' ', '')) >= 3
         and u.roles && '{teacher,student}' and not u.disabled and u.id <> v_leader
       order by teaches desc, u.search_text
       limit 20

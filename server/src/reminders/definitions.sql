@@ -10,7 +10,7 @@ create type internal.deadline as (
   -- What the agenda calls it and its record. Without a title it stays out of the agenda.
   title text,
   record_title text,
-  -- Who is reminded, while they hold `owner_role` and their account is in use.
+  -- Who is reminded, while they hold `owner_role`, a role of the staff, and their account is in use.
   owner_id uuid,
   owner_role text,
   -- The role that is reminded otherwise. Its holders see every such deadline in their agenda.
