@@ -63,7 +63,7 @@ test('a project is drafted, returned, approved, amended and closed', async ({
   await office.fill('Reason', 'A fifth school');
   await office.tap('Save');
   await office.tap('History');
-  await office.sees('12,500,000.5 → 14,000,000');
+  await office.sees('12,500,000.50 → 14,000,000');
   await office.sees('A fifth school');
 
   await office.page.reload();

@@ -4,6 +4,7 @@ import { projectFlow } from './flow';
 import {
   budgetTotal,
   deliverable,
+  MAX_NAMES_FOUND,
   memberSearch,
   possibleMember,
   project,
@@ -36,7 +37,7 @@ export const projectsRoutes = {
   findMembers: {
     method: 'GET',
     path: '/projects/possible-members',
-    summary: 'Up to 20 teachers and students, found by name',
+    summary: `Up to ${MAX_NAMES_FOUND} teachers and students, found by name`,
     access: ['teacher'],
     query: memberSearch,
     response: page(possibleMember),

@@ -100,6 +100,7 @@ export const budgetTotal = z.object({
 export type BudgetTotal = z.infer<typeof budgetTotal>;
 
 export const MIN_NAME_SEARCH = 3;
+export const MAX_NAMES_FOUND = 20;
 
 export const memberSearch = z.object({
   search: line(100).min(MIN_NAME_SEARCH),

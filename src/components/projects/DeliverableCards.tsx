@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAgendaGlance } from '../../hooks/reminders/useAgenda';
 import { AgendaFigures, AgendaGlance } from '../reminders/AgendaGlance';
 
 const OFFICE = {
   scope: { subject: 'project' },
   screen: 'Deliverables',
 } as const;
+const MINE = { subject: 'project', mine: true } as const;
 
 export function OfficeDeliverables(): ReactElement {
   const { t } = useTranslation();
@@ -18,13 +20,15 @@ export function OfficeDeliverables(): ReactElement {
 }
 
 /** Shows only for a teacher who has something to deliver. */
-export function MyDeliverables(): ReactElement {
+export function MyDeliverables(): ReactNode {
   const { t } = useTranslation();
   return (
-    <AgendaGlance
-      scope={{ subject: 'project', mine: true }}
-      screen="Deliverables"
-      title={t('projects.agenda.title')}
-    />
+    !!useAgendaGlance(MINE).data?.length && (
+      <AgendaGlance
+        scope={MINE}
+        screen="Deliverables"
+        title={t('projects.agenda.title')}
+      />
+    )
   );
 }

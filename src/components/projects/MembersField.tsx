@@ -1,4 +1,4 @@
-import { roleNames, type PersonRef } from '@aulario/contract';
+import { MAX_NAMES_FOUND, roleNames, type PersonRef } from '@aulario/contract';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import {
   ListRow,
   SearchBox,
   Sheet,
+  Text,
 } from '..';
 import type { ProjectValues } from '../../hooks/projects/useProjectForm';
 import { usePossibleMembers } from '../../hooks/projects/useProjects';
@@ -58,6 +59,9 @@ function MemberSheet({ memberIds, onPick, onClose }: SheetProps): ReactElement {
         }}
       >
         <SearchBox {...search} label={t('projects.members.search')} />
+        {list.data?.length === MAX_NAMES_FOUND && (
+          <Text variant="caption">{t('projects.members.more')}</Text>
+        )}
       </ItemList>
     </Sheet>
   );

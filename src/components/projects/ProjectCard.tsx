@@ -9,7 +9,7 @@ import { Card, IconRow, ProgressBar, Row, Text } from '..';
 import { useStateBadge } from '../../hooks/flows/useStateBadge';
 import { useMoney } from '../../hooks/projects/useMoney';
 import { useFormat } from '../../hooks/useFormat';
-import { DueRow } from '../reminders/DueRow';
+import { DueCaption } from '../reminders/DueRow';
 
 interface Props {
   project: ProjectSummary;
@@ -40,13 +40,17 @@ export function ProjectCard({
       <IconRow icon="date-range">{`${date(project.start)} – ${date(project.end)}`}</IconRow>
       {isUnderWay(project) && count > 0 && (
         <>
-          {card.onPress && nextDue !== null && <DueRow due={nextDue} />}
           <Row wrap>
             <ProgressBar fraction={done / count} />
             <Text variant="caption">
               {t('projects.progress', { done, count })}
             </Text>
           </Row>
+          {card.onPress && nextDue !== null && (
+            <Text variant="caption">
+              {t('projects.next')} <DueCaption due={nextDue} />
+            </Text>
+          )}
         </>
       )}
     </Card>

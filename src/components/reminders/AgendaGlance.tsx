@@ -11,7 +11,10 @@ import {
   TileGrid,
   Touchable,
 } from '..';
-import { useAgenda, useAgendaCounts } from '../../hooks/reminders/useAgenda';
+import {
+  useAgendaCounts,
+  useAgendaGlance,
+} from '../../hooks/reminders/useAgenda';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useShell } from '../../hooks/useShell';
@@ -62,7 +65,7 @@ export function AgendaGlance({
   const { navigate } = useAppNavigation();
   const { openLink } = useShell();
   return (
-    <QueryView query={useAgenda({ ...scope, limit: 3 })}>
+    <QueryView query={useAgendaGlance(scope)}>
       {items =>
         items.length === 0 ? (
           children

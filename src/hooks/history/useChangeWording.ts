@@ -3,6 +3,7 @@ import {
   plainDate,
   roleNames,
   stateName,
+  writeAmount,
   type Change,
   type Role,
   type Slot,
@@ -54,6 +55,9 @@ export function useChangeWording(
       case 'boolean':
         return t(value ? 'common.yes' : 'common.no');
       case 'number':
+        if (field === 'budget') {
+          return writeAmount(value, language);
+        }
         return format.number(value, /score$/i.test(field) ? 1 : undefined);
       case 'string':
         if (field === 'state' && flowOf(subject)) {

@@ -14,6 +14,10 @@ export function useAgenda(
   return useApiList(routes.reminders.listAgenda, { query });
 }
 
+export function useAgendaGlance(scope: AgendaScope): PagedList<AgendaItem> {
+  return useAgenda({ ...scope, limit: 3 });
+}
+
 export function useAgendaCounts(query: AgendaScope): Loadable<AgendaCounts> {
   return useApiQuery(routes.reminders.countAgenda, { query });
 }

@@ -31,9 +31,15 @@ export function useDeadlineForm(
 export function useDeadlineTick(
   area: DeadlineArea,
   id: string,
-): UseMutationResult<unknown, Error, boolean> {
-  return useWrite((done, call) =>
-    call(routes[area].updateDeadline, { params: { id }, body: { done } }),
+): UseMutationResult<Deadline, Error, boolean> {
+  const { t } = useTranslation();
+  return useWrite<boolean, Deadline>(
+    (done, call) =>
+      call(routes[area].updateDeadline, { params: { id }, body: { done } }),
+    {
+      success: ({ done }) =>
+        t(done ? 'reminders.ticked' : 'reminders.unticked'),
+    },
   );
 }
 

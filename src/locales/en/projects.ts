@@ -13,6 +13,7 @@ export const projects = {
   reasonHint: 'The change goes in the history, and the leader is told.',
   progress_one: '{{done}} of {{count}} deliverable',
   progress_other: '{{done}} of {{count}} deliverables',
+  next: 'Next one:',
   empty: {
     teacher:
       'Draft a research or extension project, and submit it when it is ready.',
@@ -41,6 +42,7 @@ export const projects = {
     hint: 'They are told, and can read the project.',
     who: 'Who joins?',
     search: 'Name and surname',
+    more: 'There may be more. Type more of the name.',
     searchHint:
       "Type at least three letters of a teacher's or a student's name.",
   },

@@ -16,6 +16,8 @@ export const reminders = {
   seeAll: 'See all',
   what: 'What is due',
   edit: 'Edit {{title}}',
+  ticked: 'Marked as done',
+  unticked: 'Marked as open again',
   deleteSummary: 'It leaves the agenda, and its reminders stop.',
   log: {
     fields: {

@@ -6,7 +6,7 @@ export const legal: typeof en = {
   add: 'Nuevo proceso o contrato',
   edit: 'Editar o reasignar',
   saved: 'Asunto guardado',
-  search: 'Radicado, título o parte',
+  search: 'Referencia, título o parte',
   empty:
     'Registra un proceso o un contrato. Solo la oficina jurídica podrá leerlo.',
   noneFiltered: 'Ningún asunto cumple estos filtros. Prueba con otros.',
@@ -16,7 +16,7 @@ export const legal: typeof en = {
     case: 'Procesos',
     contract: 'Contratos',
   },
-  reference: 'Radicado',
+  reference: 'Referencia',
   ownedBy: 'A cargo de {{name}}',
   needsOwner:
     'Su responsable ya no está en la oficina. Hasta que lo reasignes, los recordatorios llegarán a toda la oficina.',

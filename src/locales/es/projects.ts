@@ -15,6 +15,7 @@ export const projects: typeof en = {
   reasonHint: 'El cambio quedará en el historial y se le avisará al líder.',
   progress_one: '{{done}} de {{count}} entregable',
   progress_other: '{{done}} de {{count}} entregables',
+  next: 'El próximo:',
   empty: {
     teacher:
       'Crea el borrador de un proyecto de investigación o extensión y envíalo cuando esté listo.',
@@ -44,6 +45,7 @@ export const projects: typeof en = {
     hint: 'Recibirán un aviso y podrán consultar el proyecto.',
     who: '¿A quién buscas?',
     search: 'Nombre y apellido',
+    more: 'Puede haber más personas. Escribe el nombre más completo.',
     searchHint:
       'Escribe al menos tres letras del nombre de un docente o un estudiante.',
   },

@@ -18,6 +18,8 @@ export const reminders: typeof en = {
   seeAll: 'Ver todos',
   what: 'Descripción',
   edit: 'Editar {{title}}',
+  ticked: 'Marcado como cumplido',
+  unticked: 'Marcado de nuevo como pendiente',
   deleteSummary: 'Saldrá de la agenda y no habrá más recordatorios.',
   log: {
     fields: {
