@@ -13,7 +13,7 @@ export const projects = {
   reasonHint: 'The change goes in the history, and the leader is told.',
   progress_one: '{{done}} of {{count}} deliverable',
   progress_other: '{{done}} of {{count}} deliverables',
-  next: 'Next one:',
+  next: 'Still open:',
   empty: {
     teacher:
       'Draft a research or extension project, and submit it when it is ready.',
