@@ -1,8 +1,12 @@
 import { z } from 'zod';
-import { byId, comment } from './fields';
+import { byId, comment, instant } from './fields';
 import type { Flow } from './flow';
 
-export const moveFields = z.object({ comment: comment.nullish() });
+export const moveFields = z.object({
+  comment: comment.nullish(),
+  /** The record's `since`, where it has one. The move is refused if another was made after it. */
+  since: instant.optional(),
+});
 
 interface MoveRoute<Response extends z.ZodType> {
   method: 'POST';

@@ -1,4 +1,9 @@
-import { defineNotice, type Language, type NoticeText } from '../core';
+import {
+  defineNotice,
+  type InBothLanguages,
+  type Language,
+  type NoticeText,
+} from '../core';
 import {
   flowOf,
   recordLink as link,
@@ -9,13 +14,16 @@ import {
 interface Moved extends Standing {
   id: string;
   name: string;
+  names?: InBothLanguages<string> | null;
   comment: string | null;
 }
 
 function announce(moved: Moved, news: string, language: Language): NoticeText {
   return {
     title: `${flowOf(moved.subject)?.name[language].one}: ${news.toLowerCase()}`,
-    body: [moved.name, moved.comment].filter(Boolean).join('\n'),
+    body: [moved.names?.[language] ?? moved.name, moved.comment]
+      .filter(Boolean)
+      .join('\n'),
   };
 }
 

@@ -6,7 +6,7 @@ const subject = z.enum(flowSubjects);
 
 export const MAX_MOVED_AT_ONCE = 200;
 
-export const bulkMove = moveFields.extend({
+export const bulkMove = moveFields.omit({ since: true }).extend({
   subject,
   move: line(40),
   ids: z.array(id).min(1).max(MAX_MOVED_AT_ONCE),

@@ -1,11 +1,12 @@
 -- A flow of the contract has three parts in SQL, named after its subject. docs/flows.md describes them.
---   the table <subject>s
+--   the table <subject>s, or <subject>es after an s
 --   the view internal.<subject>_flow, with the columns below that it needs
 --   the function internal.move_<subject>(p_id uuid, p_move text, p_to text, p_comment text)
 create type internal.flow as (
   id uuid,
   state text,
   name text,
+  names jsonb,
   detail text,
   search_text text,
   since timestamptz,

@@ -39,7 +39,7 @@ const queueOf = async (person, query = {}) =>
 
 it.each(flowSubjects)('%s has its table, view and function', async subject => {
   const { rows } = await sql`
-    select ${`${subject}s`}::regclass, ${`internal.move_${subject}(uuid, text, text, text)`}::regprocedure, array(
+    select ${`${subject.replace(/s$/, 'se')}s`}::regclass, ${`internal.move_${subject}(uuid, text, text, text)`}::regprocedure, array(
       select attname::text from pg_attribute where attrelid = ${`internal.${subject}_flow`}::regclass
       except select attname from pg_attribute where attrelid = 'internal.flow'::regclass
     ) as misnamed`.execute(world.owner);

@@ -6,7 +6,7 @@ import { Refusal } from '../platform/refusal';
 type MoveHandler<Row> = (request: {
   db: Database;
   params: { id: string };
-  body: { comment?: string | null };
+  body: { comment?: string | null; since?: string };
 }) => Promise<Row>;
 
 /** The handlers of `moveRoutes(flow)`. `read` gives a record, or a 404 if the caller cannot see it. */
@@ -17,9 +17,21 @@ export function moveHandlers<Subject extends string, Move extends string, Row>(
   return perMove<Subject, Move, MoveHandler<Row>>(
     flow,
     move =>
-      async ({ db, params: { id }, body: { comment = null } }) => {
+      async ({
+        db,
+        params: { id },
+        body: { comment = null, since = null },
+      }) => {
         await read(db, id);
-        await callFunction(db, 'make_move', flow.subject, id, move, comment);
+        await callFunction(
+          db,
+          'make_move',
+          flow.subject,
+          id,
+          move,
+          comment,
+          since,
+        );
         return read(db, id);
       },
   );

@@ -14,7 +14,10 @@ begin
   select *, concat_ws(' · ', name, detail) as title into strict v_now
   from internal.flow_standings where subject = p_subject and id = p_id;
   v_facts := jsonb_build_object(
-    'subject', p_subject, 'id', p_id, 'name', v_now.title, 'state', v_now.state, 'comment', p_comment
+    'subject', p_subject, 'id', p_id, 'name', v_now.title, 'state', v_now.state, 'comment', p_comment,
+    'names', (
+      select jsonb_object_agg(key, concat_ws(' · ', value, v_now.detail)) from jsonb_each_text(v_now.names)
+    )
   );
   perform internal.log(p_subject, p_id, v_now.title, jsonb_build_array(
     jsonb_build_object('field', 'state', 'old', p_from, 'new', v_now.state, 'move', p_move)
@@ -44,9 +47,11 @@ begin
 end $$;
 
 -- Locks a record and returns its state, if the caller can make that move on it now.
-create function internal.lock_for_move(p_subject text, p_id uuid, p_rule jsonb) returns text
+create function internal.lock_for_move(p_subject text, p_id uuid, p_rule jsonb, p_since timestamptz)
+returns text
 language plpgsql as $$
 declare
+  v_table text := p_subject || case when p_subject like '%s' then 'es' else 's' end;
   v_before record;
   v_parts text[];
   v_now record;
@@ -62,7 +67,7 @@ begin
     perform app.refuse('forbidden');
   end if;
 
-  execute format('select from %I where id = $1 for no key update', p_subject || 's') using p_id;
+  execute format('select from %I where id = $1 for no key update', v_table) using p_id;
   select state, since into v_now from internal.flows where subject = p_subject and id = p_id;
   if not found then
     perform app.refuse('not_found');
@@ -70,7 +75,9 @@ begin
   v_parts := internal.parts_played(p_subject, p_id);
 
   -- Without `since`, an approval sent twice at once could pass two steps of the same state.
-  if not p_rule -> 'from' ? v_now.state or v_now.since <> v_before.since or v_parts = '{}' then
+  if not p_rule -> 'from' ? v_now.state or v_now.since <> v_before.since or v_parts = '{}'
+    or date_trunc('milliseconds', v_now.since) <> p_since
+  then
     perform app.refuse('move_out_of_order', jsonb_build_object('subject', p_subject, 'state', v_now.state));
   elsif p_rule -> 'by' ?| v_parts then
     return v_now.state;
@@ -80,7 +87,10 @@ begin
   perform app.refuse('forbidden');
 end $$;
 
-create function app.make_move(p_subject text, p_id uuid, p_move text, p_comment text) returns void
+-- `p_since` is the record's `since` as the caller saw it, which ties the move to that step.
+create function app.make_move(
+  p_subject text, p_id uuid, p_move text, p_comment text, p_since timestamptz default null
+) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   v_rule jsonb := internal.flow_definition(p_subject) -> 'moves' -> p_move;
@@ -90,8 +100,14 @@ begin
   if v_rule is null then
     perform app.refuse('invalid_value', '{"field": "move"}');
   end if;
-  v_from := internal.lock_for_move(p_subject, p_id, v_rule);
-  if v_rule ->> 'comment' = 'required' and v_comment is null then
+  v_from := internal.lock_for_move(p_subject, p_id, v_rule, p_since);
+  -- From someone who decides two steps in a row, a repeat looks just like the second decision.
+  if p_since is null and (
+    select actor_id = app.caller_id() and changes -> 0 @> jsonb_build_object('move', p_move, 'old', v_from)
+    from change_log where subject = p_subject and subject_id = p_id order by id desc limit 1
+  ) then
+    perform app.refuse('step_repeated');
+  elsif v_rule ->> 'comment' = 'required' and v_comment is null then
     perform app.refuse('required', '{"field": "comment"}');
   end if;
 

@@ -38,9 +38,14 @@ const memoWith = fields =>
     .values(fields)
     .returning('id')
     .executeTakeFirst();
-const move = (person, name, { id }, comment = null) =>
+const move = (person, name, { id }, comment = null, since = null) =>
   person
-    .sql(`select app.make_move('memo', $1, $2, $3)`, [id, name, comment])
+    .sql(`select app.make_move('memo', $1, $2, $3, $4)`, [
+      id,
+      name,
+      comment,
+      since,
+    ])
     .then(
       () => 'ok',
       error => error.message,
@@ -78,7 +83,7 @@ it("lets an office decide, and the registrar on its only member's record", async
   expect(await move(registrar, 'approve', own)).toBe('ok');
 });
 
-it('passes one step for an approval sent twice at once, and tells the watchers', async () => {
+it('passes one step for an approval sent twice, and tells the watchers', async () => {
   const watcher = await world.given.person(['student']);
   const memo = await memoWith({
     steps: 2,
@@ -96,7 +101,13 @@ it('passes one step for an approval sent twice at once, and tells the watchers',
     return sent;
   });
   expect((await Promise.all(both)).sort()).toEqual(['move_out_of_order', 'ok']);
-  expect(await move(registrar, 'approve', memo)).toBe('ok');
+  expect(await move(registrar, 'approve', memo)).toBe('step_repeated');
+  const { since } = await world.owner
+    .selectFrom('memos')
+    .select('since')
+    .where('id', '=', memo.id)
+    .executeTakeFirst();
+  expect(await move(registrar, 'approve', memo, null, since)).toBe('ok');
   expect(
     await watcher.sql('select kind from notifications order by created_at'),
   ).toEqual([{ kind: 'step_passed' }, { kind: 'state_changed' }]);

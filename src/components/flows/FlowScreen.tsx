@@ -6,7 +6,7 @@ import { useMoveControls, type MoveControls } from './useMoveControls';
 
 interface Props
   extends ScreenProps, Pick<MoveControls, 'flow' | 'name' | 'warnings'> {
-  record: { id: string; moves: readonly string[] };
+  record: { id: string; moves: readonly string[]; since?: string };
   /** What follows the timeline. */
   below?: ReactNode;
 }
@@ -14,7 +14,7 @@ interface Props
 /** The screen of a record in a flow: its own cards, its timeline, and the moves open to the caller. */
 export function FlowScreen({
   flow,
-  record: { id, moves },
+  record: { id, moves, since },
   name,
   warnings,
   footer,
@@ -27,6 +27,7 @@ export function FlowScreen({
     flow,
     moves,
     name,
+    since,
     makeMove,
     warnings,
   });

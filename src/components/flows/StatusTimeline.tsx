@@ -1,5 +1,5 @@
 import type { Flow } from '@aulario/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, IconRow, QueryView, Row, Stack, Text } from '..';
@@ -47,11 +47,15 @@ export function StatusTimeline({
 }: {
   flow: Flow;
   id: string;
-}): ReactElement {
+}): ReactNode {
   const { t } = useTranslation();
+  const timeline = useTimeline(flow, id);
+  if (timeline.data?.length === 0) {
+    return null;
+  }
   return (
     <Card title={t('flows.timeline')}>
-      <QueryView query={useTimeline(flow, id)}>
+      <QueryView query={timeline}>
         {milestones => (
           <View role="list">
             {milestones.map((milestone, index) => (

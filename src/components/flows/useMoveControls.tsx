@@ -13,6 +13,8 @@ export interface MoveControls {
   moves: readonly string[];
   /** What is being decided on, as the dialog's title. */
   name: string;
+  /** A dialog decides on the step at which it opened, also when it is confirmed twice. */
+  since?: string;
   makeMove: MakeMove;
   /** By move: more to read before confirming it. */
   warnings?: Record<string, ReactNode>;
@@ -31,6 +33,7 @@ export function useMoveControls({
   flow,
   moves,
   name,
+  since,
   makeMove,
   warnings,
 }: MoveControls): {
@@ -39,7 +42,9 @@ export function useMoveControls({
 } {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [asked, ask] = useState<FlowMove & { move: string; name: string }>();
+  const [asked, ask] = useState<
+    FlowMove & { move: string; name: string; since?: string }
+  >();
   const open = Object.entries(flow.moves).filter(([move]) =>
     moves.includes(move),
   );
@@ -59,7 +64,7 @@ export function useMoveControls({
               variant={move === leading ? 'solid' : 'outline'}
               tone={toneOf(flow, rule)}
               write={{ isPending: false }}
-              onPress={() => ask({ ...rule, move, name })}
+              onPress={() => ask({ ...rule, move, name, since })}
             />
           </View>
         ))}
@@ -78,7 +83,9 @@ export function useMoveControls({
             required: asked.comment === 'required',
           }
         }
-        onConfirm={comment => makeMove({ move: asked.move, comment })}
+        onConfirm={comment =>
+          makeMove({ move: asked.move, comment, since: asked.since })
+        }
         onClose={() => ask(undefined)}
       >
         {warnings?.[asked.move]}

@@ -6,15 +6,16 @@ import { useWrite } from '../useWrite';
 export type MakeMove = (choice: {
   move: string;
   comment: string;
+  since?: string;
 }) => Promise<unknown>;
 
 export function useMove(flow: Flow, id: string): MakeMove {
   const language = useLanguage();
   return useWrite<Parameters<MakeMove>[0], string>(
-    async ({ move, comment }, call) => {
+    async ({ move, ...body }, call) => {
       await call(moveRoute(flow, move, z.unknown()), {
         params: { id },
-        body: { comment },
+        body,
       });
       return move;
     },
