@@ -2,18 +2,22 @@ import type { Flow, Language } from './core';
 import { applicationFlow } from './admissions/flow';
 import { callApplicationFlow, teachingCallFlow } from './calls/flow';
 import { legalCaseFlow } from './legal/flow';
+import { processFlow } from './processes/flow';
 import { projectFlow } from './projects/flow';
+import { requestFlow } from './requests/flow';
 import { workPlanFlow } from './workPlans/flow';
 
 /** Every flow. The database's rules, the queue and the history derive from it. */
 export const flowTable = [
   // In the order in which Home counts them.
   applicationFlow,
+  requestFlow,
   workPlanFlow,
   teachingCallFlow,
   callApplicationFlow,
   projectFlow,
   legalCaseFlow,
+  processFlow,
 ] as const;
 
 export const flowSubjects = flowTable.map(flow => flow.subject);

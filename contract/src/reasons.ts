@@ -20,11 +20,13 @@ import { legalReasons } from './legal/reasons';
 import { offerReasons } from './offer/reasons';
 import { peopleReasons } from './people/reasons';
 import { plansReasons } from './plans/reasons';
+import { processesReasons } from './processes/reasons';
 import { progressReasons } from './progress/reasons';
 import { projectsReasons } from './projects/reasons';
 import { registrationReasons } from './registration/reasons';
 import { registryReasons } from './registry/reasons';
 import { remindersReasons } from './reminders/reasons';
+import { requestsReasons } from './requests/reasons';
 import { workPlansReasons } from './workPlans/reasons';
 import { waitlistsReasons } from './waitlists/reasons';
 
@@ -45,10 +47,12 @@ export const reasons = {
   ...offerReasons,
   ...peopleReasons,
   ...plansReasons,
+  ...processesReasons,
   ...progressReasons,
   ...projectsReasons,
   ...registryReasons,
   ...remindersReasons,
+  ...requestsReasons,
   ...workPlansReasons,
   ...waitlistsReasons,
 };

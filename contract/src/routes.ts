@@ -14,12 +14,14 @@ import { legalRoutes } from './legal/routes';
 import { offerRoutes } from './offer/routes';
 import { peopleRoutes } from './people/routes';
 import { plansRoutes } from './plans/routes';
+import { processesRoutes } from './processes/routes';
 import { progressRoutes } from './progress/routes';
 import { projectsRoutes } from './projects/routes';
 import { registrationRoutes } from './registration/routes';
 import { registryRoutes } from './registry/routes';
 import { bindRoutes, type Calls, type Send } from './core';
 import { remindersRoutes } from './reminders/routes';
+import { requestsRoutes } from './requests/routes';
 import { scheduleRoutes } from './schedule/routes';
 import { serviceRoutes } from './service/routes';
 import { transcriptRoutes } from './transcript/routes';
@@ -43,11 +45,13 @@ export const routes = {
   offer: offerRoutes,
   people: peopleRoutes,
   plans: plansRoutes,
+  processes: processesRoutes,
   progress: progressRoutes,
   projects: projectsRoutes,
   registration: registrationRoutes,
   registry: registryRoutes,
   reminders: remindersRoutes,
+  requests: requestsRoutes,
   schedule: scheduleRoutes,
   service: serviceRoutes,
   transcript: transcriptRoutes,

@@ -15,11 +15,13 @@ import { legalHandlers } from './legal/handlers';
 import { offerHandlers } from './offer/handlers';
 import { peopleHandlers } from './people/handlers';
 import { plansHandlers } from './plans/handlers';
+import { processesHandlers } from './processes/handlers';
 import { progressHandlers } from './progress/handlers';
 import { projectsHandlers } from './projects/handlers';
 import { registrationHandlers } from './registration/handlers';
 import { registryHandlers } from './registry/handlers';
 import { remindersHandlers } from './reminders/handlers';
+import { requestsHandlers } from './requests/handlers';
 import { scheduleHandlers } from './schedule/handlers';
 import { serviceHandlers } from './service/handlers';
 import { transcriptHandlers } from './transcript/handlers';
@@ -46,11 +48,13 @@ export const handlers: { [Area in keyof Areas]: Handlers<Areas[Area]> } = {
   offer: offerHandlers,
   people: peopleHandlers,
   plans: plansHandlers,
+  processes: processesHandlers,
   progress: progressHandlers,
   projects: projectsHandlers,
   registration: registrationHandlers,
   registry: registryHandlers,
   reminders: remindersHandlers,
+  requests: requestsHandlers,
   schedule: scheduleHandlers,
   service: serviceHandlers,
   transcript: transcriptHandlers,

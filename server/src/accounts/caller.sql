@@ -29,6 +29,12 @@ begin
   return (select id from internal.caller());
 end $$;
 
+create function app.caller_language() returns text
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  return (select language from users where id = (select id from internal.caller()));
+end $$;
+
 create function app.has_role(p_role text) returns boolean
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin

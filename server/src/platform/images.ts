@@ -15,6 +15,11 @@ interface CleanImage {
   content: Buffer;
 }
 
+export function imageFormatOf(upload: Buffer): 'jpeg' | 'png' | undefined {
+  const start = upload.toString('hex', 0, 8);
+  return FORMATS.find(({ signature }) => start.startsWith(signature))?.format;
+}
+
 /**
  * Decodes a JPEG or PNG in full and encodes its pixels anew, upright, so that
  * neither its location nor anything else in the file is kept.
@@ -24,10 +29,7 @@ export async function cleanImage(
   field: string,
 ): Promise<CleanImage> {
   // Checked first, because sharp would also parse SVG, TIFF and more.
-  const start = upload.toString('hex', 0, 8);
-  const format = FORMATS.find(({ signature }) =>
-    start.startsWith(signature),
-  )?.format;
+  const format = imageFormatOf(upload);
   if (!format) {
     throw new Refusal({ code: 'not_an_image', field });
   }

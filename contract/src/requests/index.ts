@@ -1,0 +1,4 @@
+export * from './answers';
+export * from './flow';
+export * from './routes';
+export * from './schemas';
