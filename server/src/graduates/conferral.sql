@@ -45,7 +45,9 @@ begin
   end if;
 
   -- Until commit the student takes no seat, starts no other program, and keeps their results.
-  perform internal.lock_student(p_user_id, app.current_term_id());
+  -- Someone with no record needs no such lock, and an import of thousands could not hold so many.
+  perform internal.lock_student(p_user_id, app.current_term_id())
+  where exists (select from student_records where user_id = p_user_id);
   select * into v_record from student_records where user_id = p_user_id and program_id = p_program_id
   order by status in ('active', 'on_leave') desc, created_at desc limit 1 for no key update;
   select * into v_user from users where id = p_user_id for update;

@@ -17,7 +17,9 @@ begin
   ))
   into v_mails
   from sent join users u on u.id = sent.user_id
-  where p_by_mail and u.mail_notices and not u.disabled;
+  where p_by_mail and u.mail_notices and not u.disabled
+    -- An import of thousands of records turns mail off for its transaction.
+    and current_setting('aulario.by_mail', true) is distinct from 'off';
 
   if v_mails is not null then
     perform graphile_worker.add_jobs(v_mails);

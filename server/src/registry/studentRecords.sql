@@ -12,7 +12,9 @@ begin
   return v_code;
 end $$;
 
-create function app.matriculate(p_user_id uuid, p_plan_id uuid, p_term_id uuid, p_student_code text) returns uuid
+create function app.matriculate(
+  p_user_id uuid, p_plan_id uuid, p_term_id uuid, p_student_code text, p_status student_status default 'active'
+) returns uuid
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   v_plan study_plans;
@@ -24,10 +26,15 @@ begin
     perform app.refuse('broken_reference');
   elsif v_plan.status <> 'published' then
     perform app.refuse('plan_not_published');
+  elsif p_status = 'graduated' then
+    perform app.refuse('graduated_by_conferral');
   end if;
 
-  insert into student_records (user_id, program_id, plan_id, entry_term_id, student_code)
-  values (p_user_id, v_plan.program_id, p_plan_id, p_term_id, coalesce(p_student_code, internal.new_student_code(p_term_id)))
+  insert into student_records (user_id, program_id, plan_id, entry_term_id, student_code, status)
+  values (
+    p_user_id, v_plan.program_id, p_plan_id, p_term_id,
+    coalesce(p_student_code, internal.new_student_code(p_term_id)), p_status
+  )
   returning * into v_record;
 
   perform internal.grant_role(p_user_id, 'student');
