@@ -4,6 +4,7 @@ import { enrollmentNotices } from './enrollment/notices';
 import { flowsNotices } from './flows/notices';
 import { gradesNotices } from './grades/notices';
 import { graduatesNotices } from './graduates/notices';
+import { importsNotices } from './imports/notices';
 import { legalNotices } from './legal/notices';
 import { offerNotices } from './offer/notices';
 import { peopleNotices } from './people/notices';
@@ -20,6 +21,7 @@ export const notices = {
   ...flowsNotices,
   ...gradesNotices,
   ...graduatesNotices,
+  ...importsNotices,
   ...legalNotices,
   ...offerNotices,
   ...peopleNotices,

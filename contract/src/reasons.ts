@@ -16,6 +16,7 @@ import { evaluationsReasons } from './evaluations/reasons';
 import { flowsReasons } from './flows/reasons';
 import { gradesReasons } from './grades/reasons';
 import { graduatesReasons } from './graduates/reasons';
+import { importsReasons } from './imports/reasons';
 import { legalReasons } from './legal/reasons';
 import { offerReasons } from './offer/reasons';
 import { peopleReasons } from './people/reasons';
@@ -43,6 +44,7 @@ export const reasons = {
   ...flowsReasons,
   ...gradesReasons,
   ...graduatesReasons,
+  ...importsReasons,
   ...legalReasons,
   ...offerReasons,
   ...peopleReasons,

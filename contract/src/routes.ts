@@ -9,6 +9,7 @@ import { flowsRoutes } from './flows/routes';
 import { gradesRoutes } from './grades/routes';
 import { graduatesRoutes } from './graduates/routes';
 import { historyRoutes } from './history/routes';
+import { importsRoutes } from './imports/routes';
 import { inboxRoutes } from './inbox/routes';
 import { legalRoutes } from './legal/routes';
 import { offerRoutes } from './offer/routes';
@@ -40,6 +41,7 @@ export const routes = {
   grades: gradesRoutes,
   graduates: graduatesRoutes,
   history: historyRoutes,
+  imports: importsRoutes,
   inbox: inboxRoutes,
   legal: legalRoutes,
   offer: offerRoutes,

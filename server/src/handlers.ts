@@ -10,6 +10,7 @@ import { flowsHandlers } from './flows/handlers';
 import { gradesHandlers } from './grades/handlers';
 import { graduatesHandlers } from './graduates/handlers';
 import { historyHandlers } from './history/handlers';
+import { importsHandlers } from './imports/handlers';
 import { inboxHandlers } from './inbox/handlers';
 import { legalHandlers } from './legal/handlers';
 import { offerHandlers } from './offer/handlers';
@@ -43,6 +44,7 @@ export const handlers: { [Area in keyof Areas]: Handlers<Areas[Area]> } = {
   grades: gradesHandlers,
   graduates: graduatesHandlers,
   history: historyHandlers,
+  imports: importsHandlers,
   inbox: inboxHandlers,
   legal: legalHandlers,
   offer: offerHandlers,

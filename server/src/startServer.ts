@@ -1,5 +1,6 @@
 import { routes, type Routes } from '@aulario/contract';
 import { handlers } from './handlers';
+import { createImporter } from './imports/importer';
 import { jobs } from './jobs';
 import {
   openPool,
@@ -38,7 +39,8 @@ export async function startServer(
     warn,
   );
   const mailer = createMailer(settings);
-  const services = { settings, mailer, pool, db: queryBuilder(pool) };
+  const importer = createImporter(settings, warn);
+  const services = { settings, mailer, importer, pool, db: queryBuilder(pool) };
   shedExcessLoad(app, pool, settings.MAX_WAITING_REQUESTS);
 
   const byArea = handlers as Record<string, Record<string, unknown>>;
@@ -65,7 +67,7 @@ export async function startServer(
     url,
     stop: async () => {
       await Promise.all([app.close(), runner?.stop()]);
-      await Promise.all([pool.end(), jobPool.end()]);
+      await Promise.all([importer.stop(), pool.end(), jobPool.end()]);
     },
   };
 }

@@ -50,7 +50,7 @@ const fullName = text(
   'fullName',
   'Nombre completo',
   'Full name',
-  'nombre, nombres y apellidos, name',
+  'nombres y apellidos, nombre, name, nombres, first name',
 );
 const docNumber = text(
   'docNumber',
@@ -133,9 +133,9 @@ export const importColumns: Record<ImportKind, readonly SheetColumn[]> = {
     number('semester', 'Semestre', 'Semester', 'nivel'),
     text(
       'electiveGroup',
-      'Grupo de electivas',
+      'Bloque de electivas',
       'Elective group',
-      'grupo electivo',
+      'grupo de electivas, grupo electivo',
     ),
     minCredits,
   ],
@@ -245,8 +245,13 @@ export const importColumns: Record<ImportKind, readonly SheetColumn[]> = {
   scores: [studentCode, fullName],
 };
 
+const surname = text('surname', 'Apellidos', 'Surname', 'apellido, last name');
+
 /** Other ways to say the same, which are read but never written. */
 export const alternativeColumns: Partial<typeof importColumns> = {
+  people: [surname],
+  'student-records': [surname],
+  graduates: [surname],
   slots: [
     reference,
     number('startMin', 'Minuto de inicio', 'Start minute'),

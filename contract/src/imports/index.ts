@@ -1,1 +1,5 @@
 export * from './columns';
+export * from './kinds';
+export * from './matching';
+export * from './routes';
+export * from './schemas';

@@ -2,6 +2,7 @@ import type {
   Assessment,
   GradeBook,
   GradeBookSummary,
+  ScoreEntry,
 } from '@aulario/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../platform/database/connections';
@@ -44,4 +45,19 @@ export async function readGradeBook(
     assessments: await readAssessments(db, sectionId),
     roster: await rowsOfFunction(db, 'grade_roster', sectionId),
   };
+}
+
+/** Those of `app.save_scores`. */
+export function savingArguments(
+  sectionId: string,
+  scores: ScoreEntry[],
+): unknown[] {
+  return [
+    sectionId,
+    scores.map(entry => entry.enrollmentId),
+    scores.map(entry => entry.assessmentId),
+    scores.map(entry => entry.score),
+    scores.map(entry => entry.lastSeen !== undefined),
+    scores.map(entry => entry.lastSeen),
+  ];
 }

@@ -6,6 +6,7 @@ import type { Handlers } from '../platform/http/handler';
 import {
   readAssessments,
   readGradeBook,
+  savingArguments,
   selectAssessments,
 } from './gradeBooks';
 import { listHandlers } from './listHandlers';
@@ -28,14 +29,7 @@ export const gradesHandlers: Handlers<typeof gradesRoutes> = {
 
   saveScores: {
     sqlFunction: 'save_scores',
-    args: ({ body: { sectionId, scores } }) => [
-      sectionId,
-      scores.map(entry => entry.enrollmentId),
-      scores.map(entry => entry.assessmentId),
-      scores.map(entry => entry.score),
-      scores.map(entry => entry.lastSeen !== undefined),
-      scores.map(entry => entry.lastSeen),
-    ],
+    args: ({ body }) => savingArguments(body.sectionId, body.scores),
   },
 
   submitGrades: async ({ db, body: { sectionId } }) => {

@@ -8,6 +8,7 @@ import type {
   Routes,
 } from '@aulario/contract';
 import type { FastifyReply } from 'fastify';
+import type { Importer } from '../../imports/importer';
 import type { Database } from '../database/connections';
 import type { Mailer } from '../mail';
 import type { Refusal } from '../refusal';
@@ -25,6 +26,7 @@ export interface PublicContext {
   language: Language;
   settings: Settings;
   mailer: Mailer;
+  importer: Importer;
   reply: FastifyReply;
 }
 

@@ -16,7 +16,10 @@ import { languageOf } from './language';
 import { describeRoute } from './openApi';
 import { applyOnce } from './receipts';
 
-export type Services = Pick<PublicContext, 'db' | 'mailer' | 'settings'> & {
+export type Services = Pick<
+  PublicContext,
+  'db' | 'importer' | 'mailer' | 'settings'
+> & {
   pool: Pool;
 };
 

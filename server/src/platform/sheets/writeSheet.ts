@@ -1,14 +1,9 @@
-import {
-  clockTime,
-  LIST_SEPARATOR,
-  type Language,
-  type SheetColumn,
-  type SheetFormat,
-} from '@aulario/contract';
+import type { Language, SheetColumn, SheetFormat } from '@aulario/contract';
 import { stringify } from 'csv-stringify/sync';
 import writeExcelFile, { type Cell } from 'write-excel-file/universal';
 import type { FileToSend } from '../http/files';
 import { guardFormula } from './formulaGuard';
+import { spell, type Written } from './spelling';
 
 export interface Sheet {
   /** The file's name, without its extension. */
@@ -20,32 +15,11 @@ export interface Sheet {
   rows: readonly object[];
 }
 
-type Written = string | number | null;
-
 const MIME_TYPES: Record<SheetFormat, string> = {
   csv: 'text/csv; charset=utf-8',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 const COLUMN_WIDTH = { min: 12, max: 50, padding: 2 };
-
-function spell(
-  value: unknown,
-  column: SheetColumn,
-  language: Language,
-): Written {
-  if (value === null || value === undefined) {
-    return null;
-  }
-  if (Array.isArray(value)) {
-    return value
-      .map(each => spell(each, column, language))
-      .join(LIST_SEPARATOR);
-  }
-  if (typeof value === 'number' && !column.words) {
-    return column.type === 'time' ? clockTime(value) : value;
-  }
-  return column.words?.[String(value)]?.[language] ?? String(value);
-}
 
 function excelCell(value: Written, column?: SheetColumn): Cell {
   if (typeof value !== 'string') {

@@ -1,0 +1,71 @@
+import {
+  parseClockTime,
+  parseNumber,
+  type DateOrder,
+  type Language,
+  type SheetColumn,
+} from '@aulario/contract';
+import { Refusal } from '../refusal';
+import { readDate } from './readDate';
+import { gistOf, namesOf } from './spelling';
+
+/** Gives a cell's value as the API takes it, or undefined for a blank. It may throw a Refusal. */
+export type CellReader = (text: string) => unknown;
+
+const BLANK = /^[-–—]?$/;
+const LIST_SEPARATORS = /[|,;/\n]/;
+const ZERO_SECONDS = /(?<=:\d\d):00/;
+
+function wordReader(words: NonNullable<SheetColumn['words']>): CellReader {
+  const values = new Map(
+    Object.entries(words).flatMap(([value, spelling]) =>
+      namesOf(value, spelling).map(name => [gistOf(name), value]),
+    ),
+  );
+  const listedIn = (language: Language): string =>
+    Object.values(words)
+      .map(spelling => spelling[language])
+      .join(', ');
+  return text => {
+    const value = values.get(gistOf(text));
+    if (!value) {
+      throw new Refusal({
+        code: 'unknown_word',
+        words: { es: listedIn('es'), en: listedIn('en') },
+      });
+    }
+    return value;
+  };
+}
+
+function valueReader(
+  { type, words }: SheetColumn,
+  order?: DateOrder,
+): CellReader {
+  switch (type) {
+    case 'number':
+      return parseNumber;
+    case 'date':
+      return text => readDate(text, order);
+    case 'time':
+      return text => parseClockTime(text.replace(ZERO_SECONDS, ''));
+    default:
+      return words ? wordReader(words) : text => text;
+  }
+}
+
+export function cellReader(column: SheetColumn, order?: DateOrder): CellReader {
+  const read = valueReader(column, order);
+  return text => {
+    if (BLANK.test(text)) {
+      return undefined;
+    }
+    return column.list
+      ? text
+          .split(LIST_SEPARATORS)
+          .map(item => item.trim())
+          .filter(Boolean)
+          .map(read)
+      : read(text);
+  };
+}

@@ -1,0 +1,60 @@
+import { MEGABYTE } from '@aulario/contract';
+import { unzipSync } from 'fflate';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { Worker } from 'node:worker_threads';
+import { Refusal } from '../refusal';
+
+interface Worksheet {
+  name: string;
+  /** As CSV. */
+  text: string;
+}
+
+const MAX_UNPACKED_MEGABYTES = 64;
+const MAX_HEAP_MEGABYTES = 256;
+const MAX_READING_MS = 60_000;
+
+export function isWorkbook(content: Buffer): boolean {
+  return content.subarray(0, 4).toString('latin1') === 'PK\x03\x04';
+}
+
+/** Reads only the archive's directory. No entry is ever unpacked beyond the size listed there. */
+function refuseIfTooLarge(content: Buffer): void {
+  let bytes = 0;
+  unzipSync(content, {
+    filter: ({ originalSize }) => {
+      bytes += originalSize;
+      return false;
+    },
+  });
+  if (bytes > MAX_UNPACKED_MEGABYTES * MEGABYTE) {
+    throw new Refusal({
+      code: 'workbook_too_large',
+      megabytes: MAX_UNPACKED_MEGABYTES,
+    });
+  }
+}
+
+/** The sheets that hold anything. The parser never yields, so it gets a thread of its own. */
+export async function readWorkbook(content: Buffer): Promise<Worksheet[]> {
+  let worker: Worker | undefined;
+  try {
+    refuseIfTooLarge(content);
+    worker = new Worker(join(__dirname, 'excelWorker.ts'), {
+      workerData: content,
+      execArgv: ['--require', require.resolve('tsx/cjs')],
+      resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
+    });
+    const [sheets] = (await once(worker, 'message', {
+      signal: AbortSignal.timeout(MAX_READING_MS),
+    })) as [Worksheet[]];
+    return sheets.filter(({ text }) => text !== '');
+  } catch (error) {
+    throw error instanceof Refusal
+      ? error
+      : new Refusal({ code: 'damaged_workbook' });
+  } finally {
+    await worker?.terminate();
+  }
+}

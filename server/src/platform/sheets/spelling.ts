@@ -1,0 +1,47 @@
+import {
+  clockTime,
+  fold,
+  LIST_SEPARATOR,
+  type Language,
+  type SheetColumn,
+  type Spelling,
+} from '@aulario/contract';
+
+export type Written = string | number | null;
+
+/** A value of the API as a cell holds it. */
+export function spell(
+  value: unknown,
+  column: SheetColumn,
+  language: Language,
+): Written {
+  if (value === null || value === undefined) {
+    return null;
+  }
+  if (Array.isArray(value)) {
+    return value
+      .map(each => spell(each, column, language))
+      .join(LIST_SEPARATOR);
+  }
+  if (typeof value === 'number' && !column.words) {
+    return column.type === 'time' ? clockTime(value) : value;
+  }
+  return column.words?.[String(value)]?.[language] ?? String(value);
+}
+
+/** What is left of a name without case, accents, spacing, Spanish articles or a closing `(30%)`. */
+export function gistOf(name: string): string {
+  return fold(name)
+    .replace(/[\s(]\d{1,3}([.,]\d+)? ?%\)?$/, '')
+    .split(/[^\p{L}\p{N}]+/u)
+    .filter(word => !['de', 'del', 'la'].includes(word))
+    .join('');
+}
+
+/** The surest first. */
+export function namesOf(
+  key: string,
+  { es, en, aliases = [] }: Spelling,
+): string[] {
+  return [es, en, key, ...aliases];
+}
