@@ -8,8 +8,8 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { Loadable, PagedList } from '../../types/loadable';
 import { useAccount } from '../accounts/useAccount';
-import { following, loaded, mapLoadable } from '../loadable';
-import type { TermChoice } from '../registry/useTerms';
+import { mapLoadable } from '../loadable';
+import { inTerm, type TermChoice } from '../registry/useTerms';
 import { useApiList, useApiQuery } from '../useApiQuery';
 import { useApiWrite } from '../useWrite';
 
@@ -22,10 +22,6 @@ const {
 } = routes.grades;
 
 type Books = PagedList<GradeBookSummary>;
-
-/** Without any term there are no sections either. */
-const inTerm = ({ terms, term }: TermChoice, books: Books): Books =>
-  following(terms, term ? books : loaded([]));
 
 export function useMyGradeBooks(choice: TermChoice): Books {
   const input = choice.term && { query: { termId: choice.term.id } };

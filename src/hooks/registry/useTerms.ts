@@ -1,7 +1,7 @@
 import { MAX_PAGE_SIZE, routes, type Term } from '@aulario/contract';
 import { useState } from 'react';
-import type { Loadable } from '../../types/loadable';
-import { mapLoadable } from '../loadable';
+import type { Loadable, PagedList } from '../../types/loadable';
+import { following, loaded, mapLoadable } from '../loadable';
 import { useApiQuery } from '../useApiQuery';
 
 /** The newest terms first. One page holds a century of semesters. */
@@ -35,4 +35,12 @@ export function useTermChoice(
     all.find(isPreferred) ??
     all.find(({ current }) => current);
   return { terms, term, choose };
+}
+
+/** A list of the chosen term, which is empty when there is no term at all. */
+export function inTerm<Item>(
+  { terms, term }: TermChoice,
+  list: PagedList<Item>,
+): PagedList<Item> {
+  return following(terms, term ? list : loaded([]));
 }
