@@ -10,7 +10,10 @@ import { addCampus } from './campus';
 import { addRegistrar, startDemo, type Demo, type Installation } from './demo';
 import { addProjects } from './projects';
 import { addLegalCases } from './legal';
+import { addCalls } from './calls';
+import { addEvaluations } from './evaluations';
 import { addWorkInProgress } from './workInProgress';
+import { addWorkPlans } from './workPlans';
 
 async function withOwner<Result>(
   settings: Settings,
@@ -36,6 +39,9 @@ const AREAS: ((demo: Demo, university: University) => Promise<void>)[] = [
   addAdmissions,
   addProjects,
   addLegalCases,
+  addWorkPlans,
+  addCalls,
+  addEvaluations,
 ];
 
 export function loadDemo(settings: Settings, apiUrl: string): Promise<Demo> {

@@ -1,5 +1,7 @@
 import { admissionsHomeCards } from '../components/admissions/homeCards';
+import { callsHomeCards } from '../components/calls/homeCards';
 import { enrollmentHomeCards } from '../components/enrollment/homeCards';
+import { evaluationsHomeCards } from '../components/evaluations/homeCards';
 import { flowsHomeCards } from '../components/flows/homeCards';
 import { gradesHomeCards } from '../components/grades/homeCards';
 import { legalHomeCards } from '../components/legal/homeCards';
@@ -9,6 +11,7 @@ import { projectsHomeCards } from '../components/projects/homeCards';
 import { registryHomeCards } from '../components/registry/homeCards';
 import { scheduleHomeCards } from '../components/schedule/homeCards';
 import { transcriptHomeCards } from '../components/transcript/homeCards';
+import { workPlansHomeCards } from '../components/workPlans/homeCards';
 import type { HomeCard } from '../types/screens';
 
 /** In the order in which Home shows them. */
@@ -18,8 +21,11 @@ export const homeCards: HomeCard[] = [
   ...registryHomeCards,
   ...scheduleHomeCards,
   ...enrollmentHomeCards,
+  ...evaluationsHomeCards,
   ...transcriptHomeCards,
+  ...workPlansHomeCards,
   ...gradesHomeCards,
+  ...callsHomeCards,
   ...offerHomeCards,
   ...plansHomeCards,
   ...projectsHomeCards,

@@ -1,7 +1,9 @@
 import type { MenuItem } from '../hooks/useShell';
 import { accountsScreens } from '../screens/accounts/table';
 import { admissionsScreens } from '../screens/admissions/table';
+import { callsScreens } from '../screens/calls/table';
 import { enrollmentScreens } from '../screens/enrollment/table';
+import { evaluationsScreens } from '../screens/evaluations/table';
 import { flowsScreens } from '../screens/flows/table';
 import { gradesScreens } from '../screens/grades/table';
 import { historyScreens } from '../screens/history/table';
@@ -15,6 +17,7 @@ import { projectsScreens } from '../screens/projects/table';
 import { registryScreens } from '../screens/registry/table';
 import { scheduleScreens } from '../screens/schedule/table';
 import { transcriptScreens } from '../screens/transcript/table';
+import { workPlansScreens } from '../screens/workPlans/table';
 import type { ScreenName } from '../types/screens';
 
 /** Every screen, in the menu's order. The stack, menu, guard and links derive from it. */
@@ -28,6 +31,9 @@ export const screenTable = {
   ...plansScreens,
   ...offerScreens,
   ...admissionsScreens,
+  ...workPlansScreens,
+  ...callsScreens,
+  ...evaluationsScreens,
   ...peopleScreens,
   ...registryScreens,
   ...historyScreens,

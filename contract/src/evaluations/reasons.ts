@@ -6,8 +6,8 @@ export const evaluationsReasons = {
     es: 'La evaluación docente de este periodo está cerrada',
   }),
   not_yours_to_evaluate: defineReason(403, {
-    en: 'Only the students of a section evaluate it',
-    es: 'Solo los estudiantes de un grupo pueden evaluarlo',
+    en: 'You can evaluate only a section that you take and do not teach',
+    es: 'Solo puedes evaluar un grupo que cursas y que no dictas',
   }),
   already_evaluated: defineReason(409, {
     en: 'Your evaluation of this section is already recorded',

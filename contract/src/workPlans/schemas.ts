@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { flowFields, id, searchQuery } from '../core';
+import { projectSummary } from '../projects/schemas';
 import { workPlanFlow } from './flow';
 
 // The bound that matters is the total's, which the database keeps.
@@ -23,6 +24,8 @@ const workload = z.object({
   sectionCount: z.int(),
   /** In a week, averaged over the term. */
   timetabledHours: z.number(),
+  /** Approved ones whose dates meet the term's, as their leader or a member. */
+  projects: z.array(projectSummary.pick({ type: true, title: true })),
 });
 export type Workload = z.infer<typeof workload>;
 

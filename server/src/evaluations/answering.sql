@@ -39,7 +39,7 @@ begin
   perform internal.require_server(p_server_key);
   select t.* into v_term from enrollments e join terms t on t.id = e.term_id
   where e.student_id = v_student_id and e.section_id = p_section_id and e.status = 'active';
-  if not found then
+  if not found or p_section_id in (select app.taught_sections()) then
     perform app.refuse('not_yours_to_evaluate');
   end if;
 

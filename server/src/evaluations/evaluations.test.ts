@@ -1,5 +1,5 @@
 import { outcomeOf, sharedWorld } from '../../../test/server';
-import { givenEvaluation } from '../../../test/server/teaching';
+import { givenEvaluation, setRoles } from '../../../test/server/teaching';
 
 const world = sharedWorld();
 let registrar;
@@ -71,6 +71,21 @@ it('takes one evaluation from each enrolled student while the window is open', a
   expect(await outcomeOf(answer(1))).toBe('evaluation_closed');
   expect(await outcomeOf(answer(0))).toBe('already_evaluated');
   expect(await listed()).toEqual([]);
+});
+
+it('takes none from a teacher who is enrolled in their own section', async () => {
+  const { plan, term, section, teacher, students, answer } =
+    await givenEvaluation(world, 0);
+  await setRoles(world, teacher, ['teacher', 'student']);
+  students.push({
+    ...teacher,
+    record: await world.given.record(teacher, plan, term),
+  });
+  await world.given.enrollment(students[0], section);
+  expect(await outcomeOf(answer(0))).toBe('not_yours_to_evaluate');
+  expect(
+    (await teacher.api.evaluations.listSectionsToEvaluate({})).items,
+  ).toEqual([]);
 });
 
 it('shows nothing below 3 responses, and then changes only by 3 or more', async () => {

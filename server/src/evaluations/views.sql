@@ -21,4 +21,5 @@ select s.id, t.id as term_id, t.name as term_name, s.course_code, s.course_name,
 from enrollments e
 join terms t on t.id = e.term_id
 join sections s on s.id = e.section_id
-where e.student_id = (select app.caller_id()) and e.status = 'active' and t.eval_open;
+where e.student_id = (select app.caller_id()) and e.status = 'active' and t.eval_open
+  and s.id not in (select app.taught_sections());

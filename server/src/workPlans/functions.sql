@@ -38,6 +38,12 @@ begin
       ), 0)
       from bookings
       where holder_id = p_teacher_id and term_id = p_term_id and reserved
+    ),
+    'projects', array(
+      select json_build_object('type', type, 'title', title) from projects
+      where (leader_id = p_teacher_id or member_ids @> array[p_teacher_id])
+        and status in ('approved', 'active', 'closed') and daterange(start, "end", '[]') && v_term
+      order by title
     )
   );
 end $$;

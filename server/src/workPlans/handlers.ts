@@ -39,14 +39,7 @@ export const workPlansHandlers: Handlers<typeof workPlansRoutes> = {
   createWorkPlan: ({ db, caller, body }) =>
     plans.create({ db, body: { ...body, teacherId: caller.id } }),
   updateWorkPlan: plans.update,
-
-  deleteWorkPlan: async ({ db, params }) => {
-    await db
-      .deleteFrom('workPlans')
-      .where('id', '=', params.id)
-      .returning('id')
-      .executeTakeFirstOrThrow();
-  },
+  deleteWorkPlan: plans.remove,
 
   getMyWorkPlan: async ({ db, caller, query: { termId } }) => {
     const plan = await selectView<WorkPlan>(db, VIEW)

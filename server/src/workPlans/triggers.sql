@@ -1,8 +1,13 @@
 create trigger start_flow after insert on work_plans
   for each row execute function internal.start_flow('work_plan');
 
-create trigger keep_hours before update of teaching_h, research_h, extension_h, admin_h on work_plans
-  for each row when (old.status in ('submitted', 'approved'))
+-- The same hours pass, so that saving and sending can be tried again after a lost reply.
+create trigger keep_hours before update on work_plans
+  for each row when (
+    old.status in ('submitted', 'approved')
+    and (old.teaching_h, old.research_h, old.extension_h, old.admin_h)
+      <> (new.teaching_h, new.research_h, new.extension_h, new.admin_h)
+  )
   execute function internal.refuse_change('work_plan_locked');
 create trigger keep before delete on work_plans
   for each row when (old.status <> 'draft') execute function internal.refuse_change('work_plan_not_draft');

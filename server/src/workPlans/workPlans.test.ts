@@ -175,6 +175,32 @@ it('averages the published timetable over the term', async () => {
   });
 });
 
+it('shows the approved projects of the term that the teacher is in', async () => {
+  const leader = await hire('Leader');
+  const shared = {
+    type: 'research',
+    leaderId: leader.id,
+    memberIds: [teacher.id],
+    budget: 0,
+    start: term.start,
+    end: term.end,
+    status: 'active',
+    everSubmitted: true,
+  };
+  await world.owner
+    .insertInto('projects')
+    .values([
+      { ...shared, title: 'Lasers' },
+      { ...shared, title: 'Not approved', status: 'submitted' },
+      { ...shared, title: 'Not hers', memberIds: [] },
+      { ...shared, title: 'Long ago', start: '2001-01-01', end: '2001-12-01' },
+    ])
+    .execute();
+  expect((await draft()).workload.projects).toEqual([
+    { type: 'research', title: 'Lasers' },
+  ]);
+});
+
 describe('in SQL', () => {
   const reads = async (person, { id }) =>
     (await person.sql('select from work_plans where id = $1', [id])).length > 0;

@@ -1,7 +1,9 @@
 import { accounts } from './accounts';
 import { admissions } from './admissions';
+import { calls } from './calls';
 import { common } from './common';
 import { enrollment } from './enrollment';
+import { evaluations } from './evaluations';
 import { flows } from './flows';
 import { grades } from './grades';
 import { history } from './history';
@@ -16,12 +18,15 @@ import { registry } from './registry';
 import { reminders } from './reminders';
 import { schedule } from './schedule';
 import { transcript } from './transcript';
+import { workPlans } from './workPlans';
 
 export const en = {
   accounts,
   admissions,
+  calls,
   common,
   enrollment,
+  evaluations,
   flows,
   grades,
   history,
@@ -36,4 +41,5 @@ export const en = {
   reminders,
   schedule,
   transcript,
+  workPlans,
 };

@@ -13,6 +13,7 @@ import {
 import { HistoryAction } from '../../components/history/HistoryAction';
 import { PersonCard } from '../../components/people/PersonCard';
 import { StudentRecordCard } from '../../components/registry/StudentRecordCard';
+import { HomeProgramCard } from '../../components/workPlans/HomeProgramCard';
 import { useAccount } from '../../hooks/accounts/useAccount';
 import { useAccountDisabling, usePerson } from '../../hooks/people/usePeople';
 import { useStudentRecords } from '../../hooks/registry/useStudentRecords';
@@ -68,6 +69,9 @@ export function PersonScreen({ id }: { id: string }): ReactElement {
               {person.docNumber ?? t('people.noDocument')}
             </IconRow>
           </PersonCard>
+          {person.roles.includes('teacher') && (
+            <HomeProgramCard teacherId={id} />
+          )}
           <SectionTitle>{t('people.records')}</SectionTitle>
           <QueryView query={records}>
             {items =>

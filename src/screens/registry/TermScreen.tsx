@@ -47,6 +47,11 @@ export function TermScreen({ id }: { id: string }): ReactElement {
               ))}
             </Stack>
           </Card>
+          <Card
+            title={t('evaluations.questions.title')}
+            subtitle={t('evaluations.questions.about')}
+            onPress={() => navigate('Questionnaire', { id })}
+          />
           <Card>
             <ListRow
               icon="grading"

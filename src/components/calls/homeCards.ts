@@ -1,0 +1,6 @@
+import type { HomeCard } from '../../types/screens';
+import { OpenCallsCard } from './OpenCallsCard';
+
+export const callsHomeCards: HomeCard[] = [
+  { roles: ['teacher'], Card: OpenCallsCard },
+];

@@ -1,0 +1,6 @@
+import type { HomeCard } from '../../types/screens';
+import { ToEvaluateCard } from './ToEvaluateCard';
+
+export const evaluationsHomeCards: HomeCard[] = [
+  { roles: ['student'], Card: ToEvaluateCard },
+];

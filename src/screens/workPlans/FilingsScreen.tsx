@@ -1,0 +1,37 @@
+import type { FilingStatus } from '@aulario/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterChips, ListScreen } from '../../components';
+import { TermChips } from '../../components/registry/TermChips';
+import { FilingCard } from '../../components/workPlans/FilingCard';
+import { useTermChoice } from '../../hooks/registry/useTerms';
+import { useSearch } from '../../hooks/useSearch';
+import { useFilingOptions, useFilings } from '../../hooks/workPlans/useFilings';
+
+export function FilingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const choice = useTermChoice();
+  const search = useSearch();
+  const [status, setStatus] = useState<FilingStatus>();
+  return (
+    <ListScreen
+      context={
+        choice.term && t('registry.termNamed', { name: choice.term.name })
+      }
+      list={useFilings(choice, { search: search.term, status })}
+      search={{ ...search, label: t('workPlans.search') }}
+      renderItem={filing => <FilingCard filing={filing} />}
+      empty={{
+        icon: 'pie-chart-outline',
+        message: t(status ? 'workPlans.noneInStatus' : 'workPlans.noTeachers'),
+      }}
+    >
+      <TermChips choice={choice} />
+      <FilterChips
+        options={useFilingOptions(choice)}
+        value={status}
+        onChange={setStatus}
+      />
+    </ListScreen>
+  );
+}
