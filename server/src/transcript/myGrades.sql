@@ -9,7 +9,8 @@ declare
 begin
   return internal.single_page(array(
     select '{"id":"' || e.id::text || '","sectionId":"' || s.id::text
-      || '","courseCode":' || to_json(s.course_code)::text || ',"courseName":' || to_json(s.course_name)::text
+      || '","courseCode":' || to_json(s.course_code)::text
+      || ',"courseName":' || to_json(s.course_name)::text
       || ',"groupLabel":' || to_json(s.group_label)::text
       || ',"assessments":[' || array_to_string(array(
         select '{"id":"' || a.id::text || '","name":' || to_json(a.name)::text
