@@ -20,6 +20,7 @@ import { importsReasons } from './imports/reasons';
 import { legalReasons } from './legal/reasons';
 import { offerReasons } from './offer/reasons';
 import { peopleReasons } from './people/reasons';
+import { plannerReasons } from './planner/reasons';
 import { plansReasons } from './plans/reasons';
 import { processesReasons } from './processes/reasons';
 import { progressReasons } from './progress/reasons';
@@ -48,6 +49,7 @@ export const reasons = {
   ...legalReasons,
   ...offerReasons,
   ...peopleReasons,
+  ...plannerReasons,
   ...plansReasons,
   ...processesReasons,
   ...progressReasons,

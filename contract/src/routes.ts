@@ -3,6 +3,7 @@ import { admissionsRoutes } from './admissions/routes';
 import { callsRoutes } from './calls/routes';
 import { calendarRoutes } from './calendar/routes';
 import { certificatesRoutes } from './certificates/routes';
+import { demandRoutes } from './demand/routes';
 import { enrollmentRoutes } from './enrollment/routes';
 import { evaluationsRoutes } from './evaluations/routes';
 import { flowsRoutes } from './flows/routes';
@@ -14,6 +15,7 @@ import { inboxRoutes } from './inbox/routes';
 import { legalRoutes } from './legal/routes';
 import { offerRoutes } from './offer/routes';
 import { peopleRoutes } from './people/routes';
+import { plannerRoutes } from './planner/routes';
 import { plansRoutes } from './plans/routes';
 import { processesRoutes } from './processes/routes';
 import { progressRoutes } from './progress/routes';
@@ -35,6 +37,7 @@ export const routes = {
   calls: callsRoutes,
   calendar: calendarRoutes,
   certificates: certificatesRoutes,
+  demand: demandRoutes,
   enrollment: enrollmentRoutes,
   evaluations: evaluationsRoutes,
   flows: flowsRoutes,
@@ -46,6 +49,7 @@ export const routes = {
   legal: legalRoutes,
   offer: offerRoutes,
   people: peopleRoutes,
+  planner: plannerRoutes,
   plans: plansRoutes,
   processes: processesRoutes,
   progress: progressRoutes,

@@ -4,6 +4,7 @@ import { admissionsHandlers } from './admissions/handlers';
 import { callsHandlers } from './calls/handlers';
 import { calendarHandlers } from './calendar/handlers';
 import { certificatesHandlers } from './certificates/handlers';
+import { demandHandlers } from './demand/handlers';
 import { enrollmentHandlers } from './enrollment/handlers';
 import { evaluationsHandlers } from './evaluations/handlers';
 import { flowsHandlers } from './flows/handlers';
@@ -15,6 +16,7 @@ import { inboxHandlers } from './inbox/handlers';
 import { legalHandlers } from './legal/handlers';
 import { offerHandlers } from './offer/handlers';
 import { peopleHandlers } from './people/handlers';
+import { plannerHandlers } from './planner/handlers';
 import { plansHandlers } from './plans/handlers';
 import { processesHandlers } from './processes/handlers';
 import { progressHandlers } from './progress/handlers';
@@ -38,6 +40,7 @@ export const handlers: { [Area in keyof Areas]: Handlers<Areas[Area]> } = {
   calls: callsHandlers,
   calendar: calendarHandlers,
   certificates: certificatesHandlers,
+  demand: demandHandlers,
   enrollment: enrollmentHandlers,
   evaluations: evaluationsHandlers,
   flows: flowsHandlers,
@@ -49,6 +52,7 @@ export const handlers: { [Area in keyof Areas]: Handlers<Areas[Area]> } = {
   legal: legalHandlers,
   offer: offerHandlers,
   people: peopleHandlers,
+  planner: plannerHandlers,
   plans: plansHandlers,
   processes: processesHandlers,
   progress: progressHandlers,
