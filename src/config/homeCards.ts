@@ -8,6 +8,7 @@ import { legalHomeCards } from '../components/legal/homeCards';
 import { offerHomeCards } from '../components/offer/homeCards';
 import { plansHomeCards } from '../components/plans/homeCards';
 import { projectsHomeCards } from '../components/projects/homeCards';
+import { registrationHomeCards } from '../components/registration/homeCards';
 import { registryHomeCards } from '../components/registry/homeCards';
 import { scheduleHomeCards } from '../components/schedule/homeCards';
 import { transcriptHomeCards } from '../components/transcript/homeCards';
@@ -19,6 +20,7 @@ export const homeCards: HomeCard[] = [
   ...flowsHomeCards,
   ...admissionsHomeCards,
   ...registryHomeCards,
+  ...registrationHomeCards,
   ...scheduleHomeCards,
   ...enrollmentHomeCards,
   ...evaluationsHomeCards,

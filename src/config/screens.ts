@@ -14,6 +14,7 @@ import { offerScreens } from '../screens/offer/table';
 import { peopleScreens } from '../screens/people/table';
 import { plansScreens } from '../screens/plans/table';
 import { projectsScreens } from '../screens/projects/table';
+import { registrationScreens } from '../screens/registration/table';
 import { registryScreens } from '../screens/registry/table';
 import { scheduleScreens } from '../screens/schedule/table';
 import { transcriptScreens } from '../screens/transcript/table';
@@ -36,6 +37,7 @@ export const screenTable = {
   ...evaluationsScreens,
   ...peopleScreens,
   ...registryScreens,
+  ...registrationScreens,
   ...historyScreens,
   ...projectsScreens,
   ...legalScreens,

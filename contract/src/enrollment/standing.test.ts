@@ -1,4 +1,4 @@
-import { offerTotals, sectionStanding } from './standing';
+import { obstaclesOf, offerTotals, sectionStanding } from './standing';
 
 const offered = (codes, fields = {}) => ({
   enrollment: null,
@@ -30,4 +30,12 @@ it("totals one record's seats, and counts an open course once", () => {
     credits: 4,
     openCourses: 1,
   });
+});
+
+it('does not count a clash with the group that a swap gives up', () => {
+  const [own, other] = ['A', 'B'].map(course => ({ code: 'clash', course }));
+  const reasons = [{ code: 'already_enrolled' }, own, other];
+  expect(obstaclesOf(offered([], { courseName: 'A', reasons }))).toEqual([
+    other,
+  ]);
 });

@@ -3,28 +3,61 @@ import type { OfferedSection } from './schemas';
 
 /** A section for one student, in a word. It is `barred` when only the term or their record is in the way. */
 export type SectionStanding =
-  'enrolled' | 'passed' | 'elsewhere' | 'blocked' | 'full' | 'barred' | 'open';
+  | 'enrolled'
+  | 'passed'
+  | 'waiting'
+  | 'elsewhere'
+  | 'blocked'
+  | 'full'
+  | 'barred'
+  | 'open';
 
-/** What the student could put right: a requisite to meet, or a clash to clear. */
-export function isObstacle({ code }: Reason): boolean {
-  return ['missing_prereq', 'missing_coreq', 'clash'].includes(code);
+/** What the student could put right: a requisite to meet, a clash to clear, or credits to shed. */
+function isObstacle({ code }: Reason): boolean {
+  return ['missing_prereq', 'missing_coreq', 'clash', 'credit_limit'].includes(
+    code,
+  );
 }
 
 export function sectionStanding({
   enrollment,
   reasons,
+  waitlistPlace,
 }: OfferedSection): SectionStanding {
   const has = (code: string): boolean =>
     reasons.some(each => each.code === code);
   const inOrder: [SectionStanding, boolean][] = [
     ['enrolled', enrollment !== null],
     ['passed', has('already_passed')],
+    ['waiting', !!waitlistPlace],
     ['elsewhere', has('already_enrolled')],
     ['blocked', reasons.some(isObstacle)],
     ['full', has('full')],
     ['barred', reasons.length > 0],
   ];
   return inOrder.find(([, holds]) => holds)?.[0] ?? 'open';
+}
+
+/** What would refuse the student's next step there, beyond what its standing already says. */
+export function obstaclesOf(section: OfferedSection): Reason[] {
+  const { reasons, courseName } = section;
+  // A swap gives up the other group, so a clash with that one is none.
+  const obstacles = reasons.filter(
+    each =>
+      isObstacle(each) &&
+      !(each.code === 'clash' && each.course === courseName),
+  );
+  switch (sectionStanding(section)) {
+    case 'passed':
+      return [];
+    case 'waiting':
+      return [
+        ...reasons.filter(({ code }) => code === 'already_enrolled'),
+        ...obstacles,
+      ];
+    default:
+      return obstacles;
+  }
 }
 
 export interface OfferTotals {

@@ -15,16 +15,20 @@ end $$;
 create function internal.coming_turn(p_record_id uuid, p_term terms) returns jsonb
 language plpgsql stable as $$
 declare
-  v_now timestamp := (select now() at time zone time_zone from institution);
+  v_admitted_from numeric;
+  v_merit numeric;
 begin
+  select minimum into v_admitted_from from enrollment_turns
+  where term_id = p_term.id
+    and date + start_min * interval '1 minute' <= (select now() at time zone time_zone from institution)
+  order by minimum;
+  v_merit := case when v_admitted_from = 0 then 0 else internal.merit(p_record_id, p_term.turn_basis) end;
+  if v_merit >= v_admitted_from then
+    return null;
+  end if;
   return (
-    select jsonb_build_object('date', date, 'startMin', start_min)
-    from (
-      select *, numrange(minimum, lead(minimum) over (order by minimum)) as merits
-      from enrollment_turns where term_id = p_term.id
-    ) turn
-    where case when date + start_min * interval '1 minute' > v_now
-      then merits @> (select internal.merit(p_record_id, p_term.turn_basis)) end
+    select jsonb_build_object('date', date, 'startMin', start_min) from enrollment_turns
+    where term_id = p_term.id and minimum <= v_merit order by minimum desc limit 1
   );
 end $$;
 

@@ -8,9 +8,16 @@ interface Props {
   seat: Seat;
   course: string;
   byRegistrar?: boolean;
+  /** Whether the section has a waitlist, to which the seat would go. */
+  isAwaited?: boolean;
 }
 
-export function DropButton({ seat, course, byRegistrar }: Props): ReactElement {
+export function DropButton({
+  seat,
+  course,
+  byRegistrar,
+  isAwaited,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const drop = useDrop(seat);
   const others = seat.neededBy.map(each => each.courseName);
@@ -21,7 +28,9 @@ export function DropButton({ seat, course, byRegistrar }: Props): ReactElement {
       label={t('enrollment.drop.action')}
       decision={{
         title: t('enrollment.drop.title', { course }),
-        summary: t('enrollment.drop.summary'),
+        summary: t(
+          isAwaited ? 'waitlists.seatGoesOn' : 'enrollment.drop.summary',
+        ),
         confirmLabel: t('enrollment.drop.confirm', {
           count: others.length + 1,
         }),

@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 function OfferSummary(): ReactNode {
   const { t } = useTranslation();
-  const { totals } = useMyOffer();
+  const { totals, sections } = useMyOffer();
   return (
     totals && (
       <>
@@ -26,6 +26,14 @@ function OfferSummary(): ReactNode {
           <IconRow icon="event-seat" tone="good">
             {t('enrollment.home.available', { count: totals.openCourses })}
           </IconRow>
+        )}
+        {sections.data?.map(
+          ({ id, courseName: course, waitlistPlace: place }) =>
+            !!place && (
+              <IconRow key={id} icon="hourglass-top" tone="waiting">
+                {t('waitlists.placeIn', { place, course })}
+              </IconRow>
+            ),
         )}
       </>
     )

@@ -1,16 +1,16 @@
 import { sectionStanding, type OfferedSection } from '@aulario/contract';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FailureNote, Note, ProgressBar, Text } from '..';
+import { Card, FailureNote, Note } from '..';
 import { useEnroll } from '../../hooks/enrollment/useEnroll';
 import { SectionRows } from '../offer/SectionRows';
-import { DropButton } from './DropButton';
-
-const FEW_SEATS = 3;
+import { PlaceNote } from '../waitlists/PlaceNote';
+import { SeatActions } from './SeatActions';
 
 const TONES = {
   enrolled: 'info',
   passed: 'good',
+  waiting: 'waiting',
   elsewhere: 'neutral',
   open: 'good',
   full: 'waiting',
@@ -19,6 +19,8 @@ const TONES = {
 
 interface Props {
   section: OfferedSection;
+  /** The section of the same course in which the student has a seat. */
+  heldGroup: OfferedSection | undefined;
   recordId: string | undefined;
   enrollOpen: boolean;
   onTap(section: OfferedSection): void;
@@ -26,6 +28,7 @@ interface Props {
 
 function SectionCard({
   section,
+  heldGroup,
   recordId,
   enrollOpen,
   onTap,
@@ -33,37 +36,22 @@ function SectionCard({
   const { t } = useTranslation();
   const enrolling = useEnroll(section, recordId);
   const standing = sectionStanding(section);
-  const { courseName, enrollment, seatsLeft } = section;
-  const seatsTone = seatsLeft <= FEW_SEATS ? 'waiting' : undefined;
 
   const actions = (
-    <>
-      <ProgressBar
-        fraction={section.enrolled / section.capacity}
-        tone={seatsTone}
-      />
-      <Text variant="caption" tone={seatsTone}>
-        {t('enrollment.seatsLeft', { count: seatsLeft })}
-      </Text>
-      {enrollment ? (
-        <DropButton seat={enrollment} course={courseName} />
-      ) : (
-        <Button
-          variant={standing === 'open' ? 'solid' : 'outline'}
-          label={t('enrollment.enroll')}
-          write={enrolling}
-          onPress={() => {
-            onTap(section);
-            enrolling.enroll();
-          }}
-        />
-      )}
-    </>
+    <SeatActions
+      section={section}
+      heldGroup={heldGroup}
+      write={enrolling}
+      onAsk={request => {
+        onTap(section);
+        enrolling.ask(request);
+      }}
+    />
   );
 
   return (
     <Card
-      title={courseName}
+      title={section.courseName}
       subtitle={[
         section.courseCode,
         t('schedule.groupNamed', { label: section.groupLabel }),
@@ -80,6 +68,7 @@ function SectionCard({
       actions={enrollOpen && standing !== 'passed' && actions}
     >
       <SectionRows section={section} />
+      <PlaceNote section={section} />
       {enrolling.obstacles.map(obstacle => (
         <Note key={obstacle} tone="bad" icon="block">
           {obstacle}

@@ -1,8 +1,7 @@
 import {
   describeReason,
-  isObstacle,
+  obstaclesOf,
   routes,
-  sectionStanding,
   type OfferedSection,
   type Reason,
 } from '@aulario/contract';
@@ -12,11 +11,18 @@ import type { WriteState } from '../../types/loadable';
 import { useLanguage } from '../useLanguage';
 import { useWrite } from '../useWrite';
 
+export type SeatRequest = 'enroll' | 'join' | 'leave';
+
 interface Enrolling extends WriteState {
-  enroll(): void;
+  ask(request: SeatRequest): void;
   /** What is known to be in the way before the tap. The server's refusal replaces it. */
   obstacles: string[];
   error: Error | null;
+}
+
+interface Tap {
+  request: SeatRequest;
+  on: OfferedSection;
 }
 
 export function useEnroll(
@@ -25,32 +31,41 @@ export function useEnroll(
 ): Enrolling {
   const { t } = useTranslation();
   const language = useLanguage();
-  const {
-    mutate,
-    variables: tapped,
-    error,
-    isPending,
-  } = useWrite(
-    ({ id }: OfferedSection, call) =>
-      call(routes.enrollment.enroll, { body: { sectionId: id, recordId } }),
-    { success: t('enrollment.enrolledIn', { course: section.courseName }) },
+  const { mutate, variables, error, isPending } = useWrite(
+    async ({ request, on: { id, courseName: course } }: Tap, call) => {
+      if (request === 'enroll') {
+        await call(routes.enrollment.enroll, {
+          body: { sectionId: id, recordId },
+        });
+        return t('enrollment.enrolledIn', { course });
+      }
+      if (request === 'join') {
+        await call(routes.waitlists.join, {
+          params: { id },
+          body: { recordId },
+        });
+        return t('waitlists.joined', { course });
+      }
+      await call(routes.waitlists.leave, { params: { id } });
+      return t('waitlists.left');
+    },
+    { success: (message: string) => message },
   );
   const inWords = (reasons: Reason[]): string[] =>
     reasons.map(reason => describeReason(reason, language));
 
   // A failure stays until newer data contradicts it: the clash is gone, or the lost reply was a seat.
+  const tapped = variables?.on;
   const refusal = refusalIn(error);
   const failureStands = refusal
     ? section === tapped ||
       inWords(refusal.reasons).join() === inWords(section.reasons).join()
-    : !section.enrollment;
-  const isForewarned =
-    sectionStanding(section) === 'blocked' && !(refusal && failureStands);
+    : !section.enrollment && !section.waitlistPlace === !tapped?.waitlistPlace;
 
   return {
     isPending,
-    enroll: () => mutate(section),
+    ask: request => mutate({ request, on: section }),
     error: failureStands ? error : null,
-    obstacles: isForewarned ? inWords(section.reasons.filter(isObstacle)) : [],
+    obstacles: refusal && failureStands ? [] : inWords(obstaclesOf(section)),
   };
 }

@@ -11,7 +11,7 @@ import { useKeptSections } from './useKeptSections';
 import type { MyOffer } from './useMyOffer';
 
 /** A number is a semester, and undefined is "All". */
-type Filter = 'open' | 'enrolled' | 'passed' | number | undefined;
+type Filter = 'open' | 'enrolled' | 'waiting' | 'passed' | number | undefined;
 
 interface OfferFilter {
   shown: Loadable<OfferedSection[]>;
@@ -54,6 +54,9 @@ function filtersFor(sections: OfferedSection[] = []): NonNullable<Filter>[] {
   return [
     'open',
     'enrolled',
+    ...(sections.some(each => each.waitlistPlace)
+      ? (['waiting'] as const)
+      : []),
     ...new Set(pending.map(each => each.semester)),
     ...(pending.length < sections.length ? (['passed'] as const) : []),
   ];

@@ -11,10 +11,16 @@ export const enrollment = {
   closed:
     'Enrollment for {{term}} is closed. To drop a course, ask the registrar.',
   semester: 'Sem. {{number}}',
-  filters: { open: 'Open to me', enrolled: 'Enrolled', passed: 'Passed' },
+  filters: {
+    open: 'Open to me',
+    enrolled: 'Enrolled',
+    waiting: 'Waiting',
+    passed: 'Passed',
+  },
   standings: {
     enrolled: 'Enrolled',
     passed: 'Passed',
+    waiting: 'On the waitlist',
     elsewhere: 'In another group',
     open: 'Open to you',
     full: 'Section full',
@@ -45,6 +51,14 @@ export const enrollment = {
     reason: 'Reason',
     done: 'Enrollment dropped',
   },
+  swap: {
+    action: 'Swap',
+    title: 'Swap to group {{group}} of {{course}}?',
+    summary:
+      'You give up your seat in group {{group}} only if you get this one.',
+    confirm: 'Swap groups',
+    done: 'You are now in group {{group}}',
+  },
   home: {
     title: 'Enrollment is open',
     start: 'Choose your sections while there are seats.',
@@ -62,6 +76,12 @@ export const enrollment = {
   },
   log: {
     fields: { enrollment: 'Enrollment', extraSeat: 'Extra seat' },
-    values: { enrollment: { active: 'Active', dropped: 'Dropped' } },
+    values: {
+      enrollment: {
+        waiting: 'On the waitlist',
+        active: 'Active',
+        dropped: 'Dropped',
+      },
+    },
   },
 };

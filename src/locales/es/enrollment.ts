@@ -16,11 +16,13 @@ export const enrollment: typeof en = {
   filters: {
     open: 'Disponibles',
     enrolled: 'Matriculadas',
+    waiting: 'En espera',
     passed: 'Aprobadas',
   },
   standings: {
     enrolled: 'Matriculada',
     passed: 'Aprobada',
+    waiting: 'En espera',
     elsewhere: 'En otro grupo',
     open: 'Disponible',
     full: 'Sin cupos',
@@ -51,6 +53,13 @@ export const enrollment: typeof en = {
     reason: 'Motivo',
     done: 'Cancelación registrada',
   },
+  swap: {
+    action: 'Cambiar',
+    title: '¿Cambiarte al grupo {{group}} de {{course}}?',
+    summary: 'Solo dejas tu cupo en el grupo {{group}} si consigues este.',
+    confirm: 'Cambiar de grupo',
+    done: 'Ahora estás en el grupo {{group}}',
+  },
   home: {
     title: 'La matrícula está abierta',
     start: 'Elige tus grupos mientras haya cupos.',
@@ -68,6 +77,12 @@ export const enrollment: typeof en = {
   },
   log: {
     fields: { enrollment: 'Matrícula', extraSeat: 'Sobrecupo' },
-    values: { enrollment: { active: 'Activa', dropped: 'Cancelada' } },
+    values: {
+      enrollment: {
+        waiting: 'En lista de espera',
+        active: 'Activa',
+        dropped: 'Cancelada',
+      },
+    },
   },
 };

@@ -14,11 +14,13 @@ import { offer } from './offer';
 import { people } from './people';
 import { plans } from './plans';
 import { projects } from './projects';
+import { registration } from './registration';
 import { registry } from './registry';
 import { reminders } from './reminders';
 import { schedule } from './schedule';
 import { transcript } from './transcript';
 import { workPlans } from './workPlans';
+import { waitlists } from './waitlists';
 
 export const es = {
   accounts,
@@ -37,9 +39,11 @@ export const es = {
   people,
   plans,
   projects,
+  registration,
   registry,
   reminders,
   schedule,
   transcript,
   workPlans,
+  waitlists,
 };

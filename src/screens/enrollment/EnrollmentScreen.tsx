@@ -15,6 +15,7 @@ import {
   type OfferParams,
 } from '../../hooks/enrollment/useMyOffer';
 import { useOfferFilter } from '../../hooks/enrollment/useOfferFilter';
+import { useRestrictions } from '../../hooks/registration/useMyRegistration';
 import { useShell } from '../../hooks/useShell';
 
 export function EnrollmentScreen(params: OfferParams): ReactElement {
@@ -25,6 +26,8 @@ export function EnrollmentScreen(params: OfferParams): ReactElement {
   const { shown, search, chips, keep } = useOfferFilter(offer);
   const { term } = termChoice;
   const { record } = recordChoice;
+  const { creditLimit: limit, bars } = useRestrictions(term?.id, record?.id);
+  const held = sections.data?.filter(each => each.enrollment);
 
   function whyEmpty(): Omit<EmptyStateProps, 'icon'> {
     if (!sections.data?.length) {
@@ -43,12 +46,18 @@ export function EnrollmentScreen(params: OfferParams): ReactElement {
 
   return (
     <ListScreen
-      context={totals && t('enrollment.termCredits', { count: totals.credits })}
+      context={
+        totals &&
+        (limit
+          ? t('registration.limit.used', { credits: totals.credits, limit })
+          : t('enrollment.termCredits', { count: totals.credits }))
+      }
       list={shown}
       search={{ ...search, label: t('enrollment.search') }}
       renderItem={section => (
         <OfferedSectionCard
           section={section}
+          heldGroup={held?.find(each => each.courseCode === section.courseCode)}
           recordId={record?.id}
           enrollOpen={!!term?.enrollOpen}
           onTap={keep}
@@ -78,6 +87,9 @@ export function EnrollmentScreen(params: OfferParams): ReactElement {
       {record && record.status !== 'active' && (
         <Note tone="waiting">{t('enrollment.inactive')}</Note>
       )}
+      {bars.map(bar => (
+        <Note key={bar} tone="waiting" icon="lock-clock">{bar}</Note>
+      ))}
     </ListScreen>
   );
 }

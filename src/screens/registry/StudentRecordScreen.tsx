@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ListRow, RecordScreen, Screen } from '../../components';
 import { HistoryAction } from '../../components/history/HistoryAction';
+import { RecordHoldsRow } from '../../components/registration/RecordHoldsRow';
 import { StudentRecordCard } from '../../components/registry/StudentRecordCard';
 import { useStudentRecord } from '../../hooks/registry/useStudentRecords';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -29,6 +30,7 @@ export function StudentRecordScreen({ id }: { id: string }): ReactElement {
               label={t('enrollment.record.title')}
               onPress={() => navigate('RecordEnrollments', { id })}
             />
+            <RecordHoldsRow id={id} />
             <ListRow
               icon="person-outline"
               label={t('registry.students.person')}

@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import { UnsubmittedNote } from '../../components/grades/UnsubmittedNote';
 import { HistoryAction } from '../../components/history/HistoryAction';
+import { TermRulesCard } from '../../components/registration/TermRulesCard';
 import { TermCard } from '../../components/registry/TermCard';
 import { WindowSwitch } from '../../components/registry/WindowSwitch';
 import { useTerm } from '../../hooks/registry/useTermEditing';
@@ -52,6 +53,7 @@ export function TermScreen({ id }: { id: string }): ReactElement {
             subtitle={t('evaluations.questions.about')}
             onPress={() => navigate('Questionnaire', { id })}
           />
+          <TermRulesCard id={id} />
           <Card>
             <ListRow
               icon="grading"
