@@ -12,6 +12,8 @@ import { addProjects } from './projects';
 import { addLegalCases } from './legal';
 import { addCalls } from './calls';
 import { addEvaluations } from './evaluations';
+import { addRegistrationRules } from './registration';
+import { addWaitlist } from './waitlists';
 import { addWorkInProgress } from './workInProgress';
 import { addWorkPlans } from './workPlans';
 
@@ -42,6 +44,8 @@ const AREAS: ((demo: Demo, university: University) => Promise<void>)[] = [
   addWorkPlans,
   addCalls,
   addEvaluations,
+  addWaitlist,
+  addRegistrationRules,
 ];
 
 export function loadDemo(settings: Settings, apiUrl: string): Promise<Demo> {

@@ -57,6 +57,8 @@ test('the registrar sets turns, a credit limit and a hold, and students meet eac
   await phone.card(/^Your enrollment is on hold/).sees('Library fine');
 
   await office.follow('/holds');
+  await office.fill('Name, code or reason', 'tuition');
+  await office.sees('No matches');
   await office.fill('Name, code or reason', 'library');
   await office.tap('Lift the hold');
   await office.dialog().tap('Lift the hold');
