@@ -30,6 +30,7 @@ export const browserDevice: Device = {
   storage,
   DatePicker: BrowserDatePicker,
   copyText: text => navigator.clipboard.writeText(text),
+  openAddress: async url => window.open(url) !== null,
 
   keystore: {
     read: () => storage.getItem(KEYSTORE_KEY),

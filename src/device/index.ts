@@ -6,7 +6,7 @@ import { AndroidDatePicker } from './AndroidDatePicker';
 import { connectivity } from './connectivity';
 import { IosDatePicker } from './IosDatePicker';
 import { keystore } from './keystore';
-import { links } from './links';
+import { links, openAddress } from './links';
 import { pickFile } from './pickFile';
 import { pickPhoto } from './pickPhoto';
 import { saveFile } from './saveFile';
@@ -31,5 +31,6 @@ export const nativeDevice: Device = {
   upload,
   saveFile,
   shareText,
+  openAddress,
   copyText: text => Clipboard.setString(text),
 };

@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { links } from './links';
+import { links, openAddress } from './links';
 
 test('the address that started the app is reported', async () => {
   jest.mocked(Linking.getInitialURL).mockResolvedValue('aulario://transcript');
@@ -16,4 +16,14 @@ test('later addresses are reported until unsubscribing', () => {
 
   expect(listener).toHaveBeenCalledWith('aulario://inbox');
   expect(results[0]?.value.remove).toHaveBeenCalled();
+});
+
+test('opening an address says whether any app took it', async () => {
+  jest
+    .mocked(Linking.openURL)
+    .mockResolvedValueOnce(true)
+    .mockRejectedValueOnce(new Error('No Activity found'));
+
+  expect(await openAddress('webcal://a.example')).toBe(true);
+  expect(await openAddress('webcal://a.example')).toBe(false);
 });

@@ -11,3 +11,10 @@ export const links: Links = {
     return () => subscription.remove();
   },
 };
+
+export function openAddress(url: string): Promise<boolean> {
+  return Linking.openURL(url).then(
+    () => true,
+    () => false,
+  );
+}

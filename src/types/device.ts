@@ -120,4 +120,6 @@ export interface Device {
   saveFile(file: DownloadedFile): Promise<boolean>;
   shareText(content: TextToShare): Promise<void>;
   copyText(text: string): void;
+  /** Hands an address to another app. Resolves to false if none takes it. */
+  openAddress(url: string): Promise<boolean>;
 }
