@@ -4,6 +4,7 @@ import { enrollmentHomeCards } from '../components/enrollment/homeCards';
 import { evaluationsHomeCards } from '../components/evaluations/homeCards';
 import { flowsHomeCards } from '../components/flows/homeCards';
 import { gradesHomeCards } from '../components/grades/homeCards';
+import { graduatesHomeCards } from '../components/graduates/homeCards';
 import { legalHomeCards } from '../components/legal/homeCards';
 import { offerHomeCards } from '../components/offer/homeCards';
 import { plansHomeCards } from '../components/plans/homeCards';
@@ -24,6 +25,7 @@ export const homeCards: HomeCard[] = [
   ...scheduleHomeCards,
   ...enrollmentHomeCards,
   ...evaluationsHomeCards,
+  ...graduatesHomeCards,
   ...transcriptHomeCards,
   ...workPlansHomeCards,
   ...gradesHomeCards,

@@ -2,10 +2,13 @@ import type { MenuItem } from '../hooks/useShell';
 import { accountsScreens } from '../screens/accounts/table';
 import { admissionsScreens } from '../screens/admissions/table';
 import { callsScreens } from '../screens/calls/table';
+import { calendarScreens } from '../screens/calendar/table';
+import { certificatesScreens } from '../screens/certificates/table';
 import { enrollmentScreens } from '../screens/enrollment/table';
 import { evaluationsScreens } from '../screens/evaluations/table';
 import { flowsScreens } from '../screens/flows/table';
 import { gradesScreens } from '../screens/grades/table';
+import { graduatesScreens } from '../screens/graduates/table';
 import { historyScreens } from '../screens/history/table';
 import { homeScreens } from '../screens/home/table';
 import { inboxScreens } from '../screens/inbox/table';
@@ -27,6 +30,7 @@ export const screenTable = {
   ...flowsScreens,
   ...enrollmentScreens,
   ...scheduleScreens,
+  ...calendarScreens,
   ...transcriptScreens,
   ...gradesScreens,
   ...plansScreens,
@@ -38,6 +42,8 @@ export const screenTable = {
   ...peopleScreens,
   ...registryScreens,
   ...registrationScreens,
+  ...graduatesScreens,
+  ...certificatesScreens,
   ...historyScreens,
   ...projectsScreens,
   ...legalScreens,

@@ -15,6 +15,7 @@ export const MENU_GROUPS = [
   'registry',
   'projects',
   'legal',
+  'graduates',
   'account',
 ] as const;
 

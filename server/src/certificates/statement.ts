@@ -1,6 +1,6 @@
-import { certificateNames, type Language } from '@aulario/contract';
+import { certificateNames, longDate, type Language } from '@aulario/contract';
 import type { EnrollmentFacts, Facts, GradesFacts } from './facts';
-import { decimal, longDate, wording } from './wording';
+import { decimal, wording } from './wording';
 
 /** Its first columns are a course's code and name, and the rest are short. */
 export interface CourseTable {

@@ -101,13 +101,6 @@ const es: typeof en = {
 
 export const wording: InBothLanguages<typeof en> = { en, es };
 
-export function longDate(day: string, language: Language): string {
-  return new Date(day).toLocaleDateString(wording[language].locale, {
-    dateStyle: 'long',
-    timeZone: 'UTC',
-  });
-}
-
 export function decimal(
   value: number | null,
   places: number,

@@ -9,12 +9,15 @@ import { ProgramSheet } from './ProgramSheet';
 export function ProgramFilter({
   program,
   onChange,
+  everyProgram,
 }: {
+  /** Otherwise a director chooses among their own. */
+  everyProgram?: boolean;
   program: Option | undefined;
   onChange(program: Option | undefined): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const mine = !useAccount().roles.includes('registrar');
+  const mine = !useAccount().roles.includes('registrar') && !everyProgram;
   const { data: programs = [] } = usePrograms({ mine });
   const [isOpen, setOpen] = useState(false);
   return (

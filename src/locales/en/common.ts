@@ -66,6 +66,7 @@ export const common = {
     registry: 'Registry',
     projects: 'Research and extension',
     legal: 'Legal office',
+    graduates: 'Degrees and graduates',
     account: 'Account',
   },
 };

@@ -1,11 +1,14 @@
 import { accounts } from './accounts';
 import { admissions } from './admissions';
 import { calls } from './calls';
+import { calendar } from './calendar';
+import { certificates } from './certificates';
 import { common } from './common';
 import { enrollment } from './enrollment';
 import { evaluations } from './evaluations';
 import { flows } from './flows';
 import { grades } from './grades';
+import { graduates } from './graduates';
 import { history } from './history';
 import { home } from './home';
 import { inbox } from './inbox';
@@ -26,11 +29,14 @@ export const en = {
   accounts,
   admissions,
   calls,
+  calendar,
+  certificates,
   common,
   enrollment,
   evaluations,
   flows,
   grades,
+  graduates,
   history,
   home,
   inbox,

@@ -68,6 +68,7 @@ export const common: typeof en = {
     registry: 'Registro',
     projects: 'Investigación y extensión',
     legal: 'Oficina jurídica',
+    graduates: 'Grados y egresados',
     account: 'Cuenta',
   },
 };

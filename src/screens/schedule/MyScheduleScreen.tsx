@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView, Screen } from '../../components';
+import { IconButton, QueryView, Screen } from '../../components';
 import { TermChips } from '../../components/registry/TermChips';
 import { EmptySchedule } from '../../components/schedule/EmptySchedule';
 import { WeekView } from '../../components/schedule/WeekView';
 import { useMySchedule } from '../../hooks/schedule/useMySchedule';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 export function MyScheduleScreen({
   termId,
@@ -12,10 +13,20 @@ export function MyScheduleScreen({
   termId?: string;
 }): ReactElement {
   const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
   const { choice, sections } = useMySchedule(termId);
   const { term } = choice;
   return (
-    <Screen context={term && t('registry.termNamed', { name: term.name })}>
+    <Screen
+      context={term && t('registry.termNamed', { name: term.name })}
+      action={
+        <IconButton
+          icon="event"
+          label={t('calendar.title')}
+          onPress={() => navigate('Calendar')}
+        />
+      }
+    >
       <TermChips choice={choice} />
       <QueryView query={sections}>
         {shown =>

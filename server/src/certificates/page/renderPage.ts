@@ -1,8 +1,8 @@
-import type { Language } from '@aulario/contract';
+import { longDate, type Language } from '@aulario/contract';
 import { mark, type tones } from '../brand';
 import type { Facts } from '../facts';
 import { statementOf } from '../statement';
-import { longDate, wording } from '../wording';
+import { wording } from '../wording';
 import { html, type Markup } from './markup';
 import { statementCard } from './statementCard';
 import { styleSheet } from './styleSheet';
