@@ -6,8 +6,11 @@ import {
 import type { Settings } from '../../server/src/platform/settings';
 import { runTerms, type University } from './academicYears';
 import { addAdmissions } from './admissions';
+import { addCalendar } from './calendar';
 import { addCampus } from './campus';
+import { addCertificates } from './certificates';
 import { addRegistrar, startDemo, type Demo, type Installation } from './demo';
+import { addGraduates } from './graduates';
 import { addProjects } from './projects';
 import { addLegalCases } from './legal';
 import { addCalls } from './calls';
@@ -46,6 +49,9 @@ const AREAS: ((demo: Demo, university: University) => Promise<void>)[] = [
   addEvaluations,
   addWaitlist,
   addRegistrationRules,
+  addGraduates,
+  addCertificates,
+  addCalendar,
 ];
 
 export function loadDemo(settings: Settings, apiUrl: string): Promise<Demo> {

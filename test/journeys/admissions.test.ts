@@ -2,14 +2,6 @@ import { PHOTOS_DENIED_KEY } from '../../dev/preview/devState';
 import { apply, blankImage, moveApplication } from '../server/admissions';
 import { expect, test } from './support';
 
-async function choosePhoto(phone, buffer) {
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.tap('Gallery');
-  await (
-    await chooser
-  ).setFiles({ name: 'document.png', mimeType: 'image/png', buffer });
-}
-
 test('a new user applies, is admitted and becomes a student', async ({
   world,
   open,
@@ -75,10 +67,10 @@ test('a new user applies, is admitted and becomes a student', async ({
     PHOTOS_DENIED_KEY,
   );
   await phone.chip(/^I allow the university/);
-  await choosePhoto(phone, Buffer.from('not a photo'));
+  await phone.choosePhoto(Buffer.from('not a photo'));
   await phone.tap('Submit application');
   await phone.sees('Use a photo in JPEG or PNG format');
-  await choosePhoto(phone, await blankImage().png().toBuffer());
+  await phone.choosePhoto(await blankImage().png().toBuffer());
   await phone.tap('Submit application');
   await phone.tap('Copy ADM-2031-00001');
   expect(await phone.page.evaluate(() => navigator.clipboard.readText())).toBe(

@@ -68,6 +68,17 @@ export function phoneOn(page: Page) {
       await screen.dialog().tap(move);
       await expect(page.getByRole('dialog')).toHaveCount(0);
     },
+    async choosePhoto(buffer) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        screen.tap('Gallery'),
+      ]);
+      await chooser.setFiles({
+        name: 'document.png',
+        mimeType: 'image/png',
+        buffer,
+      });
+    },
     follow: link => page.evaluate(path => (window.location.hash = path), link),
   };
 }
