@@ -53,13 +53,11 @@ export async function addGraduates(
   const classmates = await listCandidates({ query: { programId: masters.id } });
   const earlier = await addPeople(demo, 'egresado', 9, ['graduate']);
   await Promise.all([
-    ...classmates.items
-      .slice(2)
-      .map(({ userId }, index) =>
-        conferDegree({
-          body: { ...ceremony, ...cycle(PROFILES, index), userId },
-        }),
-      ),
+    ...classmates.items.slice(2).map(({ userId }, index) =>
+      conferDegree({
+        body: { ...ceremony, ...cycle(PROFILES, index), userId },
+      }),
+    ),
     ...earlier.map((person, index) =>
       conferDegree({
         body: {

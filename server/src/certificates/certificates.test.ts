@@ -77,7 +77,9 @@ it('takes a new name only once the registrar has saved it', async () => {
   });
   const body = { fullName: 'Luis Mora' };
   await student.api.accounts.updateMe({ body });
-  await student.sql(`update users set full_name = ''`);
+  await student.sql(
+    `update users set full_name = '' returning set_config('aulario.token', '', true)`,
+  );
   await student.api.accounts.updateMe({ body });
   expect((await issue(student, 'grades')).fullName).toBe('Ana Paz');
 

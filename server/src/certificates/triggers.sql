@@ -10,7 +10,7 @@ create trigger revoked_for_good before update on certificates
 create function internal.keep_registered_name() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  if new.id is distinct from app.caller_id() then
+  if app.has_role('registrar') and new.id <> app.caller_id() then
     delete from registered_names where user_id = new.id;
   elsif old.full_name not in ('', new.full_name) and exists (
     select from student_records where user_id = new.id union all select from graduates where user_id = new.id

@@ -8,7 +8,9 @@ begin
   if v_record_id is null or p_record.status not in ('active', 'on_leave') then
     return 'not_a_current_student';
   end if;
-  return (select 'plan_incomplete' from internal.degree_audit(v_record_id, v_plan_id) where complete is not true);
+  return (
+    select 'plan_incomplete' from internal.degree_audit(v_record_id, v_plan_id) where complete is not true
+  );
 end $$;
 
 -- Whoever studies nothing else stops being a student.

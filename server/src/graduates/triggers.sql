@@ -3,7 +3,7 @@ language plpgsql as $$
 begin
   if new.conferred_on = old.conferred_on then
     return new;
-  elsif new.user_id = app.caller_id() then
+  elsif row_security_active('graduates') and (new.user_id = app.caller_id()) is not false then
     perform app.refuse('own_degree');
   elsif new.conferred_on > app.today() then
     perform app.refuse('conferred_in_future');
