@@ -1,5 +1,4 @@
-import { sql } from 'kysely';
-import { eventually, outcomeOf, sharedWorld } from '../../../test/server';
+import { outcomeOf, sharedWorld } from '../../../test/server';
 import {
   drop,
   enroll,
@@ -8,6 +7,7 @@ import {
   offerFor,
   studentsOf,
 } from '../../../test/server/enrollment';
+import { overlapping } from '../../../test/server/overlapping';
 
 // Calls that are in flight together run on separate connections of the server's pool.
 const world = sharedWorld();
@@ -45,32 +45,12 @@ it('gives a student one of two clashing sections that they ask for at once', asy
   }
 });
 
-/** Holds a section's row until every call has started and is waiting, so that they truly overlap. */
-async function overlapping(section, calls) {
-  const outcomes = [];
-  await world.owner.transaction().execute(async db => {
-    await sql`select from sections where id = ${section.id} for update`.execute(
-      db,
-    );
-    for (const call of calls) {
-      outcomes.push(outcomeOf(call()));
-      await eventually(async () => {
-        const waiting = await world.anonymous.sql(
-          `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-        );
-        expect(waiting).toHaveLength(outcomes.length);
-      });
-    }
-  });
-  return Promise.all(outcomes);
-}
-
 it('refuses the second of two students who both saw the last seat free', async () => {
   const offer = await givenOffer(world, { A: {} }, { A: { capacity: 1 } });
   const calls = (await studentsOf(world, offer, 2)).map(
     student => () => enroll(student, offer.sections.A),
   );
-  expect((await overlapping(offer.sections.A, calls)).sort()).toEqual([
+  expect((await overlapping(world, offer.sections.A, calls)).sort()).toEqual([
     'full',
     'ok',
   ]);
@@ -87,16 +67,14 @@ describe('enrolling against dropping its corequisite', () => {
   });
 
   it('keeps both when the enrolling is first', async () => {
-    expect(await overlapping(sections.B, [enrolling, dropping])).toEqual([
-      'ok',
-      'needed_as_coreq',
-    ]);
+    expect(await overlapping(world, sections.B, [enrolling, dropping])).toEqual(
+      ['ok', 'needed_as_coreq'],
+    );
   });
 
   it('keeps neither when the drop is first', async () => {
-    expect(await overlapping(sections.A, [dropping, enrolling])).toEqual([
-      'ok',
-      'missing_coreq',
-    ]);
+    expect(await overlapping(world, sections.A, [dropping, enrolling])).toEqual(
+      ['ok', 'missing_coreq'],
+    );
   });
 });

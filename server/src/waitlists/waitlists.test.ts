@@ -3,6 +3,7 @@ import {
   drop,
   editSection,
   enroll,
+  enrollAll,
   givenOffer,
   grantExtraSeat,
   join,
@@ -14,6 +15,7 @@ import {
 } from '../../../test/server/enrollment';
 import { noticeTitles } from '../../../test/server/givenClass';
 import { historyOf, inboxOf } from '../../../test/server/offices';
+import { overlapping } from '../../../test/server/overlapping';
 
 const world = sharedWorld();
 let offer, A, seat, first, second, third, director, registrar;
@@ -42,6 +44,12 @@ const places = (students = [first, second]) =>
     }),
   );
 
+const sendOnLeave = ({ record }) =>
+  registrar.api.progress.changeStatus({
+    params: { id: record.id },
+    body: { status: 'on_leave', reason: 'Travel' },
+  });
+
 it('keeps a place when asked again, and sends whoever comes back to the end', async () => {
   expect(await join(first, A)).toEqual({ sectionId: A.id, place: 1 });
   await leave(first, A);
@@ -64,14 +72,7 @@ it.each([
   ["the registrar's drop", () => drop(registrar, seat, { reason: 'Asked' })],
   ['a swap', () => swap(offer.student, seat, offer.sections.B)],
   ['more capacity', () => editSection(director, A, { capacity: 2 })],
-  [
-    'a leave of absence',
-    () =>
-      registrar.sql(
-        `select app.change_student_status($1, 'on_leave', 'Travel')`,
-        [seat.recordId],
-      ),
-  ],
+  ['a leave of absence', () => sendOnLeave(offer.student)],
 ])('gives a seat freed by %s to the first in line', async (_how, free) => {
   await free();
   expect(await places()).toEqual(['seated', 1]);
@@ -137,6 +138,29 @@ it.each([
   expect(
     await director.sql('select waiting from sections where id = $1', [A.id]),
   ).toEqual([{ waiting: 0 }]);
+});
+
+describe('while a seat is being freed', () => {
+  it('its heir asks for it without a deadlock, and a passer-by in vain', async () => {
+    expect(
+      await overlapping(world, A, [
+        () => drop(offer.student, seat),
+        () => enrollAll(first, [A]),
+        () => enrollAll(third, [A]),
+      ]),
+    ).toEqual(['ok', 'ok', 'full']);
+  });
+
+  it('a seat taken just before a leave of absence is given up too', async () => {
+    const { B } = offer.sections;
+    expect(
+      await overlapping(world, B, [
+        () => enroll(third, B),
+        () => sendOnLeave(third),
+      ]),
+    ).toEqual(['ok', 'ok']);
+    expect((await offerFor(third, offer.term))[1].enrolled).toBe(0);
+  });
 });
 
 describe('in SQL', () => {
