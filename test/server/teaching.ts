@@ -48,10 +48,7 @@ export async function filePlan({ api: { workPlans } }, term) {
 /** A section whose evaluation is open. Its students go by their position. */
 export async function givenEvaluation({ given }: World, size) {
   const program = await given.program();
-  const plan = await given.plan(program, {
-    A: { name: 'Algebra' },
-    B: { name: 'Biology' },
-  });
+  const plan = await given.plan(program, { A: { name: 'Algebra' } });
   const term = await given.term({ evalOpen: true });
   const teacher = await given.person(['teacher']);
   const section = await given.section(plan.courses.A, term, {

@@ -3,8 +3,10 @@ import { callApplicationFlow, teachingCallFlow } from './flow';
 import {
   callApplication,
   callApplicationQuery,
+  callApplicationSummary,
   callChange,
   callQuery,
+  callSummary,
   cvNote,
   newCall,
   teachingCall,
@@ -20,7 +22,7 @@ export const callsRoutes = {
     summary: 'Search teaching calls by title, newest first',
     access: readers,
     query: callQuery,
-    response: page(teachingCall),
+    response: page(callSummary),
   },
   getCall: {
     method: 'GET',
@@ -65,7 +67,7 @@ export const callsRoutes = {
     access: ['director', 'registrar'],
     params: byId,
     query: callApplicationQuery,
-    response: page(callApplication),
+    response: page(callApplicationSummary),
   },
   getCallApplication: {
     method: 'GET',

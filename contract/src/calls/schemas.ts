@@ -28,6 +28,9 @@ export const callApplication = z.object({
 export type CallApplication = z.infer<typeof callApplication>;
 export type CallApplicationState = CallApplication['state'];
 
+export const callApplicationSummary = callApplication.omit({ moves: true });
+export type CallApplicationSummary = z.infer<typeof callApplicationSummary>;
+
 export const cvNote = z.object({ note: paragraph(4000).min(1) });
 
 export const callApplicationQuery = searchQuery.extend({
@@ -55,6 +58,9 @@ export const teachingCall = z.object({
   ...flowFields(teachingCallFlow),
 });
 export type TeachingCall = z.infer<typeof teachingCall>;
+
+export const callSummary = teachingCall.omit({ state: true, moves: true });
+export type CallSummary = z.infer<typeof callSummary>;
 
 export const callFields = z.object({
   programId: id,

@@ -2,7 +2,9 @@ import {
   callApplicationFlow,
   teachingCallFlow,
   type CallApplication,
+  type CallApplicationSummary,
   type callsRoutes,
+  type CallSummary,
   type TeachingCall,
 } from '@aulario/contract';
 import { moveHandlers } from '../flows/moveHandlers';
@@ -15,7 +17,6 @@ import { recordHandlers } from '../platform/http/recordHandlers';
 import { findCalls } from './findCalls';
 
 const CALLS = 'teachingCallDetails';
-const APPLICATIONS = 'callApplicationDetails';
 
 const calls = recordHandlers<'teachingCalls', TeachingCall>(
   'teachingCalls',
@@ -23,7 +24,7 @@ const calls = recordHandlers<'teachingCalls', TeachingCall>(
 );
 
 const readApplication = (db: Database, id: string): Promise<CallApplication> =>
-  readRecord(db, APPLICATIONS, id);
+  readRecord(db, 'callApplicationDetails', id);
 
 function titleFrom(profile: string): string {
   return profile.replace(/\s+/g, ' ').replace(/^(.{80}).+/u, '$1…');
@@ -36,7 +37,11 @@ export const callsHandlers: Handlers<typeof callsRoutes> = {
   ...moveHandlers(callApplicationFlow, readApplication),
 
   listCalls: async ({ db, caller, query }) =>
-    readFound<TeachingCall>(db, CALLS, await findCalls(db, caller.id, query)),
+    readFound<CallSummary>(
+      db,
+      'teachingCallSummaries',
+      await findCalls(db, caller.id, query),
+    ),
   getCall: calls.get,
   createCall: ({ db, body }) =>
     calls.create({
@@ -55,9 +60,9 @@ export const callsHandlers: Handlers<typeof callsRoutes> = {
 
   listCallApplications: async ({ db, params, query }) => {
     const filters = [params.id, query.search, query.state];
-    return readFound<CallApplication>(
+    return readFound<CallApplicationSummary>(
       db,
-      APPLICATIONS,
+      'callApplicationSummaries',
       await readFunctionPage(db, 'search_call_applications', filters, query),
     );
   },

@@ -3,7 +3,7 @@ create view overseen_calls with (security_invoker) as
 select id from teaching_calls
 where program_id in (select app.directed_programs()) or (select app.has_role('registrar'));
 
-create view teaching_call_details with (security_invoker) as
+create view teaching_call_summaries with (security_invoker) as
 select c.id, c.program_id, p.name as program_name, c.title, c.profile, c.vacancies, c.deadline, c.status,
   c.status = 'open' and c.deadline >= (select app.today()) as accepting,
   c.status = 'open' and c.program_id in (select app.directed_programs()) as editable,
@@ -18,19 +18,24 @@ select c.id, c.program_id, p.name as program_name, c.title, c.profile, c.vacanci
   (
     select json_build_object('id', id, 'state', state) from call_applications
     where call_id = c.id and teacher_id = (select app.caller_id())
-  ) as my_application,
-  c.status as state, app.open_moves('teaching_call', c.id, c.status) as moves
+  ) as my_application
 from teaching_calls c
 join programs p on p.id = c.program_id;
 
-create view call_application_details with (security_invoker) as
+create view call_application_summaries with (security_invoker) as
 select a.id, a.call_id, c.title as call_title, p.name as program_name,
   a.teacher_id, app.person_name(a.teacher_id) as teacher_name,
-  a.note, a.status, a.withdrawn_at, a.created_at,
-  a.state, app.open_moves('call_application', a.id, a.state) as moves
+  a.note, a.status, a.withdrawn_at, a.created_at, a.state
 from call_applications a
 join teaching_calls c on c.id = a.call_id
 join programs p on p.id = c.program_id;
+
+-- Lists leave out the moves, which cost more than the rest of a row.
+create view teaching_call_details with (security_invoker) as
+select *, status as state, app.open_moves('teaching_call', id, status) as moves from teaching_call_summaries;
+
+create view call_application_details with (security_invoker) as
+select *, app.open_moves('call_application', id, state) as moves from call_application_summaries;
 
 -- A call has no owner, so that the registrar can close one whose director has gone.
 create view internal.teaching_call_flow as

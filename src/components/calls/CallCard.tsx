@@ -1,7 +1,7 @@
 import {
   callApplicationFlow,
   teachingCallFlow,
-  type TeachingCall,
+  type CallSummary,
 } from '@aulario/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { useStateBadge } from '../../hooks/flows/useStateBadge';
 import { useCampusClock } from '../../hooks/registry/useCampusClock';
 import { useFormat } from '../../hooks/useFormat';
 
-function DeadlineRow({ call }: { call: TeachingCall }): ReactElement {
+function DeadlineRow({ call }: { call: CallSummary }): ReactElement {
   const { t } = useTranslation();
   const date = useFormat().date(call.deadline);
   return useCampusClock().date === call.deadline && call.accepting ? (
@@ -25,7 +25,7 @@ function DeadlineRow({ call }: { call: TeachingCall }): ReactElement {
 }
 
 interface Props {
-  call: TeachingCall;
+  call: CallSummary;
   /** Without it, the card shows the whole profile. */
   onPress?(): void;
   actions?: ReactNode;
@@ -46,7 +46,7 @@ export function CallCard({ call, ...card }: Props): ReactElement {
       badge={
         call.status === 'open' && !call.accepting
           ? { label: t('calls.deciding'), tone: 'waiting' }
-          : callBadge(call.state)
+          : callBadge(call.status)
       }
     >
       <DeadlineRow call={call} />

@@ -1,11 +1,14 @@
-import { callApplicationFlow, type CallApplication } from '@aulario/contract';
+import {
+  callApplicationFlow,
+  type CallApplicationSummary,
+} from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { Card, Text } from '..';
 import { useStateBadge } from '../../hooks/flows/useStateBadge';
 import { useFormat } from '../../hooks/useFormat';
 
 interface Props {
-  application: CallApplication;
+  application: CallApplicationSummary;
   /** Without it, the card shows the whole note. */
   onPress?(): void;
 }

@@ -2,7 +2,9 @@ import {
   routes,
   type CallApplication,
   type CallApplicationState,
+  type CallApplicationSummary,
   type CallQuery,
+  type CallSummary,
   type TeachingCall,
 } from '@aulario/contract';
 import type { Loadable, PagedList } from '../../types/loadable';
@@ -11,7 +13,7 @@ import { useApiList, useApiQuery } from '../useApiQuery';
 const { listCalls, getCall, listCallApplications, getCallApplication } =
   routes.calls;
 
-export function useCalls(query: CallQuery): PagedList<TeachingCall> {
+export function useCalls(query: CallQuery): PagedList<CallSummary> {
   return useApiList(listCalls, { query });
 }
 
@@ -22,7 +24,7 @@ export function useCall(id: string): Loadable<TeachingCall> {
 export function useCallApplications(
   id: string,
   query: { search?: string; state?: CallApplicationState },
-): PagedList<CallApplication> {
+): PagedList<CallApplicationSummary> {
   return useApiList(listCallApplications, { params: { id }, query });
 }
 
