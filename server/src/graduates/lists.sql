@@ -30,18 +30,19 @@ end $$;
 
 -- Steps back through the index a year at a time, so it never reads every graduate.
 create function app.graduation_years() returns int[]
-language sql stable as $$
-  with recursive latest (day) as (
-    select max(conferred_on) from public.graduates
-    union all
-    select (
-      select max(conferred_on) from public.graduates
-      where conferred_on < make_date(extract(year from day)::int, 1, 1)
-    )
-    from latest where day is not null
-  )
-  select array(select extract(year from day)::int from latest where day is not null)
-$$;
+language plpgsql stable as $$
+declare
+  v_years int[] := '{}';
+  v_before date := 'infinity';
+begin
+  loop
+    select date_trunc('year', conferred_on) into v_before from public.graduates
+    where conferred_on < v_before order by conferred_on desc limit 1;
+    exit when not found;
+    v_years := v_years || extract(year from v_before)::int;
+  end loop;
+  return v_years;
+end $$;
 
 create function app.employment_by_year(p_program_id uuid)
 returns table (year int, graduates bigint, reported bigint, working bigint)
