@@ -7,13 +7,12 @@ import {
 } from '@aulario/contract';
 import { Refusal } from '../refusal';
 import { readDate } from './readDate';
-import { gistOf, namesOf } from './spelling';
+import { gistOf, itemsIn, namesOf } from './spelling';
 
 /** Gives a cell's value as the API takes it, or undefined for a blank. It may throw a Refusal. */
 export type CellReader = (text: string) => unknown;
 
 const BLANK = /^[-–—]?$/;
-const LIST_SEPARATORS = /[|,;/\n]/;
 const ZERO_SECONDS = /(?<=:\d\d):00/;
 
 function wordReader(words: NonNullable<SheetColumn['words']>): CellReader {
@@ -60,12 +59,6 @@ export function cellReader(column: SheetColumn, order?: DateOrder): CellReader {
     if (BLANK.test(text)) {
       return undefined;
     }
-    return column.list
-      ? text
-          .split(LIST_SEPARATORS)
-          .map(item => item.trim())
-          .filter(Boolean)
-          .map(read)
-      : read(text);
+    return column.list ? itemsIn(text).map(read) : read(text);
   };
 }

@@ -9,6 +9,14 @@ import {
 
 export type Written = string | number | null;
 
+/** Where a cell has a bar, only bars separate, so that a name may hold a comma. */
+export function itemsIn(cell: string): string[] {
+  return cell
+    .split(cell.includes('|') ? '|' : /[,;/\n]/)
+    .map(item => item.trim())
+    .filter(Boolean);
+}
+
 /** A value of the API as a cell holds it. */
 export function spell(
   value: unknown,
@@ -19,9 +27,10 @@ export function spell(
     return null;
   }
   if (Array.isArray(value)) {
-    return value
+    const cell = value
       .map(each => spell(each, column, language))
       .join(LIST_SEPARATOR);
+    return itemsIn(cell).length > value.length ? cell + LIST_SEPARATOR : cell;
   }
   if (typeof value === 'number' && !column.words) {
     return column.type === 'time' ? clockTime(value) : value;
