@@ -1,9 +1,7 @@
 import { MEGABYTE } from '@aulario/contract';
 import { unzipSync } from 'fflate';
-import { once } from 'node:events';
-import { join } from 'node:path';
-import { Worker } from 'node:worker_threads';
 import { Refusal } from '../refusal';
+import { askThread } from './askThread';
 
 interface Worksheet {
   name: string;
@@ -12,8 +10,6 @@ interface Worksheet {
 }
 
 const MAX_UNPACKED_MEGABYTES = 64;
-const MAX_HEAP_MEGABYTES = 256;
-const MAX_READING_MS = 60_000;
 
 export function isWorkbook(content: Buffer): boolean {
   return content.subarray(0, 4).toString('latin1') === 'PK\x03\x04';
@@ -38,23 +34,13 @@ function refuseIfTooLarge(content: Buffer): void {
 
 /** The sheets that hold anything. The parser never yields, so it gets a thread of its own. */
 export async function readWorkbook(content: Buffer): Promise<Worksheet[]> {
-  let worker: Worker | undefined;
   try {
     refuseIfTooLarge(content);
-    worker = new Worker(join(__dirname, 'excelWorker.ts'), {
-      workerData: content,
-      execArgv: ['--require', require.resolve('tsx/cjs')],
-      resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
-    });
-    const [sheets] = (await once(worker, 'message', {
-      signal: AbortSignal.timeout(MAX_READING_MS),
-    })) as [Worksheet[]];
+    const sheets = await askThread<Worksheet[]>('excelWorker.ts', content);
     return sheets.filter(({ text }) => text !== '');
   } catch (error) {
     throw error instanceof Refusal
       ? error
       : new Refusal({ code: 'damaged_workbook' });
-  } finally {
-    await worker?.terminate();
   }
 }
