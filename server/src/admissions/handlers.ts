@@ -3,16 +3,13 @@ import {
   type admissionsRoutes,
   type Application,
   type ApplicationCount,
+  type applicationQuery,
 } from '@aulario/contract';
 import { sql } from 'kysely';
 import { moveHandlers } from '../flows/moveHandlers';
 import type { Database } from '../platform/database/connections';
 import { callFunction, rowsOfFunction } from '../platform/database/functions';
-import {
-  readFunctionPage,
-  readPage,
-  singlePage,
-} from '../platform/database/pages';
+import { readPage, searchWith, singlePage } from '../platform/database/pages';
 import {
   readFound,
   readRecord,
@@ -27,6 +24,11 @@ const VIEW = 'applicationDetails';
 
 const readApplication = (db: Database, id: string): Promise<Application> =>
   readRecord(db, VIEW, id);
+
+export const findApplications = searchWith<typeof applicationQuery>(
+  'search_applications',
+  ['search', 'termId', 'programId', 'state'],
+);
 
 export const admissionsHandlers: Handlers<typeof admissionsRoutes> = {
   ...draftHandlers,
@@ -69,14 +71,8 @@ export const admissionsHandlers: Handlers<typeof admissionsRoutes> = {
       { by: sql`created_at`, direction: 'desc' },
     ),
 
-  listApplications: async ({ db, query }) => {
-    const filters = [query.search, query.termId, query.programId, query.state];
-    return readFound<Application>(
-      db,
-      VIEW,
-      await readFunctionPage(db, 'search_applications', filters, query),
-    );
-  },
+  listApplications: async ({ db, query }) =>
+    readFound<Application>(db, VIEW, await findApplications(db, query)),
 
   countApplications: async ({ db, query: { termId, programId = null } }) =>
     singlePage(

@@ -4,10 +4,15 @@ import type {
   GraduateProfile,
   graduatesRoutes,
   StudentRecord,
+  graduateQuery,
 } from '@aulario/contract';
 import type { Database } from '../platform/database/connections';
 import { callFunction, rowsOfFunction } from '../platform/database/functions';
-import { readFunctionPage, singlePage } from '../platform/database/pages';
+import {
+  readFunctionPage,
+  searchWith,
+  singlePage,
+} from '../platform/database/pages';
 import {
   patchRecord,
   readFound,
@@ -29,6 +34,11 @@ function saveProfile(
     ...profile,
   });
 }
+
+export const findGraduates = searchWith<typeof graduateQuery>(
+  'search_graduates',
+  ['search', 'programId', 'year'],
+);
 
 export const graduatesHandlers: Handlers<typeof graduatesRoutes> = {
   listCandidates: async ({ db, query }) => {
@@ -54,14 +64,8 @@ export const graduatesHandlers: Handlers<typeof graduatesRoutes> = {
     return readRecord(db, VIEW, id);
   },
 
-  listGraduates: async ({ db, query }) => {
-    const filters = [query.search, query.programId, query.year];
-    return readFound<Graduate>(
-      db,
-      VIEW,
-      await readFunctionPage(db, 'search_graduates', filters, query),
-    );
-  },
+  listGraduates: async ({ db, query }) =>
+    readFound<Graduate>(db, VIEW, await findGraduates(db, query)),
 
   listYears: async ({ db }) =>
     singlePage(await callFunction<number[]>(db, 'graduation_years')),

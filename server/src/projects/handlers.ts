@@ -6,11 +6,12 @@ import {
   type Project,
   type projectsRoutes,
   type ProjectSummary,
+  type projectQuery,
 } from '@aulario/contract';
 import { moveHandlers, moveTo } from '../flows/moveHandlers';
 import type { Database } from '../platform/database/connections';
 import { callFunction, rowsOfFunction } from '../platform/database/functions';
-import { readFunctionPage, singlePage } from '../platform/database/pages';
+import { searchWith, singlePage } from '../platform/database/pages';
 import { readFound } from '../platform/database/records';
 import type { Handlers } from '../platform/http/handler';
 import { recordHandlers } from '../platform/http/recordHandlers';
@@ -26,19 +27,22 @@ const deliverables = recordHandlers<'deliverables', Deliverable>(
 const readProject = (db: Database, id: string): Promise<Project> =>
   projects.get({ db, params: { id } });
 
+export const findProjects = searchWith<typeof projectQuery>('search_projects', [
+  'search',
+  'type',
+  'status',
+  'mine',
+]);
+
 export const projectsHandlers: Handlers<typeof projectsRoutes> = {
   ...moveHandlers(projectFlow, readProject),
 
-  listProjects: async ({ db, query }) => {
-    const filters = [query.search, query.type, query.status, query.mine];
-    const found = await readFunctionPage<{ id: string }>(
+  listProjects: async ({ db, query }) =>
+    readFound<ProjectSummary>(
       db,
-      'search_projects',
-      filters,
-      query,
-    );
-    return readFound<ProjectSummary>(db, 'projectSummaries', found);
-  },
+      'projectSummaries',
+      await findProjects(db, query),
+    ),
 
   sumBudgets: async ({ db }) =>
     singlePage(await rowsOfFunction<BudgetTotal>(db, 'sum_project_budgets')),

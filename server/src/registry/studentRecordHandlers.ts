@@ -1,6 +1,10 @@
-import type { registryRoutes, StudentRecord } from '@aulario/contract';
+import type {
+  registryRoutes,
+  StudentRecord,
+  studentRecordQuery,
+} from '@aulario/contract';
 import { callFunction } from '../platform/database/functions';
-import { readFunctionPage, singlePage } from '../platform/database/pages';
+import { searchWith, singlePage } from '../platform/database/pages';
 import {
   readFound,
   readRecord,
@@ -15,17 +19,14 @@ const records = recordHandlers<'studentRecords', StudentRecord>(
   VIEW,
 );
 
+export const findStudentRecords = searchWith<typeof studentRecordQuery>(
+  'search_student_records',
+  ['search', 'userId', 'programId', 'status'],
+);
+
 export const studentRecordHandlers = {
-  listStudentRecords: async ({ db, query }) => {
-    const filters = [query.search, query.userId, query.programId, query.status];
-    const found = await readFunctionPage<{ id: string }>(
-      db,
-      'search_student_records',
-      filters,
-      query,
-    );
-    return readFound<StudentRecord>(db, VIEW, found);
-  },
+  listStudentRecords: async ({ db, query }) =>
+    readFound<StudentRecord>(db, VIEW, await findStudentRecords(db, query)),
 
   listMyRecords: async ({ db, caller }) =>
     singlePage(

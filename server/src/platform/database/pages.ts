@@ -95,6 +95,20 @@ export async function readFunctionPage<Item extends Identified>(
   return toPage<Item>(await rowsOfFunction(db, name, ...args), limit);
 }
 
+/** The same for a function that finds ids. `filters` names its first arguments, in their order. */
+export function searchWith<Query extends z.ZodType<PageQuery>>(
+  name: string,
+  filters: (keyof z.output<Query>)[],
+): (db: Database, query: z.output<Query>) => Promise<Page<{ id: string }>> {
+  return (db, query) =>
+    readFunctionPage(
+      db,
+      name,
+      filters.map(filter => query[filter]),
+      query,
+    );
+}
+
 export function alphabetically(column: string): Order {
   return { by: sql`fold(${sql.ref(column)})` };
 }
