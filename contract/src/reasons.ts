@@ -13,6 +13,7 @@ import { callsReasons } from './calls/reasons';
 import { certificatesReasons } from './certificates/reasons';
 import { enrollmentReasons } from './enrollment/reasons';
 import { evaluationsReasons } from './evaluations/reasons';
+import { exportsReasons } from './exports/reasons';
 import { flowsReasons } from './flows/reasons';
 import { gradesReasons } from './grades/reasons';
 import { graduatesReasons } from './graduates/reasons';
@@ -42,6 +43,7 @@ export const reasons = {
   ...certificatesReasons,
   ...enrollmentReasons,
   ...evaluationsReasons,
+  ...exportsReasons,
   ...flowsReasons,
   ...gradesReasons,
   ...graduatesReasons,

@@ -6,6 +6,7 @@ import { certificatesRoutes } from './certificates/routes';
 import { demandRoutes } from './demand/routes';
 import { enrollmentRoutes } from './enrollment/routes';
 import { evaluationsRoutes } from './evaluations/routes';
+import { exportsRoutes } from './exports/routes';
 import { flowsRoutes } from './flows/routes';
 import { gradesRoutes } from './grades/routes';
 import { graduatesRoutes } from './graduates/routes';
@@ -24,6 +25,7 @@ import { registrationRoutes } from './registration/routes';
 import { registryRoutes } from './registry/routes';
 import { bindRoutes, type Calls, type Send } from './core';
 import { remindersRoutes } from './reminders/routes';
+import { reportsRoutes } from './reports/routes';
 import { requestsRoutes } from './requests/routes';
 import { scheduleRoutes } from './schedule/routes';
 import { serviceRoutes } from './service/routes';
@@ -40,6 +42,7 @@ export const routes = {
   demand: demandRoutes,
   enrollment: enrollmentRoutes,
   evaluations: evaluationsRoutes,
+  exports: exportsRoutes,
   flows: flowsRoutes,
   grades: gradesRoutes,
   graduates: graduatesRoutes,
@@ -57,6 +60,7 @@ export const routes = {
   registration: registrationRoutes,
   registry: registryRoutes,
   reminders: remindersRoutes,
+  reports: reportsRoutes,
   requests: requestsRoutes,
   schedule: scheduleRoutes,
   service: serviceRoutes,

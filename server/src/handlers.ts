@@ -7,6 +7,7 @@ import { certificatesHandlers } from './certificates/handlers';
 import { demandHandlers } from './demand/handlers';
 import { enrollmentHandlers } from './enrollment/handlers';
 import { evaluationsHandlers } from './evaluations/handlers';
+import { exportsHandlers } from './exports/handlers';
 import { flowsHandlers } from './flows/handlers';
 import { gradesHandlers } from './grades/handlers';
 import { graduatesHandlers } from './graduates/handlers';
@@ -24,6 +25,7 @@ import { projectsHandlers } from './projects/handlers';
 import { registrationHandlers } from './registration/handlers';
 import { registryHandlers } from './registry/handlers';
 import { remindersHandlers } from './reminders/handlers';
+import { reportsHandlers } from './reports/handlers';
 import { requestsHandlers } from './requests/handlers';
 import { scheduleHandlers } from './schedule/handlers';
 import { serviceHandlers } from './service/handlers';
@@ -43,6 +45,7 @@ export const handlers: { [Area in keyof Areas]: Handlers<Areas[Area]> } = {
   demand: demandHandlers,
   enrollment: enrollmentHandlers,
   evaluations: evaluationsHandlers,
+  exports: exportsHandlers,
   flows: flowsHandlers,
   grades: gradesHandlers,
   graduates: graduatesHandlers,
@@ -60,6 +63,7 @@ export const handlers: { [Area in keyof Areas]: Handlers<Areas[Area]> } = {
   registration: registrationHandlers,
   registry: registryHandlers,
   reminders: remindersHandlers,
+  reports: reportsHandlers,
   requests: requestsHandlers,
   schedule: scheduleHandlers,
   service: serviceHandlers,

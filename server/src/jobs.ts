@@ -3,10 +3,12 @@ import { clearImports } from './imports/clearImports';
 import { mailNotification } from './inbox/mailNotification';
 import type { Job } from './platform/jobs';
 import { sendReminders } from './reminders/sendReminders';
+import { refreshAverages } from './reports/refreshAverages';
 
 export const jobs: Record<string, Job> = {
   clear_expired: clearExpired,
   clear_imports: clearImports,
   mail_notification: mailNotification,
+  refresh_averages: refreshAverages,
   send_reminders: sendReminders,
 };

@@ -6,7 +6,7 @@ import type { Handlers } from '../platform/http/handler';
 import { selectGradeBooks } from './gradeBooks';
 
 // The padding puts group 2 before group 10.
-const BY_COURSE = sql`(fold(course_name) || lpad(group_label, 30)) collate "C"`;
+export const BY_COURSE = sql`(fold(course_name) || lpad(group_label, 30)) collate "C"`;
 
 /** A section without students has nothing to submit. */
 const selectDue = (

@@ -1,0 +1,22 @@
+-- Figures derived from course_results, so that a report reads none of it.
+
+create table section_outcomes (
+  section_id uuid primary key references sections,
+  term_id uuid not null,
+  graded int not null,
+  passed int not null
+);
+create index section_outcomes_by_term on section_outcomes (term_id);
+
+create table low_averages (
+  record_id uuid not null,
+  -- Null for the cumulative average.
+  term_id uuid,
+  average numeric(3, 2) not null,
+  unique nulls not distinct (record_id, term_id)
+);
+create index low_averages_by_term on low_averages (term_id) include (record_id, average);
+
+-- The records whose rows above are out of date. It has no key, so those who write results never wait
+-- for each other here, however many students they share.
+create table stale_averages (record_id uuid not null);
