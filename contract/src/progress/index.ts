@@ -1,2 +1,3 @@
+export * from './courseLinks';
 export * from './routes';
 export * from './schemas';

@@ -73,6 +73,14 @@ export const progressRoutes = {
     response: recognisedResult,
     status: 201,
   },
+  getRecognisedResult: {
+    method: 'GET',
+    path: '/recognised-results/:id',
+    summary: 'One recognised result',
+    access: ['registrar'],
+    params: byId,
+    response: recognisedResult,
+  },
   correctResult: {
     method: 'PUT',
     path: '/recognised-results/:id',

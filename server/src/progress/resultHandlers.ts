@@ -26,6 +26,9 @@ export const resultHandlers = {
     );
   },
 
+  getRecognisedResult: ({ db, params }) =>
+    readRecord<RecognisedResult>(db, VIEW, params.id),
+
   correctResult: async ({
     db,
     params: { id },
