@@ -11,6 +11,7 @@ import { addCampus } from './campus';
 import { addCertificates } from './certificates';
 import { addRegistrar, startDemo, type Demo, type Installation } from './demo';
 import { addGraduates } from './graduates';
+import { addProgress } from './progress';
 import { addProjects } from './projects';
 import { addLegalCases } from './legal';
 import { addCalls } from './calls';
@@ -44,6 +45,7 @@ const AREAS: ((demo: Demo, university: University) => Promise<void>)[] = [
   addAdmissions,
   addProjects,
   addLegalCases,
+  addProgress,
   addWorkPlans,
   addCalls,
   addEvaluations,

@@ -16,6 +16,7 @@ import { legalScreens } from '../screens/legal/table';
 import { offerScreens } from '../screens/offer/table';
 import { peopleScreens } from '../screens/people/table';
 import { plansScreens } from '../screens/plans/table';
+import { progressScreens } from '../screens/progress/table';
 import { projectsScreens } from '../screens/projects/table';
 import { registrationScreens } from '../screens/registration/table';
 import { registryScreens } from '../screens/registry/table';
@@ -41,6 +42,7 @@ export const screenTable = {
   ...evaluationsScreens,
   ...peopleScreens,
   ...registryScreens,
+  ...progressScreens,
   ...registrationScreens,
   ...graduatesScreens,
   ...certificatesScreens,

@@ -1,3 +1,4 @@
+import type { Transcript } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, FigureTile, QueryStatus, shownData, TileGrid } from '..';
@@ -5,12 +6,19 @@ import { useMyTranscript } from '../../hooks/transcript/useTranscript';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { averageText, creditsText } from '../../services/transcript/wording';
+import type { Loadable } from '../../types/loadable';
 
-export function StandingTiles(): ReactElement {
+export function StandingFigures({
+  transcript,
+  onAverage,
+  onCredits,
+}: {
+  transcript: Loadable<Transcript>;
+  onAverage(): void;
+  onCredits(): void;
+}): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
   const format = useFormat();
-  const { transcript } = useMyTranscript();
   const shown = shownData(transcript);
   return shown ? (
     <TileGrid>
@@ -19,19 +27,30 @@ export function StandingTiles(): ReactElement {
         label={t('transcript.average')}
         icon="insights"
         accent="indigo"
-        onPress={() => navigate('Transcript')}
+        onPress={onAverage}
       />
       <FigureTile
         figure={creditsText(shown)}
         label={t('transcript.earnedCreditsShort')}
         icon="school"
         accent="green"
-        onPress={() => navigate('Transcript')}
+        onPress={onCredits}
       />
     </TileGrid>
   ) : (
     <Card title={t('transcript.title')}>
       <QueryStatus query={transcript} />
     </Card>
+  );
+}
+
+export function StandingTiles(): ReactElement {
+  const { navigate } = useAppNavigation();
+  return (
+    <StandingFigures
+      transcript={useMyTranscript().transcript}
+      onAverage={() => navigate('Transcript')}
+      onCredits={() => navigate('DegreeProgress')}
+    />
   );
 }

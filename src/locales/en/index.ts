@@ -16,6 +16,7 @@ import { legal } from './legal';
 import { offer } from './offer';
 import { people } from './people';
 import { plans } from './plans';
+import { progress } from './progress';
 import { projects } from './projects';
 import { registration } from './registration';
 import { registry } from './registry';
@@ -44,6 +45,7 @@ export const en = {
   offer,
   people,
   plans,
+  progress,
   projects,
   registration,
   registry,

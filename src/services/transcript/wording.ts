@@ -24,7 +24,7 @@ export function verdictText(passed: boolean, t: TFunction): string {
 }
 
 export function resultFacts(
-  { courseCode, credits }: TranscriptResult,
+  { courseCode, credits }: Pick<TranscriptResult, 'courseCode' | 'credits'>,
   t: TFunction,
 ): string {
   return `${courseCode} · ${t('plans.credits', { count: credits })}`;

@@ -1,0 +1,142 @@
+export const progress = {
+  title: 'Degree progress',
+  view: 'View',
+  reason: 'Reason',
+  searchCourse: 'Course name or code',
+  earned: '{{earnedCredits}} of {{totalCredits}} credits',
+  creditsLeft_one: '{{count}} credit to go',
+  creditsLeft_other: '{{count}} credits to go',
+  coursesLeft_one: '{{count}} required course to go',
+  coursesLeft_other: '{{count}} required courses to go',
+  complete: 'Plan completed!',
+  inactive:
+    'Status: {{status}}. To enroll again, the registrar must reactivate this record.',
+  noRecord:
+    'Your plan appears here once the registrar matriculates you in a program.',
+  states: {
+    passed: 'Passed',
+    in_progress: 'In progress',
+    open: 'Open',
+    locked: 'Locked',
+  },
+  counts: {
+    passed_one: '{{count}} passed',
+    passed_other: '{{count}} passed',
+    in_progress_one: '{{count}} in progress',
+    in_progress_other: '{{count}} in progress',
+    open_one: '{{count}} open',
+    open_other: '{{count}} open',
+    locked_one: '{{count}} locked',
+    locked_other: '{{count}} locked',
+  },
+  links: {
+    needed: 'Needed',
+    unlocked: 'Comes after',
+  },
+  map: {
+    title: 'Map',
+    hint: 'Tap a course below to see what it needs and what it unlocks.',
+    passed: '{{passed}} of {{total}}',
+    passedIn: 'Passed in {{termName}}',
+    passedWith: 'Passed with {{score}} in {{termName}}',
+    byEquivalence: 'By equivalence with {{courseName}} ({{courseCode}})',
+    needs: 'Needs',
+    minCredits_one: '{{count}} earned credit',
+    minCredits_other: '{{count}} earned credits',
+    takenWith: 'Before or alongside',
+    unlocks: 'Unlocks',
+    unlinked: 'It has no requisites, and no course depends on it.',
+  },
+  figures: {
+    title: 'Credits and averages',
+    averages: 'Average by term',
+    noAverages: 'The chart starts with the first final scores.',
+    required: 'Required courses',
+  },
+  status: {
+    title: 'Change status',
+    confirm: 'Change',
+    summary:
+      'Only an active student can enroll. Leave and withdrawal drop the enrollments that have no final score. The student is told the reason.',
+    drops_one: '{{count}} enrollment will be dropped: {{courses}}.',
+    drops_other: '{{count}} enrollments will be dropped: {{courses}}.',
+    done: 'Status changed',
+  },
+  move: {
+    title: 'Change of plan',
+    versions: 'Version {{from}} to {{to}}',
+    to: 'Move to version {{version}}',
+    confirm: 'Move',
+    before: 'On the current plan',
+    after: 'After the move',
+    kept: 'Kept',
+    lost: 'Lost',
+    lostHint:
+      'They stay on the transcript and in the averages, but earn no credits. Tap one to give it an equivalence.',
+    summary:
+      'Credits kept: {{kept}}. Credits lost: {{lost}}. Current enrollments go on, and are graded as usual. The student is told the reason.',
+    empty:
+      "The program's director must first publish another version of the plan.",
+    done: 'Plan changed',
+  },
+  equivalences: {
+    title: 'Equivalences',
+    add: 'New equivalence',
+    from: 'Passed course',
+    to: 'Counts as',
+    countsAs: 'Counts as {{toName}} ({{toCode}})',
+    meaning:
+      'It applies at once to every student, in this direction only. Equivalences chain: if A counts as B and B as C, then A counts as C.',
+    empty:
+      'When a course changes its code, add an equivalence so that those who passed it keep it.',
+    noCourses: 'Courses appear here once a director publishes a study plan.',
+    remove: 'Remove',
+    removeTitle: 'Remove this equivalence?',
+    removeSummary:
+      'Students who passed {{toName}} ({{toCode}}) only through it lose that pass and its credits. Their enrollments stay.',
+    saved: 'Equivalence saved',
+    removed: 'Equivalence removed',
+  },
+  results: {
+    title: 'Recognised results',
+    add: 'Recognise a result',
+    kind: 'Kind of course',
+    ofPlan: 'In the plan',
+    outsidePlan: 'Outside the plan',
+    course: 'Course',
+    outsideHint:
+      'Outside the plan, a course earns credits only through an equivalence.',
+    termHint: 'If an earlier term is missing, add it in Terms.',
+    scoreHint: 'Left blank, it is a pass that stays out of the averages.',
+    source: 'Source',
+    sourceHint: 'The institution, exam or minute that backs it.',
+    empty: 'Record here what the student took elsewhere or before Aulario.',
+    correct: 'Correct',
+    correction: 'Correct a result',
+    annul: 'Annul',
+    annulTitle: 'Annul the result in {{courseName}}?',
+    annulSummary:
+      'It leaves the transcript, and the history keeps it. Enrollments that relied on it stay, and are flagged to the registrar. The student is told the reason.',
+    saved: 'Result saved',
+    annulled: 'Result annulled',
+  },
+  log: {
+    fields: {
+      equivalence: 'Equivalence',
+      planVersion: 'Plan version',
+      earnedCredits: 'Credits earned',
+      recognisedScore: 'Recognised result',
+      recognisedTerm: 'Term of the recognised result',
+    },
+    values: {
+      equivalence: {
+        in_force: 'In force',
+        removed: 'Removed',
+      },
+      recognisedScore: {
+        unscored: 'Passed with no score',
+        annulled: 'Annulled',
+      },
+    },
+  },
+};
