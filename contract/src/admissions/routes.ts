@@ -1,7 +1,7 @@
 import {
   byId,
   downloadedFile,
-  MEGABYTE,
+  MAX_DOCUMENT_BYTES,
   moveRoutes,
   page,
   pageQuery,
@@ -46,7 +46,7 @@ export const admissionsRoutes = {
     summary: 'Apply to a program, with a JPEG or PNG photo of your document',
     access: 'signedIn',
     body: newApplication,
-    upload: { field: 'photo', maxBytes: 10 * MEGABYTE },
+    upload: { field: 'photo', maxBytes: MAX_DOCUMENT_BYTES },
     response: application,
     status: 201,
   },

@@ -3,6 +3,9 @@ import type { Route } from './route';
 
 export const MEGABYTE = 1024 * 1024;
 
+/** Of a document's photo, and of an attachment. */
+export const MAX_DOCUMENT_BYTES = 10 * MEGABYTE;
+
 /** A reply that is a file, as clients hold it: in memory. */
 export const downloadedFile = z.object({
   name: z.string(),
@@ -10,6 +13,10 @@ export const downloadedFile = z.object({
   base64: z.string(),
 });
 export type DownloadedFile = z.infer<typeof downloadedFile>;
+
+export function dataAddress({ mimeType, base64 }: DownloadedFile): string {
+  return `data:${mimeType};base64,${base64}`;
+}
 
 export function isDownload(route: Route): boolean {
   return route.response === downloadedFile;

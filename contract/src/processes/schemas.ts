@@ -103,7 +103,6 @@ export const processDefinition = definitionParts.superRefine(
     });
   },
 );
-export type ProcessDefinition = z.infer<typeof processDefinition>;
 
 /** One version of a process. The `id` is the process's, the same in each version. */
 export const processVersion = definitionParts.extend({

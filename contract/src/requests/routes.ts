@@ -1,6 +1,7 @@
 import {
   byId,
   downloadedFile,
+  MAX_DOCUMENT_BYTES,
   moveRoutes,
   page,
   searchQuery,
@@ -10,7 +11,6 @@ import { requestFlow } from './flow';
 import {
   attachment,
   attachmentPlace,
-  MAX_ATTACHMENT_BYTES,
   myRequestsQuery,
   newRequest,
   processRequest,
@@ -91,7 +91,7 @@ export const requestsRoutes = {
     access,
     params: byId,
     body: attachmentPlace,
-    upload: { field: 'file', maxBytes: MAX_ATTACHMENT_BYTES },
+    upload: { field: 'file', maxBytes: MAX_DOCUMENT_BYTES },
     response: attachment,
     status: 201,
   },

@@ -5,7 +5,6 @@ import {
   id,
   instant,
   line,
-  MEGABYTE,
   searchQuery,
   plainDate,
 } from '../core';
@@ -16,8 +15,6 @@ import {
   processVersion,
 } from '../processes';
 import { requestFlow } from './flow';
-
-export const MAX_ATTACHMENT_BYTES = 10 * MEGABYTE;
 
 const requestFields = z.object({
   /** By field key. Each is checked against the process. */

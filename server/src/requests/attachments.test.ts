@@ -1,4 +1,4 @@
-import { MAX_ATTACHMENT_BYTES } from '@aulario/contract';
+import { MAX_DOCUMENT_BYTES } from '@aulario/contract';
 import sharp from 'sharp';
 import { letterSaying } from '../../../dev/demo/letter';
 import { outcomeOf, refusalOf, sharedWorld } from '../../../test/server';
@@ -79,7 +79,7 @@ it('believes only the bytes, and keeps the earlier file when it refuses one', as
     ['', 'not_an_attachment'],
     [pdf.subarray(0, -40), 'damaged_pdf'],
     [png.subarray(0, 40), 'damaged_image'],
-    [Buffer.alloc(MAX_ATTACHMENT_BYTES + 1), 'file_too_large'],
+    [Buffer.alloc(MAX_DOCUMENT_BYTES + 1), 'file_too_large'],
   ]) {
     expect(await outcomeOf(attach(student, request, 'letter', bytes))).toBe(
       code,

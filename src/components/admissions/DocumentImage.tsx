@@ -6,13 +6,14 @@ import { colors, radii } from '../../config/theme';
 /** The whole photo, as a preview unless a style gives it another size. */
 export function DocumentImage({
   uri,
+  label,
   style = styles.preview,
-}: { uri: string } & Pick<ImageProps, 'style'>): ReactElement {
+}: { uri: string; label?: string } & Pick<ImageProps, 'style'>): ReactElement {
   const { t } = useTranslation();
   return (
     <Image
       accessible
-      aria-label={t('admissions.fields.photo')}
+      aria-label={label ?? t('admissions.fields.photo')}
       source={{ uri }}
       resizeMode="contain"
       style={style}

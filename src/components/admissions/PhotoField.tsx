@@ -3,7 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, FieldFrame, Note, Row, Stack } from '..';
 import type { ApplicationValues } from '../../hooks/admissions/useApplicationForm';
-import { usePhotoPicker } from '../../hooks/admissions/usePhotoPicker';
+import { useFilePicker } from '../../hooks/useFilePicker';
 import { DocumentImage } from './DocumentImage';
 
 export function PhotoField({
@@ -13,7 +13,7 @@ export function PhotoField({
 }): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'photo' });
-  const { pick, obstacle } = usePhotoPicker(field.onChange);
+  const { pick, obstacle } = useFilePicker(field.onChange);
   return (
     <FieldFrame
       label={t('admissions.fields.photo')}

@@ -1,4 +1,9 @@
-import { routes, type Application, type Term } from '@aulario/contract';
+import {
+  dataAddress,
+  routes,
+  type Application,
+  type Term,
+} from '@aulario/contract';
 import type { Loadable, PagedList } from '../../types/loadable';
 import { mapLoadable } from '../loadable';
 import { useTerms } from '../registry/useTerms';
@@ -18,7 +23,7 @@ export function useApplication(id: string): Loadable<Application> {
 export function useDocumentPhoto(id: string): Loadable<string> {
   return mapLoadable(
     useApiQuery(getPhoto, { params: { id } }, { unchanging: true }),
-    ({ mimeType, base64 }) => `data:${mimeType};base64,${base64}`,
+    dataAddress,
   );
 }
 
