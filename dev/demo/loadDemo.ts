@@ -18,6 +18,7 @@ import { addCalls } from './calls';
 import { addEvaluations } from './evaluations';
 import { addRegistrationRules } from './registration';
 import { addWaitlist } from './waitlists';
+import { addRequests } from './requests';
 import { addWorkInProgress } from './workInProgress';
 import { addWorkPlans } from './workPlans';
 
@@ -46,6 +47,7 @@ const AREAS: ((demo: Demo, university: University) => Promise<void>)[] = [
   addProjects,
   addLegalCases,
   addProgress,
+  addRequests,
   addWorkPlans,
   addCalls,
   addEvaluations,

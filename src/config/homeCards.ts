@@ -11,6 +11,7 @@ import { plansHomeCards } from '../components/plans/homeCards';
 import { projectsHomeCards } from '../components/projects/homeCards';
 import { registrationHomeCards } from '../components/registration/homeCards';
 import { registryHomeCards } from '../components/registry/homeCards';
+import { requestsHomeCards } from '../components/requests/homeCards';
 import { scheduleHomeCards } from '../components/schedule/homeCards';
 import { transcriptHomeCards } from '../components/transcript/homeCards';
 import { workPlansHomeCards } from '../components/workPlans/homeCards';
@@ -30,6 +31,7 @@ export const homeCards: HomeCard[] = [
   ...workPlansHomeCards,
   ...gradesHomeCards,
   ...callsHomeCards,
+  ...requestsHomeCards,
   ...offerHomeCards,
   ...plansHomeCards,
   ...projectsHomeCards,

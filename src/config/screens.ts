@@ -17,9 +17,11 @@ import { offerScreens } from '../screens/offer/table';
 import { peopleScreens } from '../screens/people/table';
 import { plansScreens } from '../screens/plans/table';
 import { progressScreens } from '../screens/progress/table';
+import { processesScreens } from '../screens/processes/table';
 import { projectsScreens } from '../screens/projects/table';
 import { registrationScreens } from '../screens/registration/table';
 import { registryScreens } from '../screens/registry/table';
+import { requestsScreens } from '../screens/requests/table';
 import { scheduleScreens } from '../screens/schedule/table';
 import { transcriptScreens } from '../screens/transcript/table';
 import { workPlansScreens } from '../screens/workPlans/table';
@@ -29,6 +31,7 @@ import type { ScreenName } from '../types/screens';
 export const screenTable = {
   ...homeScreens,
   ...flowsScreens,
+  ...requestsScreens,
   ...enrollmentScreens,
   ...scheduleScreens,
   ...calendarScreens,
@@ -46,6 +49,7 @@ export const screenTable = {
   ...registrationScreens,
   ...graduatesScreens,
   ...certificatesScreens,
+  ...processesScreens,
   ...historyScreens,
   ...projectsScreens,
   ...legalScreens,

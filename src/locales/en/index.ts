@@ -17,10 +17,12 @@ import { offer } from './offer';
 import { people } from './people';
 import { plans } from './plans';
 import { progress } from './progress';
+import { processes } from './processes';
 import { projects } from './projects';
 import { registration } from './registration';
 import { registry } from './registry';
 import { reminders } from './reminders';
+import { requests } from './requests';
 import { schedule } from './schedule';
 import { transcript } from './transcript';
 import { workPlans } from './workPlans';
@@ -46,10 +48,12 @@ export const en = {
   people,
   plans,
   progress,
+  processes,
   projects,
   registration,
   registry,
   reminders,
+  requests,
   schedule,
   transcript,
   workPlans,

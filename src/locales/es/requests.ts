@@ -1,0 +1,56 @@
+import type { requests as en } from '../en/requests';
+
+export const requests: typeof en = {
+  title: 'Solicitudes',
+  one: 'Solicitud',
+  add: 'Nueva solicitud',
+  edit: 'Editar solicitud',
+  keep: 'Guardar borrador',
+  submit: 'Enviar',
+  saved: 'Guardada, aún sin enviar',
+  check: 'Revisa las respuestas marcadas.',
+  underWay: 'Mis solicitudes en curso',
+  answers: 'Respuestas',
+  unanswered: 'Sin respuesta',
+  section: '{{courseName}} · Grupo {{groupLabel}} · {{termName}}',
+  step: 'Paso {{step}} de {{stepCount}} · {{role}}',
+  returned: 'Devuelta: {{comment}}',
+  correct: 'Corregir y responder',
+  reply: 'Tu respuesta',
+  replyHint: 'Va con la solicitud al enviarla. El borrador no la guarda.',
+  deleteSummary: 'Se eliminarán sus respuestas y archivos.',
+  tabs: {
+    start: 'Nueva',
+    mine: 'Las mías',
+    decided: 'Las que decidí',
+  },
+  empty: {
+    start:
+      'No hay trámites para tu rol. Consulta lo que necesites con Registro Académico.',
+    mine: 'Elige un trámite en «Nueva». Aquí podrás seguirlo.',
+    decided: 'Aquí queda lo que decidas en «Aprobaciones pendientes».',
+  },
+  noSections: {
+    grade_appeal: 'Aún no tienes notas finales para revisar.',
+    extra_seat: 'Ningún grupo que puedas matricular ahora está lleno.',
+    taken: 'No estás cursando ninguna asignatura.',
+  },
+  effects: {
+    grade_appeal:
+      'Se reabrirán las notas del grupo para que su docente las corrija.',
+    late_drop: 'Se cancelará la matrícula del estudiante en esta asignatura.',
+    extra_seat:
+      'El grupo tendrá un cupo más y el estudiante quedará matriculado.',
+    leave_of_absence:
+      'El estudiante quedará en reserva de cupo y se cancelarán sus asignaturas sin nota final.',
+  },
+  file: {
+    choose: 'Elegir archivo',
+    download: 'Descargar {{name}}',
+    denied:
+      'Aulario no tiene permiso para usar la cámara o tus fotos. Dalo en los ajustes del teléfono o elige un archivo.',
+    unavailable: 'No se pudo obtener el archivo así. Prueba de otra forma.',
+    too_large: 'Ese archivo pesa más de 10 MB. Elige otro.',
+    wrong_format: 'Ese archivo no es PDF, JPEG ni PNG. Elige otro.',
+  },
+};
