@@ -1,4 +1,4 @@
--- A flow of the contract has three parts in SQL, named after its subject. docs/flows.md describes them.
+-- A flow of the contract has three parts in SQL, named after its subject. See docs/adding-an-area.md.
 --   the table <subject>s, or <subject>es after an s
 --   the view internal.<subject>_flow, with the columns below that it needs
 --   the function internal.move_<subject>(p_id uuid, p_move text, p_to text, p_comment text)
