@@ -11,6 +11,10 @@ const nativeDevice = {
   regex: '^[./]+(src/)?device(/|$)',
   message: 'Only entry points import the native Device.',
 };
+const otherPart = {
+  regex: '^[./]+(App$|(src|server|contract)/)',
+  message: 'The app and the server share only @aulario/contract and assets/.',
+};
 const layersAbove = (...folders) => ({
   regex: `^[./]+(${folders.join('|')})/`,
   message: 'Imports run one way: screens, hooks, services, contract.',
@@ -89,7 +93,8 @@ module.exports = [
     },
   },
   { files: phoneCode, ignores: tests, rules: missingOnHermes },
-  forbidImports(['index.js', 'contract/**', 'server/**', 'src/**']),
+  forbidImports(['index.js', 'src/**']),
+  forbidImports(['contract/**', 'server/**'], otherPart),
   forbidImports(['App.tsx', 'src/{screens,config}/**'], nativeDevice),
   forbidImports(
     ['src/{components,hooks}/**'],

@@ -1,31 +1,7 @@
-export const colors = {
-  primary: '#1a237e',
-  primaryTint: '#eef2ff',
-  onPrimary: '#ffffff',
-  onPrimarySoft: '#dbe1f5',
-  veil: 'rgba(255, 255, 255, 0.08)',
-  strongVeil: 'rgba(255, 255, 255, 0.18)',
-  menu: '#102a82',
-  page: '#f4f6fa',
-  card: '#ffffff',
-  inset: '#f8fafc',
-  backdrop: 'rgba(15, 23, 42, 0.46)',
-  strong: '#0f172a',
-  body: '#334155',
-  muted: '#475569',
-  placeholder: '#64748b',
-  cardBorder: '#e2e8f0',
-  fieldBorder: '#64748b',
-  divider: '#f1f5f9',
-} as const;
+import theme from '../../assets/theme.json';
 
-export const tones = {
-  neutral: { color: '#475569', background: '#e2e8f0' },
-  info: { color: '#1d4ed8', background: '#dbeafe' },
-  waiting: { color: '#92400e', background: '#fef3c7' },
-  good: { color: '#166534', background: '#dcfce7' },
-  bad: { color: '#b91c1c', background: '#fee2e2' },
-} as const;
+// These are in assets/ because the server draws certificates with them too.
+export const { colors, tones, radii, fonts } = theme;
 export type Tone = keyof typeof tones;
 
 /** Colours that tell things apart without meaning anything: tiles, and courses on the grid. */
@@ -45,15 +21,6 @@ export function accentAt(index: number): Accent {
   return accentNames[index % accentNames.length] ?? 'indigo';
 }
 
-export const radii = {
-  field: 10,
-  button: 12,
-  card: 16,
-  header: 18,
-  sheet: 20,
-  pill: 999,
-} as const;
-
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const sizes = {
@@ -68,12 +35,6 @@ export const sizes = {
 export const shadows = {
   soft: '0 2px 8px rgba(26, 35, 126, 0.10)',
   raised: '0 6px 20px rgba(15, 23, 42, 0.22)',
-} as const;
-
-export const fonts = {
-  regular: 'SourceSans3-Regular',
-  semibold: 'SourceSans3-Semibold',
-  bold: 'SourceSans3-Bold',
 } as const;
 
 export const typography = {
