@@ -1,3 +1,4 @@
+import { MAX_DOCUMENT_BYTES } from '@aulario/contract';
 import { Platform } from 'react-native';
 import {
   launchCamera,
@@ -8,8 +9,6 @@ import { PERMISSIONS, RESULTS, request } from 'react-native-permissions';
 import type { Device, PhotoOutcome } from '../types/device';
 import { discardFile, toPath } from './files';
 import { readPhotoFormat } from './photoFormat';
-
-const MAX_BYTES = 10 * 1024 * 1024;
 
 // A document stays legible at this size. A quality below 1 also makes the
 // picker re-encode every photo, which turns HEIC into JPEG and drops its GPS.
@@ -62,7 +61,7 @@ async function checkPhoto(uri: string, bytes: number): Promise<PhotoOutcome> {
   if (!format) {
     return { kind: 'wrong_format' };
   }
-  if (bytes > MAX_BYTES) {
+  if (bytes > MAX_DOCUMENT_BYTES) {
     return { kind: 'too_large' };
   }
   const { mimeType, extension } = format;
