@@ -2,6 +2,7 @@ import {
   coursesRequiring,
   describeReason,
   requiredCourses,
+  scoreText,
   type Course,
   type MappedCourse,
 } from '@aulario/contract';
@@ -10,9 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { IconButton, IconRow, Row, Stack, Text } from '..';
 import type { CourseFocus } from '../../hooks/progress/useCourseFocus';
-import { useFormat } from '../../hooks/useFormat';
 import { useLanguage } from '../../hooks/useLanguage';
-import { scoreText } from '../../services/transcript/wording';
 import { LINK_COLORS, STATE_LOOKS } from './courseLooks';
 import { PlanOverview } from './PlanOverview';
 
@@ -27,7 +26,6 @@ function Standing({
   course: MappedCourse;
 }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const language = useLanguage();
   const lines = result
     ? [
@@ -37,7 +35,7 @@ function Standing({
             : 'progress.map.passedWith',
           {
             termName: result.termName,
-            score: scoreText(result.finalScore, format),
+            score: scoreText(result.finalScore, language),
           },
         ),
         ...(result.courseCode === code

@@ -1,5 +1,6 @@
 import {
   PASSING_SCORE,
+  scoreText,
   type DegreeProgress,
   type Transcript,
 } from '@aulario/contract';
@@ -15,8 +16,9 @@ import {
   Stack,
   Text,
 } from '..';
+import { averageText } from '../../hooks/transcript/wording';
 import { useFormat } from '../../hooks/useFormat';
-import { averageText, scoreText } from '../../services/transcript/wording';
+import { useLanguage } from '../../hooks/useLanguage';
 import type { Loadable } from '../../types/loadable';
 import { STATE_LOOKS } from './courseLooks';
 
@@ -27,6 +29,7 @@ function AveragesCard({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const language = useLanguage();
   const title = t('progress.figures.averages');
   const points = terms.flatMap(({ name, average }) =>
     average === null
@@ -43,7 +46,7 @@ function AveragesCard({
         points={points}
         reference={{
           value: PASSING_SCORE,
-          figure: scoreText(PASSING_SCORE, format),
+          figure: scoreText(PASSING_SCORE, language),
         }}
       />
     </Card>

@@ -2,6 +2,7 @@ import {
   FULL_WEIGHT,
   outlookOf,
   scoreSoFar,
+  scoreText,
   type CourseGrades,
   type Outlook,
 } from '@aulario/contract';
@@ -9,15 +10,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, Note, ProgressBar, Row, Text } from '..';
 import { useFormat } from '../../hooks/useFormat';
-import { scoreText } from '../../services/transcript/wording';
+import { useLanguage } from '../../hooks/useLanguage';
 import { ScoreRow } from './ScoreRow';
 import { verdictBadge } from './verdict';
 
 function OutlookNote({ needed, restWeight }: Outlook): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const language = useLanguage();
   const facts = {
-    score: scoreText(needed, format),
+    score: scoreText(needed, language),
     weight: format.number(restWeight),
   };
   if (needed === null) {
@@ -41,6 +43,7 @@ export function CourseGradesCard({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const language = useLanguage();
   const total = result?.finalScore ?? scoreSoFar(assessments);
   const outlook = !result && total !== null && outlookOf(assessments);
   const graded = outlook ? FULL_WEIGHT - outlook.restWeight : 0;
@@ -77,7 +80,7 @@ export function CourseGradesCard({
             <Text variant="title" fill>
               {t(`transcript.grades.${result ? 'final' : 'soFar'}`)}
             </Text>
-            <Text variant="figure">{scoreText(total, format)}</Text>
+            <Text variant="figure">{scoreText(total, language)}</Text>
           </Row>
         </>
       )}

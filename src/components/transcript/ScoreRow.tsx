@@ -1,9 +1,9 @@
+import { scoreText } from '@aulario/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, Stack, Text, type BadgeProps } from '..';
 import { colors, space } from '../../config/theme';
-import { useFormat } from '../../hooks/useFormat';
-import { scoreText } from '../../services/transcript/wording';
+import { useLanguage } from '../../hooks/useLanguage';
 
 interface Props {
   label: string;
@@ -21,7 +21,7 @@ export function ScoreRow({
   standing,
   children,
 }: Props): ReactElement {
-  const format = useFormat();
+  const language = useLanguage();
   return (
     <Row accessible gap="md" style={styles.row}>
       <Stack gap="none" fill>
@@ -30,7 +30,7 @@ export function ScoreRow({
         {children}
       </Stack>
       <Stack gap="none" align="flex-end">
-        <Text variant="title">{scoreText(score, format)}</Text>
+        <Text variant="title">{scoreText(score, language)}</Text>
         {standing && (
           <Text variant="tag" tone={standing.tone}>
             {standing.label}

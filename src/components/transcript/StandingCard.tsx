@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, ProgressBar, Row, Stack, Text } from '..';
+import { averageText, creditsText } from '../../hooks/transcript/wording';
 import { useFormat } from '../../hooks/useFormat';
-import { averageText, creditsText } from '../../services/transcript/wording';
 
 export function StandingCard({
   transcript,

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, FigureTile, QueryStatus, shownData, TileGrid } from '..';
 import { useMyTranscript } from '../../hooks/transcript/useTranscript';
+import { averageText, creditsText } from '../../hooks/transcript/wording';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
-import { averageText, creditsText } from '../../services/transcript/wording';
 import type { Loadable } from '../../types/loadable';
 
 export function StandingFigures({

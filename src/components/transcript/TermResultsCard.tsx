@@ -2,8 +2,8 @@ import type { TranscriptTerm } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Text } from '..';
+import { averageText, resultFacts } from '../../hooks/transcript/wording';
 import { useFormat } from '../../hooks/useFormat';
-import { averageText, resultFacts } from '../../services/transcript/wording';
 import { ScoreRow } from './ScoreRow';
 import { verdictBadge } from './verdict';
 

@@ -1,7 +1,6 @@
 import { routes, type Transcript } from '@aulario/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { transcriptText } from '../../services/transcript/transcriptText';
 import type { Loadable } from '../../types/loadable';
 import { following } from '../loadable';
 import { useInstitution } from '../registry/useInstitution';
@@ -10,8 +9,9 @@ import {
   type RecordChoice,
 } from '../registry/useRecordChoice';
 import { useApiQuery } from '../useApiQuery';
-import { useFormat } from '../useFormat';
+import { useLanguage } from '../useLanguage';
 import { useServices } from '../useServices';
+import { transcriptText } from './transcriptText';
 
 /** Home reads it too, so the screen opens offline once Home has been seen. */
 export function useMyTranscript(recordId?: string): {
@@ -39,7 +39,7 @@ export function useTranscriptSharing(): UseMutationResult<
 > {
   const { t } = useTranslation();
   const { device } = useServices();
-  const format = useFormat();
+  const language = useLanguage();
   const institution = useInstitution().data?.name;
   return useMutation({
     mutationFn: transcript =>
@@ -48,7 +48,7 @@ export function useTranscriptSharing(): UseMutationResult<
         fileName: t('transcript.text.fileName', {
           code: transcript.record?.studentCode,
         }),
-        text: transcriptText(transcript, { institution, t, format }),
+        text: transcriptText(transcript, { institution, t, language }),
       }),
   });
 }

@@ -1,4 +1,4 @@
-import type { RecognisedResult } from '@aulario/contract';
+import { scoreText, type RecognisedResult } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -14,15 +14,15 @@ import {
   useRecognisedResults,
 } from '../../hooks/progress/useRecognisedResults';
 import { useStudentRecord } from '../../hooks/registry/useStudentRecords';
+import { resultFacts } from '../../hooks/transcript/wording';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormat } from '../../hooks/useFormat';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useSearch } from '../../hooks/useSearch';
-import { resultFacts, scoreText } from '../../services/transcript/wording';
 
 function ResultCard({ result }: { result: RecognisedResult }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const format = useFormat();
+  const language = useLanguage();
   const { id, courseName, termName, finalScore, passed } = result;
   const annul = useAnnulment(id);
   const label = t('progress.results.annul');
@@ -60,7 +60,7 @@ function ResultCard({ result }: { result: RecognisedResult }): ReactElement {
       <IconRow icon="grading">
         {finalScore === null
           ? t('progress.log.values.recognisedScore.unscored')
-          : `${t('transcript.grades.final')}: ${scoreText(finalScore, format)}`}
+          : `${t('transcript.grades.final')}: ${scoreText(finalScore, language)}`}
       </IconRow>
     </Card>
   );

@@ -1,30 +1,30 @@
-import type { Transcript, TranscriptResult } from '@aulario/contract';
-import type { TFunction } from 'i18next';
-import type { Format } from '../format';
 import {
-  averageText,
-  creditsText,
-  resultFacts,
   scoreText,
-  verdictText,
-} from './wording';
+  type Language,
+  type Transcript,
+  type TranscriptResult,
+} from '@aulario/contract';
+import type { TFunction } from 'i18next';
+import { formats } from '../../services/format';
+import { averageText, creditsText, resultFacts, verdictText } from './wording';
 
 interface Reader {
   institution: string | null | undefined;
   t: TFunction;
-  format: Format;
+  language: Language;
 }
 
 /** Plain lines without columns, since chats and mail show it in a proportional font. */
 export function transcriptText(
   transcript: Transcript,
-  { institution, t, format }: Reader,
+  { institution, t, language }: Reader,
 ): string {
+  const format = formats[language];
   const { record, asOf, cumulativeAverage, terms } = transcript;
   const resultLine = (result: TranscriptResult): string =>
     [
       `- ${result.courseName} (${resultFacts(result, t)}):`,
-      result.finalScore !== null && scoreText(result.finalScore, format),
+      result.finalScore !== null && scoreText(result.finalScore, language),
       verdictText(result.passed, t),
       result.external && `[${t('transcript.external')}]`,
     ]

@@ -1,5 +1,4 @@
-import { formats } from '../format';
-import { createI18n } from '../language';
+import { createI18n } from '../../services/language';
 import { transcriptText } from './transcriptText';
 
 const algebra = { courseCode: 'MAT-101', courseName: 'Álgebra', credits: 4 };
@@ -30,11 +29,7 @@ const transcript = {
 
 function textIn(locale, institution) {
   const { t } = createI18n({ locale });
-  return transcriptText(transcript, {
-    institution,
-    t,
-    format: formats[locale],
-  });
+  return transcriptText(transcript, { institution, t, language: locale });
 }
 
 it("writes it in the reader's language, and tells a zero from no score", () => {

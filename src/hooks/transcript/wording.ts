@@ -1,15 +1,9 @@
 import type { Transcript, TranscriptResult } from '@aulario/contract';
 import type { TFunction } from 'i18next';
-import type { Format } from '../format';
-
-const BLANK = '–';
-
-export function scoreText(score: number | null, format: Format): string {
-  return score === null ? BLANK : format.number(score, 1);
-}
+import type { Format } from '../../services/format';
 
 export function averageText(average: number | null, format: Format): string {
-  return average === null ? BLANK : format.number(average, 2);
+  return average === null ? '–' : format.number(average, 2);
 }
 
 /** `52 / 160`, or only what is earned when there is no plan to measure it by. */
