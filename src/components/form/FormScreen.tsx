@@ -19,6 +19,32 @@ import { Stack } from '../Layout';
 import { FailureNote } from '../Note';
 import { Screen, type ScreenProps } from '../Screen';
 
+export function DiscardDialog({
+  onClose,
+  onDiscard,
+}: {
+  onClose(): void;
+  onDiscard(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      title={t('common.unsaved.title')}
+      summary={t('common.unsaved.summary')}
+      cancelLabel={t('common.unsaved.stay')}
+      onClose={onClose}
+      confirm={{
+        label: t('common.unsaved.discard'),
+        tone: 'bad',
+        onPress: () => {
+          onClose();
+          onDiscard();
+        },
+      }}
+    />
+  );
+}
+
 /** Asks before a screen with unsaved input is left, by whatever way. */
 export function LeaveGuard({
   isDirty,
@@ -27,7 +53,6 @@ export function LeaveGuard({
   isDirty: boolean;
   isLeaving?: RefObject<boolean>;
 }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [departure, setDeparture] = useState<NavigationAction>();
   usePreventRemove(isDirty, ({ data }) =>
@@ -38,19 +63,9 @@ export function LeaveGuard({
 
   return (
     departure && (
-      <Dialog
-        title={t('common.unsaved.title')}
-        summary={t('common.unsaved.summary')}
-        cancelLabel={t('common.unsaved.stay')}
+      <DiscardDialog
         onClose={() => setDeparture(undefined)}
-        confirm={{
-          label: t('common.unsaved.discard'),
-          tone: 'bad',
-          onPress: () => {
-            setDeparture(undefined);
-            navigation.dispatch(departure);
-          },
-        }}
+        onDiscard={() => navigation.dispatch(departure)}
       />
     )
   );

@@ -2,14 +2,32 @@ import { sectionFilter } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips, FilterChips, Stack } from '..';
-import type { Offer } from '../../hooks/offer/useOffer';
+import type { Offer, OfferChoice } from '../../hooks/offer/useOffer';
 import { useFormat } from '../../hooks/useFormat';
 import { TermChips } from '../registry/TermChips';
+
+export function OfferChips({ choice }: { choice: OfferChoice }): ReactElement {
+  const { t } = useTranslation();
+  const { programs, program } = choice;
+  return (
+    <>
+      {program && programs.length > 1 && (
+        <Chips
+          label={t('registry.program')}
+          options={programs.map(({ id, name }) => ({ value: id, label: name }))}
+          value={program.id}
+          onChange={choice.chooseProgram}
+        />
+      )}
+      <TermChips choice={choice.termChoice} />
+    </>
+  );
+}
 
 export function OfferFilters({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation();
   const { number } = useFormat();
-  const { programs, program, summary, show } = offer;
+  const { summary, show } = offer;
   const filters = summary
     ? sectionFilter.options
         .filter(value => summary.counts[value] > 0 || value === show)
@@ -21,15 +39,7 @@ export function OfferFilters({ offer }: { offer: Offer }): ReactElement {
 
   return (
     <Stack gap="xs">
-      {program && programs.length > 1 && (
-        <Chips
-          label={t('registry.program')}
-          options={programs.map(({ id, name }) => ({ value: id, label: name }))}
-          value={program.id}
-          onChange={offer.chooseProgram}
-        />
-      )}
-      <TermChips choice={offer.termChoice} />
+      <OfferChips choice={offer} />
       {filters.length > 0 && (
         <FilterChips options={filters} value={show} onChange={offer.setShow} />
       )}

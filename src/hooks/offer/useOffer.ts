@@ -36,7 +36,7 @@ export function useOfferSummary(scope?: OfferScope): Loadable<OfferSummary> {
   );
 }
 
-export interface Offer {
+export interface OfferChoice {
   programs: readonly Program[];
   program: Program | undefined;
   chooseProgram(id: string): void;
@@ -45,6 +45,11 @@ export interface Offer {
   missing: 'program' | 'term' | 'plan' | undefined;
   /** Undefined while anything is missing. */
   scope: OfferScope | undefined;
+  /** What a list shows in place of its items while there is no scope. */
+  withoutScope: Loadable<never[]>;
+}
+
+export interface Offer extends OfferChoice {
   summary: OfferSummary | undefined;
   search: Search;
   show: SectionFilter | undefined;
@@ -52,12 +57,11 @@ export interface Offer {
   sections: PagedList<ManagedSection>;
 }
 
-export function useOffer(initial: OfferView): Offer {
+/** Which of their programs, and which term, a director is looking at. */
+export function useOfferChoice(initial: Partial<OfferScope>): OfferChoice {
   const directed = usePrograms({ mine: true });
   const termChoice = useOfferTerm(initial.termId);
   const [programId, chooseProgram] = useState(initial.programId);
-  const [show, setShow] = useState(initial.show);
-  const search = useSearch();
 
   const programs = directed.data ?? [];
   const program = programs.find(({ id }) => id === programId) ?? programs[0];
@@ -67,6 +71,23 @@ export function useOffer(initial: OfferView): Offer {
     program?.currentPlanId && term
       ? { programId: program.id, termId: term.id }
       : undefined;
+
+  return {
+    programs,
+    program,
+    chooseProgram,
+    termChoice,
+    missing: (['program', 'term', 'plan'] as const).find(need => !needs[need]),
+    scope,
+    withoutScope: following(directed, following(termChoice.terms, loaded([]))),
+  };
+}
+
+export function useOffer(initial: OfferView): Offer {
+  const choice = useOfferChoice(initial);
+  const { scope } = choice;
+  const [show, setShow] = useState(initial.show);
+  const search = useSearch();
   const found = useApiList(
     routes.offer.listProgramSections,
     scope && {
@@ -76,19 +97,12 @@ export function useOffer(initial: OfferView): Offer {
   );
 
   return {
-    programs,
-    program,
-    chooseProgram,
-    termChoice,
-    missing: (['program', 'term', 'plan'] as const).find(need => !needs[need]),
-    scope,
+    ...choice,
     summary: useOfferSummary(scope).data,
     search,
     show,
     setShow,
-    sections: scope
-      ? found
-      : following(directed, following(termChoice.terms, loaded([]))),
+    sections: scope ? found : choice.withoutScope,
   };
 }
 

@@ -26,11 +26,12 @@ export type SectionValues = z.input<typeof sectionForm>;
 export function useSectionForm(
   termId: string,
   section?: Section,
+  initialCourseId = section?.courseId,
 ): ApiForm<SectionValues> {
   return useApiForm({
     schema: sectionForm,
     initial: {
-      courseId: section?.courseId,
+      courseId: initialCourseId,
       groupLabel: section?.groupLabel ?? null,
       capacity: section?.capacity,
       times: groupSlots(section?.slots ?? []),

@@ -26,14 +26,22 @@ import {
 import { useProposal, useProposalCheck } from '../../hooks/offer/useProposal';
 import { useSectionForm } from '../../hooks/offer/useSectionForm';
 
+interface Start extends OfferScope {
+  /** The course that a new section starts with, if any. */
+  courseId?: string;
+  courseName?: string;
+}
+
 function SectionForm({
   programId,
   termId,
+  courseId,
+  courseName,
   section,
-}: OfferScope & { section?: Section }): ReactElement {
+}: Start & { section?: Section }): ReactElement {
   const { t } = useTranslation();
   const termContext = useTermContext(termId);
-  const form = useSectionForm(termId, section);
+  const form = useSectionForm(termId, section, courseId);
   const { control } = form;
   const proposal = useProposal(control, termId, section?.id);
   const {
@@ -62,6 +70,7 @@ function SectionForm({
           control={control}
           name="courseId"
           label={t('offer.form.course')}
+          valueLabel={courseName}
           renderPicker={picker => (
             <CourseSheet {...picker} programId={programId} />
           )}
@@ -112,11 +121,8 @@ function SectionForm({
   );
 }
 
-export function NewSectionScreen({
-  programId,
-  termId,
-}: OfferScope): ReactElement {
-  return <SectionForm programId={programId} termId={termId} />;
+export function NewSectionScreen(start: Start): ReactElement {
+  return <SectionForm {...start} section={undefined} />;
 }
 
 export function EditSectionScreen({ id }: { id: string }): ReactElement {
