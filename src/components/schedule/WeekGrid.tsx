@@ -1,6 +1,11 @@
 import { clockTime, type Section } from '@aulario/contract';
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { cardSurface, layout, Text } from '..';
@@ -12,6 +17,8 @@ import { DAY_NAME_HEIGHT, DayColumn } from './DayColumn';
 interface Props {
   week: Week;
   zoom: GridZoom;
+  /** Squeezes the days into its width, which leaves sideways drags to its parent. */
+  fitted?: boolean;
   onOpen(section: Section): void;
 }
 
@@ -21,13 +28,13 @@ function hourHeightAt(zoom: number): number {
   return 36 + 18 * zoom;
 }
 
-export function WeekGrid({ week, zoom, onOpen }: Props): ReactElement {
+export function WeekGrid({ week, zoom, fitted, onOpen }: Props): ReactElement {
   const { live, settled, pinch } = zoom;
   const [width, setWidth] = useState(0);
   const hourCount = week.hours.length;
   // A crowded week scrolls sideways rather than make a class too narrow to tap.
   const laneCount = week.days.reduce((sum, day) => sum + day.lanes, 0);
-  const laneWidth = Math.max(width / laneCount, sizes.target);
+  const laneWidth = Math.max(width / laneCount, fitted ? 0 : sizes.target);
   const liveHeight = useAnimatedStyle(() => ({
     height: DAY_NAME_HEIGHT + hourCount * hourHeightAt(live.get()) + space.md,
   }));
@@ -39,6 +46,19 @@ export function WeekGrid({ week, zoom, onOpen }: Props): ReactElement {
   const days = useRef<ScrollView>(null);
   const today = week.days.findIndex(day => day.weekday === week.now?.weekday);
   const scrolled = useRef(Math.max(today, 0) / (week.days.length - 1));
+
+  const measure = (event: LayoutChangeEvent): void =>
+    setWidth(event.nativeEvent.layout.width);
+  const columns = week.days.map(day => (
+    <DayColumn
+      key={day.weekday}
+      week={week}
+      day={day}
+      width={day.lanes * laneWidth * settled}
+      height={hourCount * hourHeightAt(settled)}
+      onOpen={onOpen}
+    />
+  ));
 
   return (
     <GestureDetector gesture={pinch} touchAction="pan-y">
@@ -56,36 +76,34 @@ export function WeekGrid({ week, zoom, onOpen }: Props): ReactElement {
             </Text>
           ))}
         </View>
-        <ScrollView
-          ref={days}
-          horizontal
-          scrollEventThrottle={16}
-          onLayout={event => setWidth(event.nativeEvent.layout.width)}
-          onScroll={({ nativeEvent: { contentOffset, contentSize } }) => {
-            if (contentSize.width > width * 1.1) {
-              scrolled.current = contentOffset.x / (contentSize.width - width);
+        {fitted ? (
+          <View onLayout={measure} style={[layout.row, layout.fill]}>
+            {columns}
+          </View>
+        ) : (
+          <ScrollView
+            ref={days}
+            horizontal
+            scrollEventThrottle={16}
+            onLayout={measure}
+            onScroll={({ nativeEvent: { contentOffset, contentSize } }) => {
+              if (contentSize.width > width * 1.1) {
+                scrolled.current =
+                  contentOffset.x / (contentSize.width - width);
+              }
+            }}
+            onContentSizeChange={contentWidth =>
+              days.current?.scrollTo({
+                x: scrolled.current * (contentWidth - width),
+                animated: false,
+              })
             }
-          }}
-          onContentSizeChange={contentWidth =>
-            days.current?.scrollTo({
-              x: scrolled.current * (contentWidth - width),
-              animated: false,
-            })
-          }
-        >
-          <Animated.View style={[layout.row, liveWidth]}>
-            {week.days.map(day => (
-              <DayColumn
-                key={day.weekday}
-                week={week}
-                day={day}
-                width={day.lanes * laneWidth * settled}
-                height={hourCount * hourHeightAt(settled)}
-                onOpen={onOpen}
-              />
-            ))}
-          </Animated.View>
-        </ScrollView>
+          >
+            <Animated.View style={[layout.row, liveWidth]}>
+              {columns}
+            </Animated.View>
+          </ScrollView>
+        )}
       </Animated.View>
     </GestureDetector>
   );
