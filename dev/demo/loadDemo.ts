@@ -12,6 +12,7 @@ import { addCertificates } from './certificates';
 import { addRegistrar, startDemo, type Demo, type Installation } from './demo';
 import { addGraduates } from './graduates';
 import { addProgress } from './progress';
+import { addTimetablePlans } from './planner';
 import { addProjects } from './projects';
 import { addLegalCases } from './legal';
 import { addCalls } from './calls';
@@ -44,6 +45,7 @@ export function loadRegistrarOnly(
 const AREAS: ((demo: Demo, university: University) => Promise<void>)[] = [
   addWorkInProgress,
   addAdmissions,
+  addTimetablePlans,
   addProjects,
   addLegalCases,
   addProgress,

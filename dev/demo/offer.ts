@@ -81,6 +81,23 @@ export async function publishOffer(
   ];
 }
 
+/** Next term repeats the live one and adds these courses, of which the first has a single group. */
+export async function publishNextOffer(
+  campus: Campus,
+  courses: Course[],
+): Promise<void> {
+  const { systems, liveTerm, nextTerm } = campus;
+  await systems.director.api.offer.copyOffer({
+    params: { id: systems.id },
+    body: { termId: nextTerm.id, fromTermId: liveTerm.id },
+  });
+  await addGroups(campus, systems, nextTerm, courses.slice(0, 1), [MORNINGS]);
+  await addGroups(campus, systems, nextTerm, courses.slice(1), [
+    MORNINGS,
+    AFTERNOONS,
+  ]);
+}
+
 /** Leaves the director work to do: electives in draft, one in a room that is taken. */
 export async function draftElectives(
   { systems, liveTerm }: Campus,

@@ -4,6 +4,7 @@ import { admissionsScreens } from '../screens/admissions/table';
 import { callsScreens } from '../screens/calls/table';
 import { calendarScreens } from '../screens/calendar/table';
 import { certificatesScreens } from '../screens/certificates/table';
+import { demandScreens } from '../screens/demand/table';
 import { enrollmentScreens } from '../screens/enrollment/table';
 import { evaluationsScreens } from '../screens/evaluations/table';
 import { flowsScreens } from '../screens/flows/table';
@@ -15,6 +16,7 @@ import { inboxScreens } from '../screens/inbox/table';
 import { legalScreens } from '../screens/legal/table';
 import { offerScreens } from '../screens/offer/table';
 import { peopleScreens } from '../screens/people/table';
+import { plannerScreens } from '../screens/planner/table';
 import { plansScreens } from '../screens/plans/table';
 import { progressScreens } from '../screens/progress/table';
 import { processesScreens } from '../screens/processes/table';
@@ -33,12 +35,14 @@ export const screenTable = {
   ...flowsScreens,
   ...requestsScreens,
   ...enrollmentScreens,
+  ...plannerScreens,
   ...scheduleScreens,
   ...calendarScreens,
   ...transcriptScreens,
   ...gradesScreens,
   ...plansScreens,
   ...offerScreens,
+  ...demandScreens,
   ...admissionsScreens,
   ...workPlansScreens,
   ...callsScreens,

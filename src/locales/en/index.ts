@@ -4,6 +4,7 @@ import { calls } from './calls';
 import { calendar } from './calendar';
 import { certificates } from './certificates';
 import { common } from './common';
+import { demand } from './demand';
 import { enrollment } from './enrollment';
 import { evaluations } from './evaluations';
 import { flows } from './flows';
@@ -15,6 +16,7 @@ import { inbox } from './inbox';
 import { legal } from './legal';
 import { offer } from './offer';
 import { people } from './people';
+import { planner } from './planner';
 import { plans } from './plans';
 import { progress } from './progress';
 import { processes } from './processes';
@@ -35,6 +37,7 @@ export const en = {
   calendar,
   certificates,
   common,
+  demand,
   enrollment,
   evaluations,
   flows,
@@ -46,6 +49,7 @@ export const en = {
   legal,
   offer,
   people,
+  planner,
   plans,
   progress,
   processes,

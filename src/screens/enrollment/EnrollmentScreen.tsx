@@ -66,14 +66,25 @@ export function EnrollmentScreen(params: OfferParams): ReactElement {
       empty={{ icon: 'playlist-add', ...whyEmpty() }}
       footer={
         term &&
-        chips.value === 'enrolled' && (
+        (chips.value === 'enrolled' ? (
           <Button
             variant="outline"
             icon="calendar-month"
             label={t('enrollment.seeSchedule')}
             onPress={() => openLink(`/schedule?termId=${term.id}`)}
           />
-        )
+        ) : (
+          record && (
+            <Button
+              variant="outline"
+              icon="edit-calendar"
+              label={t('planner.open')}
+              onPress={() =>
+                openLink(`/planner?termId=${term.id}&recordId=${record.id}`)
+              }
+            />
+          )
+        ))
       }
     >
       <RecordChips choice={recordChoice} />
@@ -88,7 +99,9 @@ export function EnrollmentScreen(params: OfferParams): ReactElement {
         <Note tone="waiting">{t('enrollment.inactive')}</Note>
       )}
       {bars.map(bar => (
-        <Note key={bar} tone="waiting" icon="lock-clock">{bar}</Note>
+        <Note key={bar} tone="waiting" icon="lock-clock">
+          {bar}
+        </Note>
       ))}
     </ListScreen>
   );

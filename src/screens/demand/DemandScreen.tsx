@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListScreen } from '../../components';
+import { DemandCard } from '../../components/demand/DemandCard';
+import { OfferChips } from '../../components/offer/OfferFilters';
+import { useDemand } from '../../hooks/demand/useDemand';
+import { useOfferChoice, type OfferScope } from '../../hooks/offer/useOffer';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSearch } from '../../hooks/useSearch';
+
+export function DemandScreen(initial: Partial<OfferScope>): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const choice = useOfferChoice(initial);
+  const search = useSearch();
+  const { scope, missing } = choice;
+  const { term } = choice.termChoice;
+
+  return (
+    <ListScreen
+      context={term && t('registry.termNamed', { name: term.name })}
+      list={useDemand(choice, search.term)}
+      search={scope && { ...search, label: t('demand.search') }}
+      renderItem={course => (
+        <DemandCard
+          course={course}
+          onOpenGroup={() =>
+            scope &&
+            navigate('NewSection', {
+              ...scope,
+              courseId: course.id,
+              courseName: course.name,
+            })
+          }
+        />
+      )}
+      empty={{
+        icon: 'trending-up',
+        message: t(missing ? `offer.empty.${missing}` : 'demand.empty'),
+        action: scope && {
+          label: t('schedule.seeOffer'),
+          onPress: () => navigate('Offer', scope),
+        },
+      }}
+    >
+      <OfferChips choice={choice} />
+    </ListScreen>
+  );
+}
