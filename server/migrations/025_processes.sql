@@ -61,7 +61,7 @@ create table requests (
 create index requests_by_requester on requests (requester_id, moved_at, id);
 create index requests_by_version on requests (process_id, version, status);
 create index requests_by_section on requests (section_id) where section_id is not null;
-create index requests_waiting on requests (approver_role) where status = 'submitted';
+create index requests_waiting on requests (approver_role, due) where status = 'submitted';
 create index requests_by_text on requests using gin (search_text gin_trgm_ops);
 create unique index already_requested on requests (effect, record_id, coalesce(section_id, record_id))
   where status = 'submitted' and effect is not null;

@@ -218,9 +218,11 @@ it('reminds whoever decides an overdue step, and no one else', async () => {
     await remindAt(world, `${campusDay(days)} 09:00 America/Bogota`);
     return Promise.all([director, lawyer, registrar, student].map(remindersOf));
   };
-  expect(await countsOn(3)).toEqual([0, 0, 0, 0]);
-  expect(await countsOn(4)).toEqual([1, 0, 0, 0]);
-  expect(await countsOn(6)).toEqual([1, 1, 0, 0]);
+  await change(world, 'requests', requests[1], { due: campusDay() });
+  await change(world, 'requests', requests[0], { due: campusDay(-1) });
+  expect(await countsOn(0)).toEqual([1, 0, 0, 0]);
+  await change(world, 'requests', requests[1], { due: campusDay(-1) });
+  expect(await countsOn(0)).toEqual([1, 1, 0, 0]);
   await moveRequest(lawyer, 'reject', requests[1], { comment: 'No funds' });
-  expect(await countsOn(12)).toEqual([2, 1, 0, 0]);
+  expect(await countsOn(6)).toEqual([2, 1, 0, 0]);
 });

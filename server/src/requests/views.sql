@@ -38,23 +38,28 @@ join process_version_details v on (v.id, v.version) = (r.process_id, r.version)
 left join programs p on p.id = r.program_id
 cross join app.request_parties(r.id) parties;
 
-create view internal.request_flow as
+create view internal.request_standing as
 select r.id, r.status as state,
   coalesce(v.names ->> (select app.caller_language()), v.name) as name, v.names,
   u.full_name || ' · ' || r.reference as detail, r.search_text, r.moved_at as since,
   r.requester_id as owner_id, r.approver_role,
-  case r.approver_role when 'director' then p.director_id when 'teacher' then s.teacher_id end as approver_id
+  case r.approver_role when 'director' then p.director_id when 'teacher' then s.teacher_id end as approver_id,
+  r.due
 from requests r
 left join process_versions v using (process_id, version)
 left join users u on u.id = r.requester_id
 left join programs p on p.id = r.program_id
 left join sections s on s.id = r.section_id;
 
+create view internal.request_flow as
+select id, state, name, names, detail, search_text, since, owner_id, approver_role, approver_id
+from internal.request_standing;
+
+-- Only the overdue, or a phone would fill with alerts for steps that a colleague decides in time.
 create view internal.request_deadline as
-select id, id as record_id, r.due, detail as name,
+select id, id as record_id, due, detail as name,
   nullif(approver_id, owner_id) as owner_id, approver_role as owner_role,
   case when approver_role like '%officer' then internal.request_decider(id) else 'registrar' end as office,
   '{-1,-7}'::int[] as days_before
-from internal.request_flow
-join requests r using (id, approver_role)
-where state = 'submitted';
+from internal.request_standing
+where state = 'submitted' and due < (select app.today());
