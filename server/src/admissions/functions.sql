@@ -21,7 +21,7 @@ begin
 
   insert into applications
     (reference, user_id, email, program_id, term_id, full_name, doc_number, prior_school)
-  select to_char(v_term.start, '"ADM"-YYYY-') || to_char(nextval('application_serial'), 'FM999900000'),
+  select internal.reference('ADM', v_term.start, nextval('application_serial')),
     id, email, p_program_id, p_term_id, p_full_name, p_doc_number, p_prior_school
   from users where id = v_user_id
   returning id into v_id;

@@ -1,8 +1,3 @@
-create function internal.refuse_any(p_reasons jsonb) returns void
-language sql as $$
-  select app.refuse_all(p_reasons) where p_reasons <> '[]'
-$$;
-
 -- Takes a seat unless the check objects, and returns its reasons: none once the student holds the seat.
 -- The caller has locked the student and the section. Its plans are cached as those of app.enroll are.
 create function internal.claim_seat(p_record student_records, s sections, p_alongside text[] default '{}')

@@ -123,3 +123,9 @@ begin
   perform internal.announce_move(tg_argv[0], new.id);
   return null;
 end $$;
+
+-- What people quote a record by: `ADM-2027-00042`.
+create function internal.reference(p_prefix text, p_day date, p_serial bigint) returns text
+language sql stable as $$
+  select p_prefix || to_char(p_day, '-YYYY-') || to_char(p_serial, 'FM999900000')
+$$;

@@ -6,7 +6,7 @@ declare
 begin
   insert into legal_cases (reference, kind, title, parties, owner_id)
   values (
-    to_char(app.today(), '"JUR"-YYYY-') || to_char(nextval('legal_case_serial'), 'FM999900000'),
+    internal.reference('JUR', app.today(), nextval('legal_case_serial')),
     p_kind, p_title, p_parties, coalesce(p_owner_id, v_officer)
   )
   returning id into v_id;

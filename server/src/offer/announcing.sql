@@ -54,7 +54,7 @@ language sql stable as $$
   select array(select student_id from enrollments where section_id = p_section_id and status = 'active')
 $$;
 
-create function internal.announce_move(s sections, p_teacher_ids uuid[]) returns void
+create function internal.announce_new_times(s sections, p_teacher_ids uuid[]) returns void
 language sql as $$
   select internal.notify(
     internal.class_of(s.id) || p_teacher_ids, 'section_moved',
@@ -93,7 +93,7 @@ begin
   perform internal.notify(v_joined, 'teaching_assigned', v_facts, p_by_mail => true);
   perform internal.notify(v_left, 'teaching_ended', v_facts, p_by_mail => true);
   if p_old.status <> 'draft' and v_changes @? '$[*] ? (@.field == "room" || @.field == "slots")' then
-    perform internal.announce_move(v_new, v_stayed);
+    perform internal.announce_new_times(v_new, v_stayed);
   end if;
   -- Only now, since those in line are checked against the section's new times.
   perform internal.serve_waitlist(p_id) where v_new.waiting > 0;

@@ -108,14 +108,9 @@ end $$;
 
 -- Refuses with those of a saved section's obstacles that the path picks, if it picks any.
 create function internal.refuse_obstacles(s sections, p_which jsonpath) returns void
-language plpgsql as $$
-declare
-  v_reasons jsonb := jsonb_path_query_array(internal.saved_obstacles(s), p_which);
-begin
-  if v_reasons <> '[]' then
-    perform app.refuse_all(v_reasons);
-  end if;
-end $$;
+language sql as $$
+  select internal.refuse_any(jsonb_path_query_array(internal.saved_obstacles(s), p_which))
+$$;
 
 -- The drafts that have obstacles, found for a whole offer at once. Asking each one is far slower.
 create function internal.clashing_drafts(p_program_id uuid, p_term_id uuid) returns setof uuid

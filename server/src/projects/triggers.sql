@@ -17,14 +17,8 @@ end $$;
 create trigger team after insert or update of member_ids on projects
   for each row execute function internal.gather_team();
 
-create function internal.announce_project() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  perform internal.announce_move('project', new.id);
-  return null;
-end $$;
-
-create trigger announce after insert on projects for each row execute function internal.announce_project();
+create trigger start_flow after insert on projects
+  for each row execute function internal.start_flow('project');
 
 create trigger keep_submitted before delete on projects
   for each row when (old.status <> 'draft') execute function internal.refuse_change('project_on_record');

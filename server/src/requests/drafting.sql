@@ -37,7 +37,7 @@ begin
   perform internal.require_open_process(p_process_id);
 
   insert into requests (reference, process_id, version, effect, requester_id)
-  select to_char(app.today(), '"SOL"-YYYY-') || to_char(nextval('request_serial'), 'FM999900000'),
+  select internal.reference('SOL', app.today(), nextval('request_serial')),
     id, published_version, effect, app.caller_id()
   from processes where id = p_process_id
   returning id into v_id;

@@ -5,6 +5,11 @@ begin
   raise exception using errcode = 'AU001', message = p_reasons -> 0 ->> 'code', detail = p_reasons;
 end $$;
 
+create function internal.refuse_any(p_reasons jsonb) returns void
+language sql as $$
+  select app.refuse_all(p_reasons) where p_reasons <> '[]'
+$$;
+
 create function app.refuse(p_code text, p_facts jsonb default '{}') returns void
 language sql as $$
   select app.refuse_all(jsonb_build_array(p_facts || jsonb_build_object('code', p_code)))
