@@ -84,8 +84,7 @@ begin
 
   update sections set capacity = capacity + 1 where id = p_section_id and enrolled = capacity;
   perform internal.refuse_any(internal.claim_seat(v_record, v_old));
-  perform internal.log_section(v_old, jsonb_build_array(
-    jsonb_build_object('field', 'extraSeat', 'old', null, 'new', full_name)
-  )) from users where id = v_record.user_id;
+  perform internal.log_section(v_old, internal.one_change('extraSeat', null, full_name))
+  from users where id = v_record.user_id;
   perform internal.announce_section(p_section_id, v_old);
 end $$;

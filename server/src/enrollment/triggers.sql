@@ -28,9 +28,9 @@ declare
 begin
   update public.sections set enrolled = enrolled - 1 where id = new.section_id
   returning course_name into v_course_name;
-  perform internal.log('student_record', id, student_code, jsonb_build_array(jsonb_build_object(
-    'field', 'enrollment', 'about', v_course_name, 'old', old.status, 'new', new.status
-  )), new.drop_reason)
+  perform internal.log('student_record', id, student_code, internal.one_change(
+    'enrollment', old.status, new.status, p_about => v_course_name
+  ), new.drop_reason)
   from public.student_records where id = new.record_id;
   return null;
 end $$;

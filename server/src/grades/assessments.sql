@@ -89,8 +89,8 @@ begin
     return;
   end if;
 
-  perform internal.log_section(v_section, jsonb_build_array(
-    jsonb_build_object('field', 'released', 'about', v_name, 'old', not p_released, 'new', p_released)
+  perform internal.log_section(v_section, internal.one_change(
+    'released', not p_released, p_released, p_about => v_name
   ));
   perform internal.notify(array_agg(e.student_id), 'scores_released', jsonb_build_object(
     'assessment', v_name, 'course', v_section.course_name, 'termId', v_section.term_id

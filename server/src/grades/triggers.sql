@@ -8,9 +8,9 @@ create function internal.follow_corrected_result() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   v_record student_records := (select r from student_records r where id = new.record_id);
-  v_changes jsonb := jsonb_build_array(jsonb_build_object(
-    'field', 'finalScore', 'about', new.course_name, 'old', old.final_score, 'new', new.final_score
-  )) || internal.flag_lost_pass(v_record, old);
+  v_changes jsonb := internal.one_change(
+    'finalScore', old.final_score, new.final_score, p_about => new.course_name
+  ) || internal.flag_lost_pass(v_record, old);
 begin
   perform internal.log('student_record', v_record.id, v_record.student_code, v_changes, (
     select reason from grade_reopenings join enrollments e using (section_id) where e.id = new.enrollment_id

@@ -85,7 +85,7 @@ begin
 
   perform internal.log_section(
     v_section,
-    v_changes || jsonb_build_object('field', 'reopenedUntil', 'old', v_old_until, 'new', p_until),
+    v_changes || internal.one_change('reopenedUntil', v_old_until, p_until),
     p_reason
   );
   perform internal.notify(internal.graders_of(v_section), 'grades_reopened', jsonb_build_object(

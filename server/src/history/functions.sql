@@ -9,6 +9,17 @@ begin
   end if;
 end $$;
 
+-- A list of one change. `p_about` names the part of the record that changed, such as a course.
+create function internal.one_change(
+  p_field text, p_old anycompatible, p_new anycompatible, p_about text default null
+) returns jsonb
+language sql stable as $$
+  select jsonb_build_array(
+    jsonb_build_object('field', p_field, 'old', p_old, 'new', p_new)
+      || jsonb_strip_nulls(jsonb_build_object('about', p_about))
+  )
+$$;
+
 -- The listed columns that differ between two rows, named as the API names them.
 create function internal.changed_fields(p_old jsonb, p_new jsonb, p_columns text[]) returns jsonb
 language plpgsql immutable as $$

@@ -13,9 +13,9 @@ begin
   elsif new.owner_id <> all (internal.holders_of('legal_officer')) then
     perform app.refuse('not_a_legal_officer');
   end if;
-  perform internal.log('legal_case', new.id, new.reference, jsonb_build_array(jsonb_build_object(
-    'field', 'caseOwner', 'old', app.person_name(old.owner_id), 'new', app.person_name(new.owner_id)
-  )));
+  perform internal.log('legal_case', new.id, new.reference, internal.one_change(
+    'caseOwner', app.person_name(old.owner_id), app.person_name(new.owner_id)
+  ));
   perform internal.tell_officer(new.owner_id, 'case_assigned', new);
   perform internal.tell_officer(old.owner_id, 'case_handed_over', new);
   return new;

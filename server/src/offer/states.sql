@@ -52,8 +52,8 @@ begin
     v_stranded := v_stranded || jsonb_build_object(
       'studentId', v_each.student_id, 'studentName', v_each.student_name, 'courseName', v_each.course_name
     );
-    v_changes := v_changes || jsonb_build_object(
-      'field', 'stranded', 'about', v_each.student_name, 'old', null, 'new', v_each.course_name
+    v_changes := v_changes || internal.one_change(
+      'stranded', null, v_each.course_name, p_about => v_each.student_name
     );
   end loop;
   perform internal.log_section(v_old, v_changes);

@@ -1,7 +1,7 @@
 create function internal.move_process(p_id uuid, p_move text, p_to text, p_comment text) returns void
 language sql as $$
-  select internal.log('process', id, name, jsonb_build_array(
-    jsonb_build_object('field', 'publishedVersion', 'old', published_version, 'new', latest_version)
+  select internal.log('process', id, name, internal.one_change(
+    'publishedVersion', published_version, latest_version
   ))
   from processes join internal.process_flow using (id) where id = p_id and p_move = 'publish';
 

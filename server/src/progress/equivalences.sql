@@ -10,7 +10,7 @@ create function internal.log_equivalence(e equivalences, p_old text, p_new text,
 language sql as $$
   select internal.log(
     'equivalence', e.id, format('%s (%s) → %s (%s)', e.from_name, e.from_code, e.to_name, e.to_code),
-    jsonb_build_array(jsonb_build_object('field', 'equivalence', 'old', p_old, 'new', p_new)), p_reason
+    internal.one_change('equivalence', p_old, p_new), p_reason
   )
 $$;
 

@@ -55,10 +55,10 @@ begin
     );
   end if;
   if v_new.member_ids <> v_old.member_ids then
-    v_changes := v_changes || jsonb_build_object(
-      'field', 'memberIds',
-      'old', array(select app.person_name(unnest(v_old.member_ids))),
-      'new', array(select app.person_name(unnest(v_new.member_ids)))
+    v_changes := v_changes || internal.one_change(
+      'memberIds',
+      array(select app.person_name(unnest(v_old.member_ids))),
+      array(select app.person_name(unnest(v_new.member_ids)))
     );
   end if;
   perform internal.require_editable(v_old, array(select jsonb_array_elements(v_changes) ->> 'field'));

@@ -12,8 +12,8 @@ begin
   else
     perform internal.notify(array[v_record.user_id], 'hold_lifted', v_facts, p_by_mail => true);
   end if;
-  perform internal.log('student_record', v_record.id, v_record.student_code, jsonb_build_array(
-    jsonb_build_object('field', 'hold', 'old', null, 'new', tg_argv[0])
+  perform internal.log('student_record', v_record.id, v_record.student_code, internal.one_change(
+    'hold', null, tg_argv[0]
   ), v_hold.reason);
   return null;
 end $$;

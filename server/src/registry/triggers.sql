@@ -22,11 +22,11 @@ begin
   if exists (select from users where id = new.director_id and 'director' <> all (roles)) then
     perform app.refuse('not_a_director');
   end if;
-  perform internal.log('program', new.id, new.name, jsonb_build_array(jsonb_build_object(
-    'field', 'director',
-    'old', (select full_name from users where id = old.director_id),
-    'new', (select full_name from users where id = new.director_id)
-  )));
+  perform internal.log('program', new.id, new.name, internal.one_change(
+    'director',
+    (select full_name from users where id = old.director_id),
+    (select full_name from users where id = new.director_id)
+  ));
   return null;
 end $$;
 

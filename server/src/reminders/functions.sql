@@ -73,7 +73,7 @@ create function internal.deadline_changes(p_old jsonb, p_new jsonb) returns json
 language sql stable as $$
   select case
     when p_new is null then
-      jsonb_build_array(jsonb_build_object('field', 'removedDeadline', 'old', null, 'new', p_old -> 'title'))
+      internal.one_change('removedDeadline', null, p_old -> 'title')
     else (
       select jsonb_agg(change || jsonb_build_object('about', p_new -> 'title'))
       from jsonb_array_elements(internal.changed_fields(

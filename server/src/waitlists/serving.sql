@@ -46,9 +46,9 @@ begin
     );
     -- With no actor: internal.log would name whoever happened to free the seat.
     insert into change_log (subject, subject_id, subject_name, changes)
-    values ('student_record', v_record.id, v_record.student_code, jsonb_build_array(jsonb_build_object(
-      'field', 'enrollment', 'about', v_section.course_name, 'old', 'waiting', 'new', 'active'
-    )));
+    values ('student_record', v_record.id, v_record.student_code, internal.one_change(
+      'enrollment', 'waiting', 'active', p_about => v_section.course_name
+    ));
   end loop;
 end $$;
 
