@@ -44,6 +44,10 @@ export const fileReasons = {
     en: 'This date is ambiguous: the day or the month could come first. Choose the date order, or write it as YYYY-MM-DD',
     es: 'Esta fecha es ambigua: puede ir primero el día o el mes. Elige el orden de las fechas o escríbela como AAAA-MM-DD',
   }),
+  digits_lost: defineReason(400, {
+    en: 'The spreadsheet shortened this number. Format its column as text, and save the file again',
+    es: 'La hoja de cálculo abrevió este número. Dale formato de texto a su columna y guarda el archivo de nuevo',
+  }),
   unknown_word: defineReason<{ words: InBothLanguages<string> }>(400, {
     en: ({ words }) => `Use one of these: ${words.en}`,
     es: ({ words }) => `Usa uno de estos valores: ${words.es}`,

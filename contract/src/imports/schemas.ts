@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { explainedReason, flag, id, instant, sheetFormat } from '../core';
 import { importKind } from './columns';
 
-export const MAX_IMPORT_FAULTS = 1000;
+/** How much of each a report lists. An import stops looking once it has that many faults. */
+export const MAX_LISTED = {
+  faults: 1000,
+  notes: 500,
+  added: 200,
+  changed: 200,
+};
 
 export const byImportKind = z.object({ kind: importKind });
 

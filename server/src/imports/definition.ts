@@ -50,6 +50,8 @@ export interface Step<Write> {
 export interface KindDefinition<Row = unknown, Write = unknown> {
   /** The screens' own rules. A column is required when its field is. */
   row: z.ZodType<Row> & Pick<z.ZodObject, 'shape'>;
+  /** Columns that a file must have, although their cells may be blank. */
+  needs?: readonly string[];
   /** The columns in which two rows about one record agree. */
   identity: readonly string[];
   /** Rows that agree in these are planned together: all of them when it is empty. */

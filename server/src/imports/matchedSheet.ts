@@ -160,7 +160,11 @@ export class MatchedSheet {
   }
 
   private isRequired(key: string): boolean {
-    return this.kind.row.shape[key]?.safeParse(undefined).success === false;
+    const { row, needs = [] } = this.kind;
+    return (
+      needs.includes(key) ||
+      row.shape[key]?.safeParse(undefined).success === false
+    );
   }
 
   /** One date such as 28/08/2024 settles how the file's others are read, unless another disagrees. */

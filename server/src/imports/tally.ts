@@ -1,5 +1,5 @@
 import {
-  MAX_IMPORT_FAULTS,
+  MAX_LISTED,
   type PreviewedRow,
   type Reason,
   type SheetLayout,
@@ -11,9 +11,6 @@ export interface Findings {
   notes: Reason[];
   faults: Reason[];
 }
-
-const ROWS_PREVIEWED = 200;
-const MAX_NOTES = 500;
 
 export function noFindings(): Findings {
   return { layout: null, preview: [], notes: [], faults: [] };
@@ -35,16 +32,16 @@ export class Tally {
   }
 
   get isFull(): boolean {
-    return this.findings.faults.length >= MAX_IMPORT_FAULTS;
+    return this.findings.faults.length >= MAX_LISTED.faults;
   }
 
   fault(reasons: readonly Reason[]): void {
     const { faults } = this.findings;
-    faults.push(...reasons.slice(0, MAX_IMPORT_FAULTS - faults.length));
+    faults.push(...reasons.slice(0, MAX_LISTED.faults - faults.length));
   }
 
   note(reason: Reason): void {
-    if (this.findings.notes.length < MAX_NOTES) {
+    if (this.findings.notes.length < MAX_LISTED.notes) {
       this.findings.notes.push(reason);
     }
   }
@@ -53,7 +50,7 @@ export class Tally {
     outcome: PreviewedRow['outcome'],
     describe?: () => Omit<PreviewedRow, 'outcome'>,
   ): void {
-    if (this.counts[outcome]++ < ROWS_PREVIEWED && describe) {
+    if (this.counts[outcome]++ < MAX_LISTED[outcome] && describe) {
       this.findings.preview.push({ outcome, ...describe() });
     }
   }

@@ -40,6 +40,7 @@ export const courses = defineKind({
       semester: z.unknown().optional(),
       electiveGroup: electiveGroupFields.shape.name.optional(),
     }),
+  needs: ['semester'],
   identity: ['code'],
   together: [],
   rowsPerWrite: 100,

@@ -129,6 +129,9 @@ test('past results are recognised, corrected, and left alone by a blank', async 
     '5 Código unknown_student',
     '6 Código own_record',
   ]);
+  expect(
+    await load('results', ['code,term,course code,NF', 'X,2020-1,A,1']),
+  ).toEqual(['1 Final score column_missing']);
   expect(await results()).toEqual([]);
 
   expect(

@@ -32,6 +32,8 @@ export const results = defineKind({
   row: newRecognisedResult
     .omit({ termId: true, reason: true })
     .extend({ studentCode: shortCode, term: termFields.shape.name }),
+  // Without it, every result would be taken for a pass.
+  needs: ['finalScore'],
   identity: ['courseCode', 'studentCode', 'term'],
   // So that each student gets one notice, and one entry in the log.
   together: ['studentCode'],

@@ -34,6 +34,8 @@ test('a date that reads both ways needs an order', () => {
 test.each([
   ['finalScore', '3,5', 3.5],
   ['finalScore', '–', undefined],
+  ['capacity', '1,2E+03', 1200],
+  ['docNumber', '1020345678.0', '1020345678'],
   ['capacity', '1.000', NaN],
   ['start', '14:00:00', 840],
   ['start', '2:00 PM', 840],
@@ -48,4 +50,8 @@ test.each([
 
 test('M is no weekday, since it could be Monday, martes or miércoles', () => {
   expect(() => read('weekday', 'M')).toThrow('unknown_word');
+});
+
+test('a document that a spreadsheet shortened is refused', () => {
+  expect(() => read('docNumber', '1,02035E+11')).toThrow('digits_lost');
 });

@@ -13,7 +13,23 @@ import { gistOf, itemsIn, namesOf } from './spelling';
 export type CellReader = (text: string) => unknown;
 
 const BLANK = /^[-–—]?$/;
+const SCIENTIFIC = /^\d([.,]\d+)?E\+\d+$/i;
+const ZERO_DECIMAL = /^(\d{4,})\.0$/;
 const ZERO_SECONDS = /(?<=:\d\d):00/;
+
+function readNumber(text: string): number | null {
+  return SCIENTIFIC.test(text)
+    ? Number(text.replace(',', '.'))
+    : parseNumber(text);
+}
+
+/** A code or a document that was taken for a number may have gained a decimal, or lost its digits. */
+function readText(text: string): string {
+  if (SCIENTIFIC.test(text)) {
+    throw new Refusal({ code: 'digits_lost' });
+  }
+  return text.replace(ZERO_DECIMAL, '$1');
+}
 
 function wordReader(words: NonNullable<SheetColumn['words']>): CellReader {
   const values = new Map(
@@ -43,13 +59,13 @@ function valueReader(
 ): CellReader {
   switch (type) {
     case 'number':
-      return parseNumber;
+      return readNumber;
     case 'date':
       return text => readDate(text, order);
     case 'time':
       return text => parseClockTime(text.replace(ZERO_SECONDS, ''));
     default:
-      return words ? wordReader(words) : text => text;
+      return words ? wordReader(words) : readText;
   }
 }
 
