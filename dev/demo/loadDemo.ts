@@ -13,6 +13,7 @@ import { addRegistrar, startDemo, type Demo, type Installation } from './demo';
 import { addGraduates } from './graduates';
 import { addProgress } from './progress';
 import { addTimetablePlans } from './planner';
+import { addImports } from './imports';
 import { addProjects } from './projects';
 import { addLegalCases } from './legal';
 import { addCalls } from './calls';
@@ -46,6 +47,7 @@ const AREAS: ((demo: Demo, university: University) => Promise<void>)[] = [
   addWorkInProgress,
   addAdmissions,
   addTimetablePlans,
+  addImports,
   addProjects,
   addLegalCases,
   addProgress,

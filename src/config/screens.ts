@@ -12,6 +12,7 @@ import { gradesScreens } from '../screens/grades/table';
 import { graduatesScreens } from '../screens/graduates/table';
 import { historyScreens } from '../screens/history/table';
 import { homeScreens } from '../screens/home/table';
+import { importsScreens } from '../screens/imports/table';
 import { inboxScreens } from '../screens/inbox/table';
 import { legalScreens } from '../screens/legal/table';
 import { offerScreens } from '../screens/offer/table';
@@ -57,6 +58,7 @@ export const screenTable = {
   ...historyScreens,
   ...projectsScreens,
   ...legalScreens,
+  ...importsScreens,
   ...inboxScreens,
   ...accountsScreens,
 };

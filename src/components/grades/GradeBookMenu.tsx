@@ -39,6 +39,15 @@ export function GradeBookMenu({ book }: { book: GradeBook }): ReactElement {
             </IconRow>
           </Stack>
           <Stack gap="none">
+            {isGradable(book) && (
+              <ListRow
+                icon="upload-file"
+                label={t('imports.scores')}
+                onPress={closeAnd(() =>
+                  navigate('NewImport', { kind: 'scores', sectionId: id }),
+                )}
+              />
+            )}
             {book.teaches && isGradable(book) && (
               <ListRow
                 icon="percent"

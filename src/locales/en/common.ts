@@ -67,6 +67,7 @@ export const common = {
     projects: 'Research and extension',
     legal: 'Legal office',
     graduates: 'Degrees and graduates',
+    data: 'Data',
     account: 'Account',
   },
 };

@@ -12,6 +12,7 @@ import { grades } from './grades';
 import { graduates } from './graduates';
 import { history } from './history';
 import { home } from './home';
+import { imports } from './imports';
 import { inbox } from './inbox';
 import { legal } from './legal';
 import { offer } from './offer';
@@ -45,6 +46,7 @@ export const en = {
   graduates,
   history,
   home,
+  imports,
   inbox,
   legal,
   offer,

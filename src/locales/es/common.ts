@@ -69,6 +69,7 @@ export const common: typeof en = {
     projects: 'Investigación y extensión',
     legal: 'Oficina jurídica',
     graduates: 'Grados y egresados',
+    data: 'Datos',
     account: 'Cuenta',
   },
 };

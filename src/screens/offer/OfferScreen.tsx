@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListScreen, Row } from '../../components';
+import { Button, IconButton, ListScreen, Row } from '../../components';
 import { ManagedSectionCard } from '../../components/offer/ManagedSectionCard';
 import {
   ClearDraftsNote,
@@ -59,6 +59,13 @@ export function OfferScreen(view: OfferView): ReactElement {
       footer={
         scope && (
           <Row align="stretch">
+            <IconButton
+              icon="upload-file"
+              label={t('imports.action')}
+              onPress={() =>
+                navigate('NewImport', { ...scope, kind: 'sections' })
+              }
+            />
             {summary && <CopyOfferButton scope={scope} summary={summary} />}
             <Button
               fill

@@ -90,11 +90,21 @@ function PlanEditor({ plan }: { plan: StudyPlan }): ReactElement {
           plan={plan}
           actions={
             isEditable && (
-              <DeleteButton
-                kind="draft"
-                id={plan.id}
-                summary={t('plans.delete.draft.summary')}
-              />
+              <>
+                <DeleteButton
+                  kind="draft"
+                  id={plan.id}
+                  summary={t('plans.delete.draft.summary')}
+                />
+                <Button
+                  variant="outline"
+                  icon="upload-file"
+                  label={t('imports.action')}
+                  onPress={() =>
+                    navigate('NewImport', { kind: 'courses', planId: plan.id })
+                  }
+                />
+              </>
             )
           }
         />
