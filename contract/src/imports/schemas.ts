@@ -56,7 +56,7 @@ export const importSummary = z.object({
   /** Zero until the file has been read. */
   totalRows: z.int(),
   doneRows: z.int(),
-  /** These three count rows, and are zero in an import that failed. */
+  /** These three count rows, and are zero unless the import is done. */
   added: z.int(),
   changed: z.int(),
   unchanged: z.int(),

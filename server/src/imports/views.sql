@@ -8,4 +8,4 @@ select i.id, i.user_id, i.kind, i.file_name, i.dry_run, i.created_at, state.stat
 from imports i
 cross join app.import_status(i) state (status)
 cross join jsonb_to_record(i.counts) c ("totalRows" int, "doneRows" int)
-left join jsonb_to_record(i.counts) kept (added int, changed int, unchanged int) on state.status <> 'failed';
+left join jsonb_to_record(i.counts) kept (added int, changed int, unchanged int) on state.status = 'done';

@@ -135,7 +135,7 @@ export const imports: typeof en = {
     changed: 'Con cambios',
     unchanged: 'Sin cambios',
   },
-  cut: 'La lista se corta en {{listed}}.',
+  cut: 'Aquí solo se muestran {{listed}}.',
   row: 'Fila {{row}}',
   says: 'Dice «{{value}}»',
   confirm: {

@@ -97,8 +97,7 @@ function PlanEditor({ plan }: { plan: StudyPlan }): ReactElement {
                   summary={t('plans.delete.draft.summary')}
                 />
                 <Button
-                  variant="outline"
-                  icon="upload-file"
+                  variant="plain"
                   label={t('imports.action')}
                   onPress={() =>
                     navigate('NewImport', { kind: 'courses', planId: plan.id })

@@ -109,7 +109,7 @@ function columnsOf(meetings: Meeting[], { term }: TermOffer): object {
     weekday: values(each => each.weekday),
     start: values(each => each.startMin),
     end: values(each => each.endMin),
-    room: values(each => each.roomName),
+    room: values(each => each.roomName ?? '–'),
     startDate: values(each => each.startDate ?? term.start),
     endDate: values(each => each.endDate ?? term.end),
   };

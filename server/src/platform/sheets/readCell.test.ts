@@ -40,6 +40,7 @@ test.each([
   ['start', '14:00:00', 840],
   ['start', '2:00 PM', 840],
   ['start', '2:00:00 p. m.', 840],
+  ['weekday', '5.0', ['5']],
   ['weekday', 'MIERCOLES', ['3']],
   ['weekday', 'Lun., Thu / 7', ['1', '4', '7']],
   ['roles', 'Profesora | Dirección de programa', ['teacher', 'director']],

@@ -42,7 +42,7 @@ function wordReader(words: NonNullable<SheetColumn['words']>): CellReader {
       .map(spelling => spelling[language])
       .join(', ');
   return text => {
-    const value = values.get(gistOf(text));
+    const value = values.get(gistOf(String(readNumber(text) || text)));
     if (!value) {
       throw new Refusal({
         code: 'unknown_word',

@@ -26,6 +26,7 @@ test.each([
     5,
   ],
   ['a repeated header', 'name,capacity\nname,capacity\n007,30', 3],
+  ['a closing total', 'name,capacity\n007,30\nTOTAL,30', 2],
   ['padding', ' name , capacity \n "007", 30 ', 2],
   ['a code kept as a formula', 'name,capacity\n="007",30', 2],
   ['headers that name nothing', 'List\nwhere;how many\n007;30', 3],

@@ -32,6 +32,7 @@ const HEAD = { bytes: 32_768, rows: 30, columns: 200, sheets: 20 };
 const CHUNK_BYTES = 16_384;
 // A spreadsheet may save every row that it has, however empty.
 const SPREADSHEET_ROWS = 1_048_576;
+const TOTAL = /^total(es|s)?:?$/i;
 const CSV: Options = {
   bom: true,
   ltrim: true,
@@ -138,7 +139,8 @@ async function readLines(
         ])
       : error;
   }
-  return lines;
+  const endsInTotal = TOTAL.test(lines.at(-1)?.cells.find(Boolean) ?? '');
+  return endsInTotal ? lines.slice(0, -1) : lines;
 }
 
 /** The table in a CSV or xlsx file as people save them, with every cell as text. */
