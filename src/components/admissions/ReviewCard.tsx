@@ -6,7 +6,7 @@ import type { BulkMove, Selectable } from '../../hooks/flows/useBulkMove';
 import { useStateBadge } from '../../hooks/flows/useStateBadge';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
-import { SelectBox } from '../flows/SelectBox';
+import { BulkCheckbox } from '../flows/BulkControls';
 
 export function toSelectable({ id, fullName, moves }: Application): Selectable {
   return { id, moves, name: fullName };
@@ -36,7 +36,7 @@ export function ReviewCard({
             {sentAt}
           </Text>
           {bulk.canSelect(record) && (
-            <SelectBox
+            <BulkCheckbox
               bulk={bulk}
               records={[record]}
               label={t('flows.bulk.select')}

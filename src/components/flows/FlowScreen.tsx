@@ -1,12 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { Flow } from '@aulario/contract';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Screen, type ScreenProps } from '..';
-import { useMove } from '../../hooks/flows/useMove';
+import { useMove, type AskedMove } from '../../hooks/flows/useMove';
+import { MoveButtons, MoveDialog } from './MoveControls';
 import { StatusTimeline } from './StatusTimeline';
-import { useMoveControls, type MoveControls } from './useMoveControls';
 
-interface Props
-  extends ScreenProps, Pick<MoveControls, 'flow' | 'name' | 'warnings'> {
+interface Props extends ScreenProps {
+  flow: Flow;
   record: { id: string; moves: readonly string[]; since?: string };
+  /** The title of a move's dialog. */
+  name: string;
+  /** By move: more to read before confirming it. */
+  warnings?: Record<string, ReactNode>;
   /** What follows the timeline. */
   below?: ReactNode;
 }
@@ -23,14 +28,14 @@ export function FlowScreen({
   ...header
 }: Props): ReactElement {
   const makeMove = useMove(flow, id);
-  const { buttons, dialog } = useMoveControls({
-    flow,
-    moves,
-    name,
-    since,
-    makeMove,
-    warnings,
-  });
+  const [asked, ask] = useState<AskedMove>();
+  const buttons = moves.some(move => move in flow.moves) && (
+    <MoveButtons
+      flow={flow}
+      moves={moves}
+      onAsk={choice => ask({ ...choice, name, since })}
+    />
+  );
   return (
     <Screen
       {...header}
@@ -46,7 +51,16 @@ export function FlowScreen({
       {children}
       <StatusTimeline flow={flow} id={id} />
       {below}
-      {dialog}
+      {asked && (
+        <MoveDialog
+          flow={flow}
+          asked={asked}
+          makeMove={makeMove}
+          onClose={() => ask(undefined)}
+        >
+          {warnings?.[asked.move]}
+        </MoveDialog>
+      )}
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiWrite } from '../useWrite';
-import type { MakeMove } from './useMove';
+import type { AskedMove, MakeMove } from './useMove';
 
 export interface Selectable {
   id: string;
@@ -20,11 +20,13 @@ export interface BulkMove {
   selected: Selectable[];
   /** The decisions that are open on every selected record. */
   moves: string[];
+  asked: AskedMove | undefined;
   /** Each record that the last move left as it was, and why. */
   refusals: string[];
   canSelect(record: Selectable): boolean;
   isSelected(record: Selectable): boolean;
   setSelected(records: readonly Selectable[], isChosen: boolean): void;
+  ask(move: AskedMove | undefined): void;
   makeMove: MakeMove;
   dismissRefusals(): void;
 }
@@ -33,6 +35,7 @@ export interface BulkMove {
 export function useBulkMove(flow: Flow<FlowSubject>): BulkMove {
   const { t } = useTranslation();
   const [selected, select] = useState<Selectable[]>([]);
+  const [asked, ask] = useState<AskedMove>();
   const [refusals, setRefusals] = useState<string[]>([]);
 
   const write = useApiWrite(routes.flows.moveMany, {
@@ -62,6 +65,8 @@ export function useBulkMove(flow: Flow<FlowSubject>): BulkMove {
   return {
     flow,
     selected,
+    asked,
+    ask,
     refusals,
     moves: decisionsOn(selected),
     canSelect: record => decisionsOn([record]).length > 0,

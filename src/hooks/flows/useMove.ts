@@ -1,7 +1,17 @@
-import { moveRoute, type Flow } from '@aulario/contract';
+import { moveRoute, type Flow, type FlowMove } from '@aulario/contract';
 import { z } from 'zod';
 import { useLanguage } from '../useLanguage';
 import { useWrite } from '../useWrite';
+
+/** A move that waits to be confirmed. */
+export interface AskedMove {
+  move: string;
+  rule: FlowMove;
+  /** What is being decided on, as the dialog's title. */
+  name: string;
+  /** A dialog decides on the step at which it opened, also when it is confirmed twice. */
+  since?: string;
+}
 
 export type MakeMove = (choice: {
   move: string;

@@ -11,8 +11,11 @@ import {
   ReviewCard,
   toSelectable,
 } from '../../components/admissions/ReviewCard';
-import { SelectBox } from '../../components/flows/SelectBox';
-import { useBulkControls } from '../../components/flows/useBulkControls';
+import {
+  BulkCheckbox,
+  BulkDialog,
+  BulkFooter,
+} from '../../components/flows/BulkControls';
 import { TermChips } from '../../components/registry/TermChips';
 import {
   useReviewQueue,
@@ -37,7 +40,6 @@ export function AdmissionsScreen(): ReactElement {
     state,
   });
   const bulk = useBulkMove(applicationFlow);
-  const { footer, dialog } = useBulkControls(bulk);
   const selectable = (list.data ?? [])
     .map(toSelectable)
     .filter(bulk.canSelect)
@@ -55,7 +57,7 @@ export function AdmissionsScreen(): ReactElement {
         <ReviewCard application={application} bulk={bulk} />
       )}
       empty={{ icon: 'how-to-reg', message: t('admissions.queue.empty') }}
-      footer={footer}
+      footer={bulk.selected.length > 0 && <BulkFooter bulk={bulk} />}
     >
       <ProgramFilter program={program} onChange={setProgram} />
       <TermChips choice={termChoice} />
@@ -70,13 +72,13 @@ export function AdmissionsScreen(): ReactElement {
         />
       )}
       {selectable.length > 1 && (
-        <SelectBox
+        <BulkCheckbox
           bulk={bulk}
           records={selectable}
           label={t('flows.bulk.selectShown', { count: selectable.length })}
         />
       )}
-      {dialog}
+      <BulkDialog bulk={bulk} />
     </ListScreen>
   );
 }
