@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { colors, radii, sizes, space, tones } from '../config/theme';
+import { useFormat } from '../hooks/useFormat';
 import type { WriteState } from '../types/loadable';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -15,7 +16,7 @@ import { Touchable } from './Touchable';
 interface Props<Value> {
   /** Names the group for a screen reader. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; count?: number }[];
   /** A list makes them checkboxes. */
   value: Value | readonly Value[];
   onChange(value: Value): void;
@@ -33,6 +34,7 @@ export function Chips<Value>({
   wrap,
   write,
 }: Props<Value>): ReactElement {
+  const { number } = useFormat();
   const isMultiple = Array.isArray(value);
   const strip = useRef<ScrollView>(null);
   const centres = useRef(new Map<unknown, number>());
@@ -80,6 +82,7 @@ export function Chips<Value>({
                 style={styles.label}
               >
                 {option.label}
+                {option.count !== undefined && ` · ${number(option.count)}`}
               </Text>
             </View>
           </Touchable>

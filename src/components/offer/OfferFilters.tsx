@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips, FilterChips, Stack } from '..';
 import type { Offer, OfferChoice } from '../../hooks/offer/useOffer';
-import { useFormat } from '../../hooks/useFormat';
 import { TermChips } from '../registry/TermChips';
 
 export function OfferChips({ choice }: { choice: OfferChoice }): ReactElement {
@@ -26,14 +25,14 @@ export function OfferChips({ choice }: { choice: OfferChoice }): ReactElement {
 
 export function OfferFilters({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation();
-  const { number } = useFormat();
   const { summary, show } = offer;
   const filters = summary
     ? sectionFilter.options
         .filter(value => summary.counts[value] > 0 || value === show)
         .map(value => ({
           value,
-          label: `${t(`offer.filters.${value}`)} · ${number(summary.counts[value])}`,
+          label: t(`offer.filters.${value}`),
+          count: summary.counts[value],
         }))
     : [];
 

@@ -15,7 +15,6 @@ import {
   Stack,
 } from '..';
 import { useAgenda, useAgendaCounts } from '../../hooks/reminders/useAgenda';
-import { useFormat } from '../../hooks/useFormat';
 import { useShell } from '../../hooks/useShell';
 import { DueRow } from './DueRow';
 
@@ -39,7 +38,6 @@ export function AgendaList({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { openLink } = useShell();
-  const { number } = useFormat();
   const [period, setPeriod] = useState(params.period);
   const list = useAgenda({ ...scope, period });
   const counts = useAgendaCounts(scope).data;
@@ -78,9 +76,8 @@ export function AgendaList({
       <FilterChips
         options={agendaPeriod.options.map(value => ({
           value,
-          label:
-            t(`reminders.periods.${value}`) +
-            (counts ? ` · ${number(counts[value])}` : ''),
+          label: t(`reminders.periods.${value}`),
+          count: counts?.[value],
         }))}
         value={period}
         onChange={setPeriod}

@@ -39,17 +39,16 @@ export function useFilingBadge(): (status: string) => StateBadge {
 /** Each status, with how many teachers have it. */
 export function useFilingOptions({
   term,
-}: TermChoice): { value: FilingStatus; label: string }[] {
+}: TermChoice): { value: FilingStatus; label: string; count?: number }[] {
   const badgeOf = useFilingBadge();
   const counts = useApiQuery(
     countFilings,
     term && { query: { termId: term.id } },
   ).data?.items;
-  return filingStatus.options.map(value => {
-    const count = counts?.find(({ status }) => status === value)?.count ?? 0;
-    return {
-      value,
-      label: badgeOf(value).label + (counts ? ` · ${count}` : ''),
-    };
-  });
+  return filingStatus.options.map(value => ({
+    value,
+    label: badgeOf(value).label,
+    count:
+      counts && (counts.find(({ status }) => status === value)?.count ?? 0),
+  }));
 }

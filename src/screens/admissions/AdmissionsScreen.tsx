@@ -23,12 +23,10 @@ import {
 } from '../../hooks/admissions/useReviewQueue';
 import { useBulkMove } from '../../hooks/flows/useBulkMove';
 import { useStateBadge } from '../../hooks/flows/useStateBadge';
-import { useFormat } from '../../hooks/useFormat';
 import { useSearch } from '../../hooks/useSearch';
 
 export function AdmissionsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { number } = useFormat();
   const badgeOf = useStateBadge(applicationFlow);
   const search = useSearch();
   const termChoice = useReviewTerm();
@@ -65,7 +63,8 @@ export function AdmissionsScreen(): ReactElement {
         <FilterChips
           options={counts.map(each => ({
             value: each.state,
-            label: `${badgeOf(each.state).label} · ${number(each.count)}`,
+            label: badgeOf(each.state).label,
+            count: each.count,
           }))}
           value={state}
           onChange={setState}

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { FilterChips, ListScreen } from '../../components';
 import { ApprovalCard } from '../../components/flows/ApprovalCard';
 import { usePending, usePendingKinds } from '../../hooks/flows/usePending';
-import { useFormat } from '../../hooks/useFormat';
 import { useSearch } from '../../hooks/useSearch';
 
 export function PendingApprovalsScreen(params: {
   subject?: FlowSubject;
 }): ReactElement {
   const { t } = useTranslation();
-  const { number } = useFormat();
   const search = useSearch();
   const [chosen, choose] = useState(params.subject);
   const kinds = usePendingKinds().data;
@@ -35,7 +33,8 @@ export function PendingApprovalsScreen(params: {
         <FilterChips
           options={kinds.map(kind => ({
             value: kind.subject,
-            label: `${kind.label} · ${number(kind.count)}`,
+            label: kind.label,
+            count: kind.count,
           }))}
           value={subject}
           onChange={choose}
