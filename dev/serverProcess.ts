@@ -16,7 +16,7 @@ export interface ServerProcess {
   stop(): Promise<number | null>;
 }
 
-async function freePort(): Promise<number> {
+export async function freePort(): Promise<number> {
   const listener = createServer().listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;
@@ -42,18 +42,41 @@ async function family(
     }));
 }
 
+function surroundings(settings: Settings): {
+  cwd: string;
+  env: NodeJS.ProcessEnv;
+} {
+  const variables = Object.entries(settings).map(([name, value]) => [
+    name,
+    String(value),
+  ]);
+  return {
+    cwd: join(__dirname, '../server'),
+    env: { ...process.env, ...Object.fromEntries(variables) },
+  };
+}
+
+/** Runs one of the server's scripts to its end. A failure's message has what it printed. */
+export function runServerCommand(
+  settings: Settings,
+  script: keyof typeof scripts,
+  ...args: string[]
+): Promise<unknown> {
+  return promisify(execFile)(
+    process.execPath,
+    [...scripts[script].split(' ').slice(1), ...args],
+    surroundings(settings),
+  );
+}
+
 /** Runs the command of `npm start -w server` on a free port. `log` is an open file for its output. */
 export async function spawnServer(
   settings: Settings,
   log?: number,
 ): Promise<ServerProcess> {
   const port = await freePort();
-  const variables = Object.entries({ ...settings, PORT: port }).map(
-    ([name, value]) => [name, String(value)],
-  );
   const child = spawn(process.execPath, scripts.start.split(' ').slice(1), {
-    cwd: join(__dirname, '../server'),
-    env: { ...process.env, ...Object.fromEntries(variables) },
+    ...surroundings({ ...settings, PORT: port }),
     stdio: ['ignore', log ?? 'ignore', 'inherit'],
   });
   const exited = once(child, 'exit');

@@ -1,7 +1,7 @@
 import { clearExpired } from './accounts/clearExpired';
 import { clearImports } from './imports/clearImports';
 import { mailNotification } from './inbox/mailNotification';
-import type { Job } from './platform/jobs';
+import { releaseAbandoned, type Job } from './platform/jobs';
 import { sendReminders } from './reminders/sendReminders';
 import { refreshAverages } from './reports/refreshAverages';
 
@@ -10,5 +10,6 @@ export const jobs: Record<string, Job> = {
   clear_imports: clearImports,
   mail_notification: mailNotification,
   refresh_averages: refreshAverages,
+  release_abandoned: releaseAbandoned,
   send_reminders: sendReminders,
 };

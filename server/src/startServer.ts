@@ -56,7 +56,7 @@ export async function startServer(
 
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
   const runner = runsJobs
-    ? await startJobs(jobs, {
+    ? startJobs(jobs, {
         settings,
         mailer,
         pool: jobPool,

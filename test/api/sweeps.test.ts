@@ -1,8 +1,8 @@
 import { isReasonCode, notices, role, routes } from '@aulario/contract';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { sampleInput } from '../../dev/sweeps/sampleInput';
 import { outcomeOf, sharedWorld } from '../server';
-import { sampleInput } from './sampleInput';
 
 const world = sharedWorld();
 

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import type { Settings } from './settings';
+import { isLoopback, type Settings } from './settings';
 
 export interface Mail {
   to: string;
@@ -11,13 +11,11 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
-
 // Short enough that a sign-in hears of a failure before the app stops waiting.
 const TIMEOUT_MS = 8000;
 
 export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
-  const isLocal = LOOPBACK.test(new URL(SMTP_URL).hostname);
+  const isLocal = isLoopback(SMTP_URL);
   const transport = createTransport({
     url: SMTP_URL,
     requireTLS: !isLocal,

@@ -6,6 +6,13 @@ const RESTART_DELAY_MS = 1000;
 // Under a larger limit, V8 lets the heap grow to four times what is in use before it collects.
 const HEAP_LIMIT = '--max-old-space-size=1024';
 
+/** In the form of the workers' own lines. */
+function logError(msg: string): void {
+  console.log(
+    JSON.stringify({ level: 50, time: Date.now(), pid: process.pid, msg }),
+  );
+}
+
 /** Later signals are ignored, since a terminal or systemd sends one to every process. */
 export function stopRequested(): Promise<unknown> {
   return new Promise(resolve =>
@@ -53,7 +60,7 @@ export async function superviseWorkers(
         couldNotStart = true;
         return stop();
       }
-      console.error(
+      logError(
         `Process ${worker.process.pid} ended (${cause}), and will be replaced`,
       );
       await pause(RESTART_DELAY_MS);

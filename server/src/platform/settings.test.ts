@@ -14,10 +14,25 @@ it('names each missing setting on a line of its own', () => {
   );
 });
 
-it('refuses a short secret', () => {
-  expect(() => readSettings({ ...complete, APP_SECRET: 'secret' })).toThrow(
-    'APP_SECRET: must have at least 32 characters',
+it.each([
+  ['APP_SECRET', 'secret', 'must have at least 32 characters'],
+  ['APP_SECRET', 'abbaababbbaaabaabbbbabaaaabbabab', 'is too repetitive'],
+  ['APP_SECRET', 'change-me-please'.repeat(2), 'is too repetitive'],
+  ['PUBLIC_URL', 'aulario', 'must be the address'],
+  ['PUBLIC_URL', 'http://university.example', 'must start with https://'],
+  ['PUBLIC_URL', 'http://localhost.example', 'must start with https://'],
+  ['TRUST_PROXY', 'true', 'must list addresses or ranges'],
+])('refuses %s=%s', (name, value, reason) => {
+  expect(() => readSettings({ ...complete, [name]: value })).toThrow(
+    new RegExp(`^${name}: ${reason}.*$`),
   );
+});
+
+it.each([
+  ['PUBLIC_URL', 'http://localhost:4000'],
+  ['TRUST_PROXY', '::1, 10.0.0.0/8'],
+])('accepts %s=%s', (name, value) => {
+  expect(readSettings({ ...complete, [name]: value })[name]).toBe(value);
 });
 
 it('takes an empty optional setting as unset', () => {

@@ -3,6 +3,23 @@ import { z } from 'zod';
 
 const count = z.coerce.number().int().min(1);
 
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+export function isLoopback(url: string): boolean {
+  return LOOPBACK.test(new URL(url).hostname);
+}
+
+// A random secret has many different characters, and repeats no long run of them.
+function looksRandom(secret: string): boolean {
+  return new Set(secret).size >= 8 && !/(.{8}).*\1/.test(secret);
+}
+
+const network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+function listsNetworks(list: string): boolean {
+  return list.split(',').every(item => network.safeParse(item.trim()).success);
+}
+
 const settingsSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
@@ -11,7 +28,11 @@ const settingsSchema = z.object({
   }),
   APP_SECRET: z
     .string('must be set. `openssl rand -base64 32` makes one')
-    .min(32, 'must have at least 32 characters'),
+    .min(32, { error: 'must have at least 32 characters', abort: true })
+    .refine(
+      looksRandom,
+      'is too repetitive. `openssl rand -base64 32` makes a good one',
+    ),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     error: 'must be an address such as smtps://user:password@host',
@@ -23,11 +44,22 @@ const settingsSchema = z.object({
     .url({
       protocol: /^https?$/,
       error: 'must be the address at which people reach this server',
+      abort: true,
     })
+    .refine(
+      url => /^https:/i.test(url) || isLoopback(url),
+      'must start with https://, unless it is on localhost',
+    )
     .overwrite(url => url.replace(/\/$/, '')),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      listsNetworks,
+      'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
+    )
+    .optional(),
   DATABASE_REQUEST_ROLE: z.string().max(63).optional(),
   PROCESSES: count.default(Math.min(availableParallelism(), 8)),
   // The processes share these two between them.

@@ -1,8 +1,9 @@
 -- Ends the request with reasons, each a JSON object with a `code` and its facts.
+-- They may name people, so they travel in a field of the error that PostgreSQL never logs.
 create function app.refuse_all(p_reasons jsonb) returns void
 language plpgsql as $$
 begin
-  raise exception using errcode = 'AU001', message = p_reasons -> 0 ->> 'code', detail = p_reasons;
+  raise exception using errcode = 'AU001', message = p_reasons -> 0 ->> 'code', datatype = p_reasons;
 end $$;
 
 create function internal.refuse_any(p_reasons jsonb) returns void

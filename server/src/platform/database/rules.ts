@@ -50,9 +50,11 @@ export async function installRules(
     sha256(JSON.stringify([rules, migrated.rows])),
     sha256(serverKey(settings)),
   ];
+  // A restored backup has the same hashes, but none of the grants.
   const installed = await owner.query(
-    'select from installation where (rules_hash, server_key_hash) = ($1, $2)',
-    hashes,
+    `select from installation where (rules_hash, server_key_hash) = ($1, $2)
+      and has_schema_privilege($3::name, to_regnamespace('app'), 'usage')`,
+    [...hashes, requestLogin(settings).user],
   );
   if (installed.rowCount) {
     return;

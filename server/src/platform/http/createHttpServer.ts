@@ -1,7 +1,12 @@
 import { toProblem } from '@aulario/contract';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
-import fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import fastify, {
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import { version } from '../../../package.json';
@@ -12,6 +17,35 @@ import { reasonsOf } from './errors';
 import { languageOf } from './language';
 import { loggingOptions } from './logging';
 
+function withCommonHeaders(reply: FastifyReply): FastifyReply {
+  // A phone's HTTP cache would keep replies on disk, beyond sign-out.
+  return reply
+    .header('cache-control', 'no-store')
+    .header('x-request-id', reply.request.id);
+}
+
+function sendProblem(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const reasons = reasonsOf(error);
+  if (!reasons || isUnreachable(error)) {
+    request.log.error(error);
+  }
+  const problem = toProblem(
+    reasons ?? [{ code: 'server_error' }],
+    languageOf(request),
+  );
+  if (reasons?.[0]?.retryAfter) {
+    reply.header('retry-after', reasons[0].retryAfter);
+  }
+  return reply
+    .code(problem.status)
+    .type('application/problem+json')
+    .send(problem);
+}
+
 export async function createHttpServer(
   settings: Settings,
 ): Promise<FastifyInstance> {
@@ -19,6 +53,9 @@ export async function createHttpServer(
     trustProxy: settings.TRUST_PROXY ?? false,
     // A request that has already reached a closing server is served like any other.
     return503OnClosing: false,
+    // An address that cannot be decoded reaches neither the hooks nor the error handler.
+    frameworkErrors: (error, request, reply) =>
+      sendProblem(error, request, withCommonHeaders(reply)),
     ...loggingOptions(settings),
   });
 
@@ -38,27 +75,10 @@ export async function createHttpServer(
   app.setNotFoundHandler(() => {
     throw new Refusal({ code: 'not_found' });
   });
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const reasons = reasonsOf(error);
-    if (!reasons || isUnreachable(error)) {
-      request.log.error(error);
-    }
-    const problem = toProblem(
-      reasons ?? [{ code: 'server_error' }],
-      languageOf(request),
-    );
-    if (reasons?.[0]?.retryAfter) {
-      reply.header('retry-after', reasons[0].retryAfter);
-    }
-    return reply
-      .code(problem.status)
-      .type('application/problem+json')
-      .send(problem);
-  });
+  app.setErrorHandler(sendProblem);
 
-  // A phone's HTTP cache would keep replies on disk, beyond sign-out.
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
+    withCommonHeaders(reply);
     done();
   });
 

@@ -19,10 +19,10 @@ const REASON_BY_STATE: Record<string, string> = {
 function databaseReasons({
   code = '',
   constraint,
-  detail,
+  dataType: reasons,
 }: DatabaseError): Reason[] | undefined {
-  if (code === RAISED_BY_A_RULE && detail) {
-    return JSON.parse(detail) as Reason[];
+  if (code === RAISED_BY_A_RULE && reasons) {
+    return JSON.parse(reasons) as Reason[];
   }
   // A constraint that is named after a reason gives that reason.
   if (constraint && isReasonCode(constraint)) {

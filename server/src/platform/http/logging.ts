@@ -4,6 +4,7 @@ import {
   type FastifyRequest,
   type FastifyServerOptions,
 } from 'fastify';
+import { randomUUID } from 'node:crypto';
 import type { Settings } from '../settings';
 
 /** One line for each request, where Fastify would write two. */
@@ -29,8 +30,9 @@ class RequestLog extends LogController {
 
 export function loggingOptions(
   settings: Settings,
-): Pick<FastifyServerOptions, 'logger' | 'logController'> {
+): Pick<FastifyServerOptions, 'genReqId' | 'logger' | 'logController'> {
   return {
+    genReqId: () => randomUUID(),
     logController: new RequestLog(),
     logger: {
       level: settings.LOG_LEVEL,

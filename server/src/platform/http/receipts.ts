@@ -12,7 +12,13 @@ const MAX_KEY_LENGTH = 100;
  */
 export async function applyOnce(
   request: FastifyRequest,
-  { db, caller, settings, file }: CallerContext & { file?: ReceivedFile },
+  {
+    db,
+    caller,
+    settings,
+    body,
+    file,
+  }: CallerContext & { body?: unknown; file?: ReceivedFile },
   write: () => Promise<unknown>,
 ): Promise<unknown> {
   const retryKey = request.headers['idempotency-key'];
@@ -34,7 +40,8 @@ export async function applyOnce(
     JSON.stringify([
       request.method,
       request.url,
-      request.body,
+      // As validated: what was sent may nest too deeply to be written out.
+      body,
       file && sha256(file.content),
     ]),
   );
