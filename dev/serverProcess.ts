@@ -42,6 +42,10 @@ async function family(
     }));
 }
 
+function nodeArguments(script: keyof typeof scripts): string[] {
+  return scripts[script].replace(/^(exec )?node /, '').split(' ');
+}
+
 function surroundings(settings: Settings): {
   cwd: string;
   env: NodeJS.ProcessEnv;
@@ -64,7 +68,7 @@ export function runServerCommand(
 ): Promise<unknown> {
   return promisify(execFile)(
     process.execPath,
-    [...scripts[script].split(' ').slice(1), ...args],
+    [...nodeArguments(script), ...args],
     surroundings(settings),
   );
 }
@@ -75,7 +79,7 @@ export async function spawnServer(
   log?: number,
 ): Promise<ServerProcess> {
   const port = await freePort();
-  const child = spawn(process.execPath, scripts.start.split(' ').slice(1), {
+  const child = spawn(process.execPath, nodeArguments('start'), {
     ...surroundings({ ...settings, PORT: port }),
     stdio: ['ignore', log ?? 'ignore', 'inherit'],
   });
