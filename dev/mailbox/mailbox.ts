@@ -42,6 +42,8 @@ export async function startMailbox(): Promise<Mailbox> {
     },
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  // A sender that dies in the middle of a mail must not take the mailbox with it.
+  smtp.on('error', () => {});
 
   const mailbox: Mailbox = {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
