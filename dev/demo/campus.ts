@@ -47,6 +47,7 @@ function addTerm({ today, logins }: Demo, termsAgo: number): Promise<Term> {
       name: `${Math.floor(half / 2)}-${(half % 2) + 1}`,
       start,
       end: addDays(start, 122),
+      admissionsOpen: false,
       enrollOpen: termsAgo >= 0,
       gradesOpen: termsAgo >= 0,
     },

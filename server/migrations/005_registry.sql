@@ -26,7 +26,8 @@ create table terms (
   name text not null,
   start date not null,
   "end" date not null,
-  admissions_open boolean not null default false,
+  -- A client that knows only the other three windows must still be able to take applications.
+  admissions_open boolean not null default true,
   enroll_open boolean not null default false,
   grades_open boolean not null default false,
   eval_open boolean not null default false,

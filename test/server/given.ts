@@ -63,6 +63,7 @@ export function givenRecords({ insert, find, setStatus }, signedIn) {
         name: `Term ${++serial}`,
         start: daysFromToday(-30),
         end: daysFromToday(90),
+        admissionsOpen: false,
         enrollOpen: true,
         gradesOpen: true,
         ...fields,

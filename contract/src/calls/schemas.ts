@@ -76,7 +76,13 @@ export const newCall = callFields.extend({
   vacancies: callFields.shape.vacancies.default(1),
 });
 
-export const callChange = callFields.omit({ programId: true }).partial();
+export const callChange = callFields
+  .omit({ programId: true })
+  .extend({
+    /** Makes the move that leads there. */
+    status: teachingCall.shape.status,
+  })
+  .partial();
 
 export const callQuery = searchQuery.extend({
   status: teachingCall.shape.status.optional(),

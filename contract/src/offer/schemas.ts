@@ -75,6 +75,10 @@ export const newSection = z.object({
 
 export const sectionChange = newSection
   .omit({ courseId: true, termId: true })
+  .extend({
+    /** Publishes or closes it, once the other fields have changed. */
+    status: sectionStatus,
+  })
   .partial();
 
 /** A section as far as it has been filled in. */

@@ -64,6 +64,7 @@ export const termFields = z.object({
   name: line(40),
   start: plainDate,
   end: plainDate,
+  /** A new term takes applications unless this is false. Its other windows start closed. */
   admissionsOpen: z.boolean().optional(),
   enrollOpen: z.boolean().optional(),
   gradesOpen: z.boolean().optional(),

@@ -7,7 +7,7 @@ import {
   type CallSummary,
   type TeachingCall,
 } from '@aulario/contract';
-import { moveHandlers } from '../flows/moveHandlers';
+import { moveHandlers, moveTo } from '../flows/moveHandlers';
 import type { Database } from '../platform/database/connections';
 import { callFunction } from '../platform/database/functions';
 import { readFunctionPage } from '../platform/database/pages';
@@ -48,7 +48,11 @@ export const callsHandlers: Handlers<typeof callsRoutes> = {
       db,
       body: { ...body, title: body.title ?? titleFrom(body.profile) },
     }),
-  updateCall: calls.update,
+  updateCall: async ({ db, params, body: { status, ...body } }) => {
+    const call = await calls.update({ db, params, body });
+    await moveTo(db, teachingCallFlow, call, status);
+    return calls.get({ db, params });
+  },
 
   applyToCall: async ({ db, params, body }) =>
     readApplication(

@@ -77,10 +77,16 @@ create function app.update_section(p_id uuid, p_fields jsonb) returns jsonb
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   v_old sections := internal.lock_managed_section(p_id);
+  v_status text := nullif(p_fields ->> 'status', v_old.status::text);
 begin
+  perform app.refuse('section_not_draft') where v_status = 'draft';
   perform internal.edit_section(v_old, p_fields);
   perform internal.announce_section(p_id, v_old);
-  return app.managed_section(p_id);
+  return case v_status
+    when 'published' then app.publish_section(p_id)
+    when 'closed' then app.close_section(p_id)
+    else app.managed_section(p_id)
+  end;
 end $$;
 
 create function app.delete_section(p_id uuid) returns void

@@ -31,7 +31,7 @@ export function useTermForm(
     save: (body, call) =>
       term
         ? call(updateTerm, { params: { id: term.id }, body })
-        : call(createTerm, { body }),
+        : call(createTerm, { body: { ...body, admissionsOpen: false } }),
     success: useTranslation().t('registry.terms.saved'),
     onDone: ({ id }) =>
       term ? navigation.goBack() : navigation.replace('Term', { id }),
