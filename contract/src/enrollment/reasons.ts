@@ -60,6 +60,10 @@ export const enrollmentReasons = {
     es: ({ course, times }) =>
       `Cruce de horario con ${course}: ${describeTimes(times, 'es')}`,
   }),
+  own_section: defineReason<AboutCourse>(409, {
+    en: ({ course }) => `You teach this section of ${course}`,
+    es: ({ course }) => `Eres docente de este grupo de ${course}`,
+  }),
   different_terms: defineReason(409, {
     en: 'These sections belong to different terms',
     es: 'Estos grupos son de periodos distintos',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { comment, id, instant, pageQuery, reason } from '../core';
+import { comment, flag, id, instant, pageQuery, reason } from '../core';
 import { section } from '../offer/schemas';
 
 export const enrollment = z.object({
@@ -39,6 +39,8 @@ export const termOfferQuery = pageQuery.extend({
   /** The current term when left out. */
   termId: id.optional(),
   recordId: id.optional(),
+  /** Gives a student the list that everyone else gets, in place of their own plan's offer. */
+  all: flag.optional(),
 });
 
 export const offeredSection = section.extend({

@@ -12,11 +12,15 @@ export type SectionStanding =
   | 'barred'
   | 'open';
 
-/** What the student could put right: a requisite to meet, a clash to clear, or credits to shed. */
+/** What stands between the student and this section, and not between them and every section. */
 function isObstacle({ code }: Reason): boolean {
-  return ['missing_prereq', 'missing_coreq', 'clash', 'credit_limit'].includes(
-    code,
-  );
+  return [
+    'missing_prereq',
+    'missing_coreq',
+    'clash',
+    'own_section',
+    'credit_limit',
+  ].includes(code);
 }
 
 export function sectionStanding({

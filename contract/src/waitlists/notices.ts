@@ -9,8 +9,11 @@ interface AboutLine {
 
 type AboutPlace = AboutLine & { recordId: string };
 
-const link = ({ termId, recordId }: AboutPlace): string =>
-  `/enrollment?termId=${termId}&recordId=${recordId}`;
+const termLink = ({ termId }: AboutLine): string =>
+  `/enrollment?termId=${termId}`;
+
+const link = (place: AboutPlace): string =>
+  `${termLink(place)}&recordId=${place.recordId}`;
 
 const inWords = (reasons: Reason[], language: Language): string =>
   reasons.map(reason => describeReason(reason, language)).join('\n');
@@ -38,8 +41,19 @@ export const waitlistsNotices = {
       body: `${inWords(reasons, 'es')}\nConservas tu puesto en la lista de espera del grupo ${group}.`,
     }),
   }),
+  waitlist_left: defineNotice<AboutLine>({
+    link: termLink,
+    en: ({ course, group }) => ({
+      title: `You left the waitlist for ${course}`,
+      body: `Your enrollment changed, so you no longer wait for a seat in group ${group}.`,
+    }),
+    es: ({ course, group }) => ({
+      title: `Saliste de la lista de espera de ${course}`,
+      body: `Tu matrícula cambió, así que ya no esperas cupo en el grupo ${group}.`,
+    }),
+  }),
   waitlist_ended: defineNotice<AboutLine>({
-    link: ({ termId }) => `/enrollment?termId=${termId}`,
+    link: termLink,
     en: ({ course, group }) => ({
       title: `The waitlist for ${course} has ended`,
       body: `Group ${group} takes no more students, and you did not get a seat in it.`,

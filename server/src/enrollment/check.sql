@@ -43,12 +43,14 @@ $$;
 
 -- The one enrollment check. For each section of a term it gives the seat that the student holds there,
 -- or else every reason that refuses them, the main one first, as the text of a JSON array.
--- `p_alongside` are the codes of courses that are taken with these or not at all.
+-- `p_alongside` are the codes of courses that are taken with these or not at all. `p_kept_load` are
+-- the credits held before a swap, which a limit that is now lower does not take away.
 --
 -- Pass plain variables: the planner then folds this into the caller's cached plan. What the student
 -- has passed and holds is read once, however many sections are asked about.
 create function internal.check_sections(
-  p_record student_records, p_term_id uuid, p_section_ids uuid[], p_alongside text[] default '{}'
+  p_record student_records, p_term_id uuid, p_section_ids uuid[], p_alongside text[] default '{}',
+  p_kept_load int default 0
 ) returns table (section sections, credits int, semester int, is_held boolean, reasons text)
 language sql stable as $$
   with held as (
@@ -63,6 +65,7 @@ language sql stable as $$
       ) as taking,
       array(select section_id from held) as section_ids,
       array(select t from slots t where section_id = any (array(select section_id from held))) as timetable,
+      array(select section_id from section_co_teachers where teacher_id = p_record.user_id) as co_taught,
       term.enroll_open, term.credit_limit,
       case when term.credit_limit is not null then internal.term_credits(p_record, p_term_id) end as load,
       case when exists (select from holds where record_id = p_record.id)
@@ -97,9 +100,12 @@ language sql stable as $$
         from slots wanted join unnest(student.timetable) busy on internal.slots_overlap(wanted, busy)
         where wanted.section_id = s.id
       ), '{}')),
+      case when s.teacher_id = p_record.user_id or s.id = any (student.co_taught)
+        then internal.course_reason('own_section', s.course_name) end,
       student.hold_reasons,
       student.turn_reason,
-      case when student.load + c.credits > student.credit_limit and s.course_code <> all (student.taking)
+      case when student.load + c.credits > student.credit_limit and student.load + c.credits > p_kept_load
+        and s.course_code <> all (student.taking)
         then json_build_object(
           'code', 'credit_limit', 'course', s.course_name,
           'total', student.load + c.credits, 'limit', student.credit_limit

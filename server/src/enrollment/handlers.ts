@@ -8,11 +8,12 @@ import type { Handlers } from '../platform/http/handler';
 export const enrollmentHandlers: Handlers<typeof enrollmentRoutes> = {
   listSections: {
     sqlFunction: 'term_offer',
-    args: ({ query: { termId, recordId, cursor, limit } }) => [
+    args: ({ query: { termId, recordId, cursor, limit, all = false } }) => [
       termId,
       recordId,
       cursor || null,
       limit,
+      all,
     ],
   },
 

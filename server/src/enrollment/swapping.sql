@@ -5,6 +5,8 @@ declare
   v_student_id uuid := internal.require_role('student');
   v_seat enrollments;
   v_wanted sections;
+  v_record student_records;
+  v_load int;
 begin
   select * into v_seat from enrollments where id = p_id and student_id = v_student_id;
   select * into v_wanted from sections where id = p_section_id;
@@ -21,12 +23,13 @@ begin
     from jsonb_array_elements(internal.drop_reasons(array[p_id], p_by_student => true)) reason
     where reason ->> 'code' <> 'needed_as_coreq' or v_wanted.course_code <> v_seat.course_code;
 
+    select * into v_record from student_records where id = v_seat.record_id;
+    v_load := internal.term_credits(v_record, v_seat.term_id);
     update enrollments set status = 'dropped', dropped_at = now() where id = p_id and status = 'active';
     if not found then
       perform app.refuse('already_dropped');
     end if;
-    perform internal.refuse_any(internal.claim_seat(r, v_wanted))
-    from student_records r where id = v_seat.record_id;
+    perform internal.refuse_any(internal.claim_seat(v_record, v_wanted, p_kept_load => v_load));
     perform internal.serve_waitlist(v_seat.section_id);
   end if;
   return internal.seat_json(v_student_id, v_wanted);

@@ -87,12 +87,14 @@ begin
   );
 end $$;
 
-create function app.term_offer(p_term_id uuid, p_record_id uuid, p_cursor text, p_limit int) returns text
+create function app.term_offer(p_term_id uuid, p_record_id uuid, p_cursor text, p_limit int, p_all boolean)
+returns text
 language plpgsql stable as $$
 declare
   v_term_id uuid := coalesce(p_term_id, app.current_term_id());
 begin
   return coalesce(
-    app.student_offer(v_term_id, p_record_id), app.section_page(v_term_id, p_cursor, p_limit)::text
+    case when not p_all then app.student_offer(v_term_id, p_record_id) end,
+    app.section_page(v_term_id, p_cursor, p_limit)::text
   );
 end $$;

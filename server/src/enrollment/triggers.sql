@@ -15,6 +15,12 @@ begin
   elsif v_waiting > 0 then
     delete from public.waitlist_entries where student_id = new.student_id and section_id = new.section_id;
   end if;
+  perform internal.remove_from_lines(new.student_id, array[w.section_id])
+  from public.waitlist_entries w
+  where w.student_id = new.student_id and (
+    select (term_id, course_code) = (new.term_id, new.course_code)
+    from public.sections where id = w.section_id
+  );
   return new;
 end $$;
 

@@ -20,7 +20,9 @@ declare
   v_plan study_plans;
   v_record student_records;
 begin
-  perform internal.require_role('registrar');
+  if internal.require_role('registrar') = p_user_id then
+    perform app.refuse('own_record');
+  end if;
   select * into v_plan from study_plans where id = p_plan_id;
   if not found or not exists (select from terms where id = p_term_id) then
     perform app.refuse('broken_reference');

@@ -57,3 +57,18 @@ begin
   where s.id = p_section_id and internal.seat_json(v_student_id, s) is not null;
   delete from waitlist_entries where student_id = v_student_id and section_id = p_section_id;
 end $$;
+
+-- Takes a student out of lines that can no longer seat them. Its callers hold other locks, so waiting for
+-- a busy section could deadlock. The student stays in that one line, where the check passes them over.
+create function internal.remove_from_lines(p_student_id uuid, p_section_ids uuid[]) returns void
+language plpgsql strict as $$
+declare
+  v_section sections;
+begin
+  for v_section in select * from sections where id = any (p_section_ids) for no key update skip locked loop
+    delete from waitlist_entries where student_id = p_student_id and section_id = v_section.id;
+    if found then
+      perform internal.notify(array[p_student_id], 'waitlist_left', internal.group_facts(v_section));
+    end if;
+  end loop;
+end $$;

@@ -33,3 +33,20 @@ end $$;
 
 create trigger end_waitlists after update of enroll_open on terms
   for each row when (old.enroll_open and not new.enroll_open) execute function internal.end_term_waitlists();
+
+-- For a record or a user. Its argument is the column that holds the student's id.
+create function internal.stop_waiting() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  v_student_id uuid := to_jsonb(new) ->> tg_argv[0];
+begin
+  perform internal.remove_from_lines(v_student_id, array_agg(section_id))
+  from waitlist_entries where student_id = v_student_id and new.id in (student_id, record_id);
+  return null;
+end $$;
+
+create trigger stop_waiting after update of status on student_records
+  for each row when (new.status <> 'active') execute function internal.stop_waiting('user_id');
+create trigger stop_waiting after update of roles, disabled on users
+  for each row when ('student' = any (old.roles) and (new.disabled or 'student' <> all (new.roles)))
+  execute function internal.stop_waiting('id');
