@@ -33,6 +33,19 @@ export const flowsNotices = {
     en: moved => announce(moved, 'waiting for you', 'en'),
     es: moved => announce(moved, 'espera tu decisión', 'es'),
   }),
+  approvals_handed_over: defineNotice<
+    Pick<Moved, 'subject' | 'id'> & { count: number }
+  >({
+    link: handed => (handed.count === 1 ? link(handed) : '/approvals'),
+    en: ({ count }) => ({
+      title: 'Approvals have passed to you',
+      body: `${count === 1 ? 'A record now waits' : `${count} records now wait`} for your decision.`,
+    }),
+    es: ({ count }) => ({
+      title: 'Recibiste aprobaciones pendientes',
+      body: `${count === 1 ? 'Un asunto espera' : `${count} asuntos esperan`} ahora tu decisión.`,
+    }),
+  }),
   state_changed: defineNotice<Moved>({
     link,
     en: moved => announce(moved, stateName(moved, 'en'), 'en'),

@@ -24,11 +24,8 @@ begin
   ), p_comment);
 
   if v_now.state = any (internal.pending_states(p_subject)) then
-    v_told := case
-      when v_now.decider_id is null then internal.holders_of(v_now.decider_role) else array[v_now.decider_id]
-    end;
-    v_told := array_remove(array_remove(v_told, v_now.owner_id), v_actor);
-    perform internal.notify(v_told, 'approval_pending', v_facts);
+    v_told := internal.deciders(v_now.decider_id, v_now.decider_role, v_now.owner_id);
+    perform internal.notify(array_remove(v_told, v_actor), 'approval_pending', v_facts);
   end if;
 
   if p_from is null or v_flow -> 'moves' -> p_move @> '{"silent": true}' then

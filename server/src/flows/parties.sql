@@ -34,3 +34,25 @@ begin
     or internal.parts_played(p_subject, p_id) <> '{}'
   );
 end $$;
+
+-- Takes the columns of internal.flow_standings.
+create function internal.deciders(p_decider_id uuid, p_decider_role text, p_owner_id uuid) returns uuid[]
+language plpgsql stable as $$
+begin
+  return array_remove(
+    case when p_decider_id is null then internal.holders_of(p_decider_role) else array[p_decider_id] end,
+    p_owner_id
+  );
+end $$;
+
+-- For records whose approver changed without a move. Each heir gets one notice, however many wait.
+create function internal.announce_handover(p_ids uuid[]) returns void
+language plpgsql strict set jit = off as $$
+begin
+  perform internal.notify(array[heir], 'approvals_handed_over', jsonb_build_object(
+    'count', count(*), 'subject', min(f.subject), 'id', min(f.id::text)
+  ))
+  from internal.flow_standings f, unnest(internal.deciders(f.decider_id, f.decider_role, f.owner_id)) heir
+  where f.id = any (p_ids) and f.state = any (internal.pending_states(f.subject))
+  group by heir;
+end $$;

@@ -57,3 +57,15 @@ end $$;
 
 create trigger renew_drafts after update of published_version on processes
   for each row when (old.published_version < new.published_version) execute function internal.renew_drafts();
+
+create function internal.hand_over_section() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform internal.announce_handover(array_agg(id))
+  from requests where section_id = new.id and approver_role = 'teacher';
+  return null;
+end $$;
+
+create trigger hand_over after update of teacher_id on sections
+  for each row when (new.teacher_id is distinct from old.teacher_id and old.status <> 'draft')
+  execute function internal.hand_over_section();

@@ -70,5 +70,6 @@ begin
       'old', (select name from programs where id = v_old_id),
       'new', (select name from programs where id = p_program_id)
     )));
+    perform internal.announce_handover(array_agg(id)) from work_plans where teacher_id = p_teacher_id;
   end if;
 end $$;
