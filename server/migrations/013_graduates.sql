@@ -6,7 +6,7 @@ create table graduates (
   -- Null for a degree from before Aulario.
   record_id uuid,
   conferred_on date not null,
-  -- Follows the user's, whose own search text would let staff probe for e-mail addresses.
+  -- The user's registered name. Their own search text would let staff probe for e-mail addresses.
   full_name text not null,
   search_text text collate "C" not null generated always as (fold(full_name)) stored,
   constraint already_graduated unique (user_id, program_id),

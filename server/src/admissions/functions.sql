@@ -46,8 +46,11 @@ begin
   if v_plan_id is null then
     perform app.refuse('plan_not_published');
   end if;
+  -- Otherwise a graduate could lend their account to an applicant, and with it their degree.
   update users set full_name = p_application.full_name, doc_number = p_application.doc_number
-  where id = p_application.user_id;
+  where id = p_application.user_id
+    and (internal.registered_name(id) in ('', p_application.full_name)
+      or not exists (select from internal.certifiable(p_application.user_id)));
 
   -- The registrar may have made the record by hand since the admission.
   return coalesce(

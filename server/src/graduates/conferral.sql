@@ -58,7 +58,10 @@ begin
   end if;
 
   insert into graduates (user_id, program_id, record_id, conferred_on, full_name)
-  values (p_user_id, p_program_id, v_record.id, coalesce(p_conferred_on, app.today()), v_user.full_name)
+  values (
+    p_user_id, p_program_id, v_record.id, coalesce(p_conferred_on, app.today()),
+    internal.registered_name(p_user_id)
+  )
   returning * into v_degree;
   insert into graduate_profiles (id, contact_email) values (p_user_id, v_user.email) on conflict do nothing;
 

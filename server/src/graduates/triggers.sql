@@ -20,12 +20,13 @@ create trigger log after update of conferred_on on graduates
 create function internal.rename_graduate() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  update graduates set full_name = new.full_name where user_id = new.id;
+  update graduates set full_name = internal.registered_name(new.id) where user_id = new.id;
   return null;
 end $$;
 
+-- Triggers fire by name, so this one follows keep_registered_name.
 create trigger rename_graduate after update of full_name on users
-  for each row when (new.full_name <> old.full_name) execute function internal.rename_graduate();
+  for each row execute function internal.rename_graduate();
 
 create function internal.date_graduate_profile() returns trigger
 language plpgsql as $$
