@@ -56,6 +56,19 @@ export const progressNotices = {
       body: `Llevas ${earnedCredits} de sus ${totalCredits} créditos. Motivo: ${reason}`,
     }),
   }),
+  equivalence_removed: defineNotice<
+    AboutRecord & { course: string; reason: string }
+  >({
+    link: progressLink,
+    en: ({ course, reason }) => ({
+      title: `${course} no longer counts as passed`,
+      body: `The equivalence that gave it to you was removed. Reason: ${reason}`,
+    }),
+    es: ({ course, reason }) => ({
+      title: `${course} ya no cuenta como aprobada`,
+      body: `Se eliminó la equivalencia con la que la tenías. Motivo: ${reason}`,
+    }),
+  }),
   results_recognised: defineNotice<
     AboutRecord & { course: string; count: number }
   >({

@@ -25,6 +25,8 @@ begin
   elsif not (select deletable from legal_case_details where id = p_id) then
     perform app.refuse('case_on_record');
   end if;
+  perform internal.log('legal_case', id, reference, '[{"field": "status", "old": "open", "new": "deleted"}]')
+  from legal_cases where id = p_id;
   delete from legal_cases where id = p_id;
 end $$;
 

@@ -145,3 +145,23 @@ end $$;
 create trigger dates_for_sections after update of start, "end" on terms
   for each row when (new.start > old.start or new."end" < old."end")
   execute function internal.keep_term_dates();
+
+-- Its rooms may have been made smaller while the term was over.
+create function internal.refit_term() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform internal.lock_timetable(new.id);
+  perform internal.refuse_obstacles(s, '$[*] ? (@.code == "room_too_small")')
+  from sections s
+  where s.term_id = new.id and s.status <> 'draft' and s.cancelled_at is null and s.capacity > any (
+    select capacity from rooms
+    where id = any (s.room_id || array(select room_id from slots where section_id = s.id))
+  );
+  return null;
+end $$;
+
+create trigger capacity_for_sections after update of "end", enroll_open on terms
+  for each row when (
+    not (old.enroll_open or old."end" >= app.today()) and (new.enroll_open or new."end" >= app.today())
+  )
+  execute function internal.refit_term();

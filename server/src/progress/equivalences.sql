@@ -32,11 +32,31 @@ begin
   return v_added.id;
 end $$;
 
+-- For a course that the student had passed only by an equivalence, which is gone.
+create function internal.report_uncounted(p_record student_records, p_course courses, p_reason text)
+returns void
+language plpgsql as $$
+declare
+  v_pass course_results;
+begin
+  perform app.refuse('equivalence_in_degree') where p_record.status = 'graduated';
+  select p_record.id, p_course.code, p_course.name, true
+  into v_pass.record_id, v_pass.course_code, v_pass.course_name, v_pass.passed;
+  perform internal.log('student_record', p_record.id, p_record.student_code,
+    jsonb_build_object('field', 'equivalence', 'about', p_course.name, 'old', 'in_force', 'new', 'removed')
+      || internal.flag_lost_pass(p_record, v_pass),
+    p_reason);
+  perform internal.notify(array[p_record.user_id], 'equivalence_removed', jsonb_build_object(
+    'recordId', p_record.id, 'course', p_course.name, 'reason', p_reason
+  ), p_by_mail => true);
+end $$;
+
 create function app.remove_equivalence(p_id uuid, p_reason text) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path = public, pg_temp set jit = off as $$
 declare
   v_removed equivalences;
-  v_graduates_credits jsonb;
+  v_codes text[];
+  v_record_ids uuid[];
 begin
   perform internal.edit_equivalences();
   perform internal.require_reason(p_reason);
@@ -45,12 +65,12 @@ begin
     perform app.refuse('not_found');
   end if;
 
-  select jsonb_object_agg(id, internal.earned_credits(id)) into v_graduates_credits
-  from student_records
-  where status = 'graduated' and id in (select internal.records_passing(v_removed.from_code));
-
+  v_codes := array(select code from internal.counted_as(array[v_removed.to_code]));
+  v_record_ids := array(select internal.records_passing(v_removed.from_code));
   delete from equivalences where id = p_id;
-  perform app.refuse('equivalence_in_degree') from jsonb_each(v_graduates_credits)
-  where internal.earned_credits(key::uuid) < value::int;
+  perform internal.report_uncounted(r, c, p_reason)
+  from student_records r join courses c on c.plan_id = r.plan_id and c.code = any (v_codes)
+  where r.id = any (v_record_ids) and c.code not in (select code from internal.passed_codes(r.id))
+  order by r.status <> 'graduated';
   perform internal.log_equivalence(v_removed, 'in_force', 'removed', p_reason);
 end $$;

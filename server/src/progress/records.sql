@@ -90,6 +90,8 @@ begin
   perform internal.serve_waitlist(id) from unnest(v_section_ids) id;
 
   perform internal.set_student_status(v_record, p_status, p_reason);
+  -- A degree in another program may have taken the role away meanwhile.
+  perform internal.grant_role(v_record.user_id, 'student') where p_status = 'active';
   perform internal.notify(array[v_record.user_id], 'student_status_changed', jsonb_build_object(
     'recordId', v_record.id, 'program', name, 'status', p_status, 'reason', p_reason, 'dropped', v_dropped
   ), p_by_mail => true)
