@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { tones } from '../config/theme';
+import { tones, type Tone } from '../config/theme';
 import { useFormat } from '../hooks/useFormat';
 import { useRefresh } from '../hooks/useRefresh';
 import { useStaleness } from '../hooks/useStaleness';
@@ -10,11 +10,26 @@ import { IconButton } from './IconButton';
 import { layout } from './Layout';
 import { Note } from './Note';
 
+/** For the `action` of a note about data that did not arrive. */
+export function RetryAction({ tone }: { tone: Tone }): ReactElement {
+  const { t } = useTranslation();
+  const { refresh, isRefreshing } = useRefresh();
+  return (
+    <IconButton
+      plain
+      icon="refresh"
+      label={t('common.retry')}
+      color={tones[tone].color}
+      busy={isRefreshing}
+      onPress={refresh}
+    />
+  );
+}
+
 export function StaleBanner(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const staleness = useStaleness();
-  const { refresh, isRefreshing } = useRefresh();
   if (!staleness) {
     return null;
   }
@@ -25,16 +40,7 @@ export function StaleBanner(): ReactElement | null {
     (isToday(fetchedAt)
       ? t('common.stale.updatedToday', { time: format.time(fetchedAt) })
       : t('common.stale.updated', { when: format.dateTime(fetchedAt) }));
-  const retry = cause === 'unreachable' && (
-    <IconButton
-      plain
-      icon="refresh"
-      label={t('common.retry')}
-      color={tones.waiting.color}
-      busy={isRefreshing}
-      onPress={refresh}
-    />
-  );
+  const retry = cause === 'unreachable' && <RetryAction tone="waiting" />;
 
   return (
     <View

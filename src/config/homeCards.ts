@@ -9,7 +9,10 @@ import { legalHomeCards } from '../components/legal/homeCards';
 import { offerHomeCards } from '../components/offer/homeCards';
 import { plansHomeCards } from '../components/plans/homeCards';
 import { projectsHomeCards } from '../components/projects/homeCards';
-import { registrationHomeCards } from '../components/registration/homeCards';
+import {
+  holdHomeCards,
+  registrationHomeCards,
+} from '../components/registration/homeCards';
 import { registryHomeCards } from '../components/registry/homeCards';
 import { requestsHomeCards } from '../components/requests/homeCards';
 import { scheduleHomeCards } from '../components/schedule/homeCards';
@@ -22,12 +25,13 @@ export const homeCards: HomeCard[] = [
   ...flowsHomeCards,
   ...admissionsHomeCards,
   ...registryHomeCards,
-  ...registrationHomeCards,
+  ...holdHomeCards,
   ...scheduleHomeCards,
-  ...enrollmentHomeCards,
-  ...evaluationsHomeCards,
   ...graduatesHomeCards,
   ...transcriptHomeCards,
+  ...enrollmentHomeCards,
+  ...registrationHomeCards,
+  ...evaluationsHomeCards,
   ...workPlansHomeCards,
   ...gradesHomeCards,
   ...callsHomeCards,

@@ -15,28 +15,39 @@ const FRESH = -1;
 const hasFailed = ({ state }: Query): boolean =>
   state.error !== null && !refusalIn(state.error);
 
-/** Why the screen shows stored data instead of the server's, if it does. */
-export function useStaleness(): Staleness | undefined {
-  const online = useOnline();
+/** Follows one fact about the queries on screen. */
+function useActiveQueries<Fact extends number | boolean>(
+  read: (queries: Query[]) => Fact,
+): Fact {
   const cache = useServices().queryClient.getQueryCache();
-
-  const fetchedAt = useSyncExternalStore(
+  return useSyncExternalStore(
     useCallback(
       listener => cache.subscribe(notifyManager.batchCalls(listener)),
       [cache],
     ),
-    () => {
-      const shown = cache
-        .findAll({ type: 'active' })
-        .filter(
-          query => query.state.data !== undefined && !query.meta?.ambient,
-        );
-      const stale = online ? shown.filter(hasFailed) : shown;
-      return stale.length > 0
-        ? Math.min(...stale.map(query => query.state.dataUpdatedAt))
-        : FRESH;
-    },
+    () => read(cache.findAll({ type: 'active' })),
   );
+}
+
+/** Whether something on screen failed to load, with nothing stored to show instead. */
+export function useHasMissingData(): boolean {
+  return useActiveQueries(queries =>
+    queries.some(query => query.state.data === undefined && hasFailed(query)),
+  );
+}
+
+/** Why the screen shows stored data instead of the server's, if it does. */
+export function useStaleness(): Staleness | undefined {
+  const online = useOnline();
+  const fetchedAt = useActiveQueries(queries => {
+    const shown = queries.filter(
+      query => query.state.data !== undefined && !query.meta?.ambient,
+    );
+    const stale = online ? shown.filter(hasFailed) : shown;
+    return stale.length > 0
+      ? Math.min(...stale.map(query => query.state.dataUpdatedAt))
+      : FRESH;
+  });
 
   if (fetchedAt === FRESH) {
     return online ? undefined : { cause: 'offline' };

@@ -6,14 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Icon,
   IconButton,
-  IconPlate,
   Logo,
+  Row,
   Stack,
   Text,
   Touchable,
 } from '../components';
 import { Overlay } from '../components/Overlay';
-import { colors, space } from '../config/theme';
+import { colors, sizes, space } from '../config/theme';
 import { useInstitution } from '../hooks/registry/useInstitution';
 import { useServices } from '../hooks/useServices';
 import { useShell } from '../hooks/useShell';
@@ -37,11 +37,7 @@ function MenuRow({
       accessibilityState={{ selected: isCurrent }}
       style={[styles.row, isCurrent && styles.current]}
     >
-      <IconPlate
-        name={icon}
-        color={ink}
-        background={isCurrent ? colors.primaryTint : colors.strongVeil}
-      />
+      <Icon name={icon} color={ink} />
       <Text variant="label" color={ink} fill>
         {label}
       </Text>
@@ -79,30 +75,30 @@ export function SideMenu({ current, onChoose, onClose }: Props): ReactElement {
   return (
     <Overlay label={t('common.menu')} onClose={onClose}>
       <Animated.View style={[styles.panel, !useReducedMotion() && slideIn]}>
-        <Stack
-          gap="none"
-          align="center"
-          style={[styles.brand, { paddingTop: top + space.lg }]}
-        >
-          <View style={[styles.close, { top: top + space.xs }]}>
-            <IconButton
-              plain
-              icon="close"
-              color={colors.onPrimary}
-              label={t('common.close')}
-              onPress={onClose}
-            />
-          </View>
-          <Logo size={64} />
-          <Text variant="heading" color={colors.onPrimary} style={styles.name}>
-            Aulario
-          </Text>
-          {!!institution && (
-            <Text centered numberOfLines={2} color={colors.onPrimarySoft}>
-              {institution}
+        <Row gap="md" style={[styles.brand, { paddingTop: top + space.md }]}>
+          <Logo size={48} />
+          <Stack gap="none" fill>
+            <Text variant="heading" color={colors.onPrimary}>
+              Aulario
             </Text>
-          )}
-        </Stack>
+            {!!institution && (
+              <Text
+                variant="caption"
+                numberOfLines={2}
+                color={colors.onPrimarySoft}
+              >
+                {institution}
+              </Text>
+            )}
+          </Stack>
+          <IconButton
+            plain
+            icon="close"
+            color={colors.onPrimary}
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </Row>
         <ScrollView
           contentContainerStyle={[
             styles.groups,
@@ -110,28 +106,32 @@ export function SideMenu({ current, onChoose, onClose }: Props): ReactElement {
           ]}
         >
           {groups.map(({ group, items }) => (
-            <Stack key={group} gap="sm">
+            <Stack key={group} gap="xs">
               {group !== 'home' && (
                 <Text role="heading" variant="tag" color={colors.onPrimarySoft}>
                   {t(`common.menuGroups.${group}`)}
                 </Text>
               )}
-              {items.map(({ name, title, icon }) => (
-                <MenuRow
-                  key={name}
-                  label={t(title)}
-                  icon={icon}
-                  isCurrent={name === current}
-                  onPress={() => onChoose(name)}
-                />
-              ))}
+              <View style={styles.group}>
+                {items.map(({ name, title, icon }) => (
+                  <MenuRow
+                    key={name}
+                    label={t(title)}
+                    icon={icon}
+                    isCurrent={name === current}
+                    onPress={() => onChoose(name)}
+                  />
+                ))}
+              </View>
             </Stack>
           ))}
-          <MenuRow
-            label={t('accounts.signOut')}
-            icon="logout"
-            onPress={session.end}
-          />
+          <View style={styles.group}>
+            <MenuRow
+              label={t('accounts.signOut')}
+              icon="logout"
+              onPress={session.end}
+            />
+          </View>
         </ScrollView>
       </Animated.View>
     </Overlay>
@@ -141,20 +141,21 @@ export function SideMenu({ current, onChoose, onClose }: Props): ReactElement {
 const styles = StyleSheet.create({
   panel: { flex: 1, width: '86%', maxWidth: 360, backgroundColor: colors.menu },
   brand: {
-    padding: space.lg,
+    padding: space.md,
     backgroundColor: colors.veil,
     borderBottomWidth: 1,
     borderBottomColor: colors.strongVeil,
   },
-  close: { position: 'absolute', right: space.xs },
-  name: { marginTop: space.xs },
   groups: { padding: space.md, gap: space.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingVertical: 6,
-    paddingHorizontal: space.sm,
+    minHeight: sizes.target,
+    paddingHorizontal: space.md,
+  },
+  group: {
+    overflow: 'hidden',
     borderRadius: 14,
     borderWidth: 1,
     borderColor: colors.strongVeil,

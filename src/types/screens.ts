@@ -10,12 +10,13 @@ export type TextKey = ParseKeys;
 export const MENU_GROUPS = [
   'home',
   'studies',
-  'teaching',
+  'students',
   'program',
-  'registry',
+  'teaching',
   'projects',
   'legal',
   'graduates',
+  'registry',
   'data',
   'account',
 ] as const;
@@ -30,8 +31,8 @@ export interface ScreenEntry {
   link: string;
   /** Where it stands in the side menu, if it does. */
   menu?: (typeof MENU_GROUPS)[number];
-  /** Whether Home has a tile for it. */
-  shortcut?: boolean;
+  /** Whether Home has a tile for it: for each of its roles, or for those listed. */
+  shortcut?: true | readonly Role[];
 }
 
 export type ScreenTable = Record<string, ScreenEntry>;
@@ -53,4 +54,6 @@ export type ScreenParams = {
 export interface HomeCard {
   roles: readonly Role[];
   Card: ComponentType;
+  /** It can wait, so it stands below the quick actions. */
+  secondary?: boolean;
 }

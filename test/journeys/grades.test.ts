@@ -148,7 +148,9 @@ test('a director reads a grade book, and a teacher without sections has none', a
   await expect(phone.button(/Submit|Save draft|Set a deadline/)).toHaveCount(0);
 
   const newcomer = await open(await world.given.person(['teacher']));
-  await newcomer.card('Grades to record').sees('Nothing here yet');
+  await newcomer
+    .card('Grades to record')
+    .sees('You have no sections to grade yet');
   await newcomer.follow(`/grade-books/${group.section.id}`);
   await newcomer.sees('This record is not available');
 });

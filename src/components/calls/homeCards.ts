@@ -2,5 +2,5 @@ import type { HomeCard } from '../../types/screens';
 import { OpenCallsCard } from './OpenCallsCard';
 
 export const callsHomeCards: HomeCard[] = [
-  { roles: ['teacher'], Card: OpenCallsCard },
+  { roles: ['teacher'], Card: OpenCallsCard, secondary: true },
 ];

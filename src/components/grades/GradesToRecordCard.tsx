@@ -1,7 +1,7 @@
 import type { GradeBookSummary } from '@aulario/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, EmptyState, IconRow, ListRow, QueryView } from '..';
+import { Badge, Card, IconRow, ListRow, QueryView } from '..';
 import { useLiveGradeBooks } from '../../hooks/grades/useGradeBooks';
 import { useGradeWording } from '../../hooks/grades/useGradeWording';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -14,7 +14,7 @@ function Unsubmitted({ books }: { books: GradeBookSummary[] }): ReactNode {
   const pending = books.filter(({ state }) => state !== 'submitted');
 
   if (books.length === 0) {
-    return <EmptyState icon="grading" message={t('grades.mine.empty')} />;
+    return <IconRow icon="grading">{t('grades.noneToRecord')}</IconRow>;
   }
   if (pending.length === 0) {
     return (

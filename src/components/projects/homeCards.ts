@@ -3,7 +3,7 @@ import { BudgetCards } from './BudgetCards';
 import { MyDeliverables, OfficeDeliverables } from './DeliverableCards';
 
 export const projectsHomeCards: HomeCard[] = [
-  { roles: ['teacher'], Card: MyDeliverables },
+  { roles: ['teacher'], Card: MyDeliverables, secondary: true },
   { roles: ['research_officer'], Card: OfficeDeliverables },
-  { roles: ['research_officer'], Card: BudgetCards },
+  { roles: ['research_officer'], Card: BudgetCards, secondary: true },
 ];

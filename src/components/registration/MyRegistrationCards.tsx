@@ -5,11 +5,9 @@ import { useMyRegistration } from '../../hooks/registration/useMyRegistration';
 import { useTurnWording } from '../../hooks/registration/useTurnWording';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
-export function MyRegistrationCards(): ReactElement {
+export function MyHoldCards(): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
-  const describeTurn = useTurnWording();
-  const { holds, terms } = useMyRegistration();
+  const { holds } = useMyRegistration();
   return (
     <>
       {holds.map(({ id, programName, reason }) => (
@@ -24,6 +22,17 @@ export function MyRegistrationCards(): ReactElement {
           <Text>{t('registration.home.holdHelp')}</Text>
         </Card>
       ))}
+    </>
+  );
+}
+
+export function MyTurnCards(): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const describeTurn = useTurnWording();
+  const { terms } = useMyRegistration();
+  return (
+    <>
       {terms.map(
         ({ termId, termName, recordId, programName, creditLimit, turn }) =>
           turn && (

@@ -1,6 +1,10 @@
 import type { HomeCard } from '../../types/screens';
-import { MyRegistrationCards } from './MyRegistrationCards';
+import { MyHoldCards, MyTurnCards } from './MyRegistrationCards';
+
+export const holdHomeCards: HomeCard[] = [
+  { roles: ['student'], Card: MyHoldCards },
+];
 
 export const registrationHomeCards: HomeCard[] = [
-  { roles: ['student'], Card: MyRegistrationCards },
+  { roles: ['student'], Card: MyTurnCards },
 ];

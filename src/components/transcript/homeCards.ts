@@ -4,5 +4,5 @@ import { StandingTiles } from './StandingTiles';
 
 export const transcriptHomeCards: HomeCard[] = [
   { roles: ['student', 'graduate'], Card: StandingTiles },
-  { roles: ['student'], Card: MyGradesCard },
+  { roles: ['student'], Card: MyGradesCard, secondary: true },
 ];

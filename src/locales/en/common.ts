@@ -62,8 +62,9 @@ export const common = {
   menuGroups: {
     studies: 'Studies',
     teaching: 'Teaching',
-    program: 'Program',
-    registry: 'Registry',
+    students: 'Student affairs',
+    program: 'Academic affairs',
+    registry: 'Administration',
     projects: 'Research and extension',
     legal: 'Legal office',
     graduates: 'Degrees and graduates',

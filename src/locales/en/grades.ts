@@ -1,5 +1,6 @@
 export const grades = {
   toRecord: 'Grades to record',
+  noneToRecord: 'You have no sections to grade yet',
   allSubmitted: 'All grades are submitted',
   students_one: '{{count}} student',
   students_other: '{{count}} students',

@@ -2,6 +2,7 @@ export const home = {
   title: 'Home',
   viewAs: 'View as',
   quickActions: 'Quick actions',
+  incomplete: 'Something did not load. More may be waiting for you.',
   greeting: {
     morning: 'Good morning',
     afternoon: 'Good afternoon',

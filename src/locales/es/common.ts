@@ -64,8 +64,9 @@ export const common: typeof en = {
   menuGroups: {
     studies: 'Estudios',
     teaching: 'Docencia',
-    program: 'Programa',
-    registry: 'Registro',
+    students: 'Ingreso y permanencia',
+    program: 'Gestión académica',
+    registry: 'Administración',
     projects: 'Investigación y extensión',
     legal: 'Oficina jurídica',
     graduates: 'Grados y egresados',

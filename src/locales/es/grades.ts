@@ -2,6 +2,7 @@ import type { grades as en } from '../en/grades';
 
 export const grades: typeof en = {
   toRecord: 'Notas por registrar',
+  noneToRecord: 'Aún no tienes grupos por calificar',
   allSubmitted: 'Todas las notas están entregadas',
   students_one: '{{count}} estudiante',
   students_other: '{{count}} estudiantes',

@@ -21,7 +21,7 @@ export const graduates: typeof en = {
       '{{name}} se gradúa de {{program}} con fecha del {{date}} y recibirá un aviso.',
     done: 'Título otorgado',
     empty:
-      'Cada estudiante aparece aquí cuando aprueba todas las asignaturas obligatorias y los créditos de cada grupo de electivas.',
+      'Cada estudiante aparece aquí cuando aprueba todas las asignaturas obligatorias y los créditos de cada bloque de electivas.',
   },
   exception: {
     title: 'Otorgar por excepción',

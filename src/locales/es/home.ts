@@ -4,6 +4,7 @@ export const home: typeof en = {
   title: 'Inicio',
   viewAs: 'Ver como',
   quickActions: 'Accesos rápidos',
+  incomplete: 'Algo no se pudo cargar. Puede que tengas más pendientes.',
   greeting: {
     morning: 'Buenos días',
     afternoon: 'Buenas tardes',

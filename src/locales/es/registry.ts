@@ -20,7 +20,7 @@ export const registry: typeof en = {
   programs: {
     title: 'Programas',
     add: 'Nuevo programa',
-    noDirector: 'Sin dirección asignada',
+    noDirector: 'Nadie lo dirige todavía',
     noPlan: 'Sin plan de estudios publicado',
     empty:
       'Agrega un programa y asigna su dirección, que luego arma el plan de estudios.',
@@ -103,7 +103,7 @@ export const registry: typeof en = {
       minCredits: 'Mínimo de créditos',
       maxCredits: 'Máximo de créditos',
       level: 'Nivel',
-      director: 'Dirección',
+      director: 'Director o directora',
       start: 'Primer día',
       end: 'Último día',
       admissionsOpen: 'Admisiones abiertas',

@@ -15,7 +15,7 @@ export const admissionsScreens = {
     icon: 'how-to-reg',
     roles: ['director', 'registrar'],
     link: '/applications',
-    menu: 'program',
+    menu: 'students',
     shortcut: true,
   },
   MyApplications: {

@@ -21,7 +21,7 @@ export const callsScreens = {
     icon: 'campaign',
     roles: ['director'],
     link: '/program-calls',
-    menu: 'program',
+    menu: 'teaching',
   },
   NewCall: {
     component: NewCallScreen,

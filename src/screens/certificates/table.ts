@@ -16,7 +16,7 @@ export const certificatesScreens = {
     roles,
     link: '/my-certificates',
     menu: 'studies',
-    shortcut: true,
+    shortcut: ['graduate'],
   },
   NewCertificate: {
     component: NewCertificateScreen,
@@ -31,6 +31,6 @@ export const certificatesScreens = {
     icon,
     roles: ['registrar'],
     link: '/certificates',
-    menu: 'registry',
+    menu: 'students',
   },
 } satisfies ScreenTable;

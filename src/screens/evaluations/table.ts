@@ -16,7 +16,6 @@ export const evaluationsScreens = {
     roles: ['student'],
     link: '/evaluations',
     menu: 'studies',
-    shortcut: true,
   },
   EvaluateSection: {
     component: EvaluateSectionScreen,
@@ -40,7 +39,7 @@ export const evaluationsScreens = {
     icon: 'poll',
     roles: ['director'],
     link: '/program-evaluations',
-    menu: 'program',
+    menu: 'teaching',
   },
   SectionEvaluation: {
     component: SectionEvaluationScreen,

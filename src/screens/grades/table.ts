@@ -42,7 +42,7 @@ export const gradesScreens = {
     icon: 'fact-check',
     roles: ['registrar'],
     link: '/grade-submissions',
-    menu: 'registry',
+    menu: 'program',
   },
   ProgramGrades: {
     component: GradeSubmissionsScreen,

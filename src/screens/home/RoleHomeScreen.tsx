@@ -9,6 +9,7 @@ import {
   SectionTitle,
   TileGrid,
 } from '../../components';
+import { MissingCardsNote } from '../../components/home/MissingCardsNote';
 import { WelcomeCard } from '../../components/home/WelcomeCard';
 import { InboxBell } from '../../components/inbox/InboxBell';
 import { LatestCard } from '../../components/inbox/LatestCard';
@@ -28,7 +29,14 @@ export function RoleHomeScreen(): ReactElement {
   const cards = homeCards.filter(
     card => activeRole && card.roles.includes(activeRole),
   );
-  const shortcuts = menuItems.filter(item => item.shortcut);
+  const drawCards = (secondary: boolean): ReactElement[] =>
+    cards
+      .filter(card => !!card.secondary === secondary)
+      .map((card, index) => <card.Card key={`${activeRole}${index}`} />);
+  const shortcuts = menuItems.filter(
+    ({ shortcut }) =>
+      shortcut === true || shortcut?.some(role => role === activeRole),
+  );
 
   return (
     <Screen
@@ -44,9 +52,8 @@ export function RoleHomeScreen(): ReactElement {
         />
       )}
       <WelcomeCard />
-      {cards.map((card, index) => (
-        <card.Card key={`${activeRole}${index}`} />
-      ))}
+      <MissingCardsNote />
+      {drawCards(false)}
       {cards.length === 0 && (
         <Card>
           <EmptyState
@@ -75,6 +82,7 @@ export function RoleHomeScreen(): ReactElement {
           </TileGrid>
         </>
       )}
+      {drawCards(true)}
       <LatestCard />
     </Screen>
   );

@@ -19,7 +19,7 @@ export const plansScreens = {
     roles: readers,
     link: '/plans',
     menu: 'program',
-    shortcut: true,
+    shortcut: editors,
   },
   Plan: {
     component: PlanScreen,

@@ -62,7 +62,7 @@ export const progressScreens = {
     component: EquivalencesScreen,
     title: 'progress.equivalences.title',
     link: '/equivalences',
-    menu: 'registry',
+    menu: 'program',
   },
   NewEquivalence: {
     ...equivalences,

@@ -15,6 +15,7 @@ export const projectsScreens = {
     title: 'projects.title',
     link: '/projects',
     menu: 'projects',
+    shortcut: ['research_officer'],
   },
   Deliverables: {
     icon: 'event-note',
@@ -23,6 +24,7 @@ export const projectsScreens = {
     title: 'projects.agenda.title',
     link: '/deliverables',
     menu: 'projects',
+    shortcut: ['research_officer'],
   },
   NewProject: {
     icon,

@@ -18,7 +18,7 @@ export const registrationScreens = {
     title: 'registration.title',
     link: '/terms/:id/registration',
   },
-  Holds: { ...holds, component: HoldsScreen, link: '/holds', menu: 'registry' },
+  Holds: { ...holds, component: HoldsScreen, link: '/holds', menu: 'students' },
   RecordHolds: {
     ...holds,
     component: RecordHoldsScreen,

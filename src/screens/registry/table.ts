@@ -24,7 +24,8 @@ export const registryScreens = {
     component: StudentRecordsScreen,
     title: 'registry.students.title',
     link: '/students',
-    menu: 'registry',
+    menu: 'students',
+    shortcut: true,
   },
   NewStudentRecord: {
     ...students,
@@ -49,7 +50,7 @@ export const registryScreens = {
     component: TermsScreen,
     title: 'registry.terms.title',
     link: '/terms',
-    menu: 'registry',
+    menu: 'program',
     shortcut: true,
   },
   NewTerm: {

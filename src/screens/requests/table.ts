@@ -12,6 +12,7 @@ export const requestsScreens = {
     title: 'requests.title',
     link: '/requests',
     menu: 'home',
+    shortcut: ['graduate'],
   },
   NewRequest: {
     ...shared,

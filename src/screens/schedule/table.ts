@@ -9,6 +9,6 @@ export const scheduleScreens = {
     roles: ['student', 'teacher'],
     link: '/schedule',
     menu: 'home',
-    shortcut: true,
+    shortcut: ['teacher'],
   },
 } satisfies ScreenTable;

@@ -11,7 +11,6 @@ export const transcriptScreens = {
     roles: ['student'],
     link: '/my-grades',
     menu: 'studies',
-    shortcut: true,
   },
   Transcript: {
     component: TranscriptScreen,
@@ -28,7 +27,7 @@ export const transcriptScreens = {
     icon: 'description',
     roles: ['director'],
     link: '/transcripts',
-    menu: 'program',
+    menu: 'students',
   },
   StudentTranscript: {
     component: StudentTranscriptScreen,

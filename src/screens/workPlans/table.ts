@@ -34,7 +34,7 @@ export const workPlansScreens = {
     icon: 'pie-chart',
     roles: ['director'],
     link: '/program-work-plans',
-    menu: 'program',
+    menu: 'teaching',
   },
   RegistryWorkPlans: {
     component: FilingsScreen,
@@ -42,6 +42,6 @@ export const workPlansScreens = {
     icon: 'pie-chart',
     roles: ['registrar'],
     link: '/work-plans',
-    menu: 'teaching',
+    menu: 'program',
   },
 } satisfies ScreenTable;
