@@ -3,9 +3,6 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../platform/database/connections';
 import { Refusal } from '../platform/refusal';
 
-// Few enough that other requests are served between one lot and the next.
-const ROWS_PER_READ = 2000;
-
 export function withinLimit<Row>(rows: Row[]): Row[] {
   if (rows.length > MAX_EXPORT_ROWS) {
     throw new Refusal({ code: 'export_too_long', limit: MAX_EXPORT_ROWS });
@@ -26,15 +23,10 @@ export async function readWhole(
   columns: RawBuilder<unknown>,
 ): Promise<object[]> {
   const ids = withinLimit(found.items).map(({ id }) => id);
-  const whole: object[] = [];
-  for (let start = 0; start < ids.length; start += ROWS_PER_READ) {
-    const lot = ids.slice(start, start + ROWS_PER_READ);
-    const { rows } = await sql<object>`
-      select ${columns}
-      from unnest(${lot}::uuid[]) with ordinality found (id, place)
-      join ${sql.table(view)} using (id)
-      order by place`.execute(db);
-    whole.push(...rows);
-  }
-  return whole;
+  const { rows } = await sql<object>`
+    select ${columns}
+    from unnest(${ids}::uuid[]) with ordinality found (id, place)
+    join ${sql.table(view)} using (id)
+    order by place`.execute(db);
+  return rows;
 }

@@ -11,7 +11,7 @@ const columns: SheetColumn[] = [
   { key: 'docNumber', es: 'Documento', en: 'Document number' },
   { key: 'programName', es: 'Programa', en: 'Program' },
   { key: 'termName', es: 'Periodo', en: 'Term' },
-  { key: 'priorSchool', es: 'Institución de origen', en: 'Prior school' },
+  { key: 'priorSchool', es: 'Institución de procedencia', en: 'Prior school' },
   { key: 'sentOn', es: 'Fecha de envío', en: 'Submitted on', type: 'date' },
   { key: 'state', es: 'Estado', en: 'Status', words: applicationFlow.states },
   { key: 'note', es: 'Comentario', en: 'Comment' },
