@@ -6,7 +6,7 @@ import type { PagedList } from '../types/loadable';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Input } from './form/Input';
 import { IconButton } from './IconButton';
-import { layout, Stack } from './Layout';
+import { layout, Row, Stack } from './Layout';
 import { Loading, QueryStatus, shownData } from './QueryView';
 
 export interface ItemListProps<Item> extends Pick<
@@ -17,6 +17,8 @@ export interface ItemListProps<Item> extends Pick<
   renderItem(item: Item): ReactElement;
   empty: EmptyStateProps;
   search?: Search & { label: string };
+  /** A control for the whole list, beside its search box. */
+  tool?: ReactNode;
   children?: ReactNode;
 }
 
@@ -58,6 +60,7 @@ export function ItemList<Item extends { id: string | number }>({
   renderItem,
   empty,
   search,
+  tool,
   children,
   refreshControl,
   contentContainerStyle,
@@ -89,7 +92,14 @@ export function ItemList<Item extends { id: string | number }>({
       ListHeaderComponent={
         search || children ? (
           <Stack>
-            {search && <SearchBox {...search} />}
+            {search && (
+              <Row>
+                <Stack fill>
+                  <SearchBox {...search} />
+                </Stack>
+                {tool}
+              </Row>
+            )}
             {children}
           </Stack>
         ) : null

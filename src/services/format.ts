@@ -10,6 +10,8 @@ export interface Format {
   time(instant: string | number): string;
   /** With exactly `decimals` places, or else with up to two. */
   number(value: number, decimals?: number): string;
+  /** 0.5 is `50%`. Only none is `0%`, and only all is `100%`. */
+  percent(fraction: number): string;
 }
 
 /** By the phone's clock. */
@@ -52,6 +54,8 @@ function createFormat(locale: string): Format {
         minimumFractionDigits: decimals ?? 0,
         maximumFractionDigits: decimals ?? 2,
       })).format(value),
+    percent: fraction =>
+      `${Number.isInteger(fraction) ? fraction * 100 : Math.min(Math.max(Math.round(fraction * 100), 1), 99)}%`,
   };
 }
 

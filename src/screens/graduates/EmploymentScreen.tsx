@@ -7,11 +7,11 @@ import {
   EmptyState,
   QueryView,
   Screen,
-  type Bar,
   type Option,
 } from '../../components';
 import { ProgramFilter } from '../../components/admissions/ProgramFilter';
 import { useEmployment } from '../../hooks/graduates/useGraduates';
+import type { Bar } from '../../types/charts';
 
 export function EmploymentScreen(): ReactElement {
   const { t } = useTranslation();
