@@ -19,6 +19,7 @@ import { addLegalCases } from './legal';
 import { addCalls } from './calls';
 import { addEvaluations } from './evaluations';
 import { addRegistrationRules } from './registration';
+import { showReports } from './reports';
 import { addWaitlist } from './waitlists';
 import { addRequests } from './requests';
 import { addWorkInProgress } from './workInProgress';
@@ -60,6 +61,7 @@ const AREAS: ((demo: Demo, university: University) => Promise<void>)[] = [
   addGraduates,
   addCertificates,
   addCalendar,
+  showReports,
 ];
 
 export function loadDemo(settings: Settings, apiUrl: string): Promise<Demo> {

@@ -24,6 +24,7 @@ import { processesScreens } from '../screens/processes/table';
 import { projectsScreens } from '../screens/projects/table';
 import { registrationScreens } from '../screens/registration/table';
 import { registryScreens } from '../screens/registry/table';
+import { reportsScreens } from '../screens/reports/table';
 import { requestsScreens } from '../screens/requests/table';
 import { scheduleScreens } from '../screens/schedule/table';
 import { transcriptScreens } from '../screens/transcript/table';
@@ -51,6 +52,7 @@ export const screenTable = {
   ...workPlansScreens,
   ...callsScreens,
   ...evaluationsScreens,
+  ...reportsScreens,
   ...registrationScreens,
   ...graduatesScreens,
   ...certificatesScreens,

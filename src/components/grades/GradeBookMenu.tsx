@@ -6,6 +6,7 @@ import { isGradable } from '../../hooks/grades/scoreEdits';
 import { useGradeWording } from '../../hooks/grades/useGradeWording';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRefresh } from '../../hooks/useRefresh';
+import { ExportSheet } from '../exports/ExportSheet';
 
 export function GradeBookMenu({ book }: { book: GradeBook }): ReactElement {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ export function GradeBookMenu({ book }: { book: GradeBook }): ReactElement {
   const { navigate } = useAppNavigation();
   const { refresh, isRefreshing } = useRefresh();
   const [isOpen, setOpen] = useState(false);
+  const [isExporting, setExporting] = useState(false);
   const { id } = book;
 
   const closeAnd = (act: () => void) => (): void => {
@@ -56,6 +58,11 @@ export function GradeBookMenu({ book }: { book: GradeBook }): ReactElement {
               />
             )}
             <ListRow
+              icon="file-download"
+              label={t('exports.title')}
+              onPress={closeAnd(() => setExporting(true))}
+            />
+            <ListRow
               icon="history"
               label={t('history.title')}
               onPress={closeAnd(() => navigate('RecordHistory', { id }))}
@@ -68,6 +75,14 @@ export function GradeBookMenu({ book }: { book: GradeBook }): ReactElement {
             />
           </Stack>
         </Sheet>
+      )}
+      {isExporting && (
+        <ExportSheet
+          kinds={['scores', 'roster']}
+          input={{ params: { id }, query: {} }}
+          hint={t('exports.bookHint')}
+          onClose={() => setExporting(false)}
+        />
       )}
     </>
   );

@@ -14,13 +14,13 @@ import { useApiList, useApiQuery } from '../useApiQuery';
 const { listApplications, countApplications } = routes.admissions;
 
 /** At first the term that takes applications, or else the next, since review outlasts the window. */
-export function useReviewTerm(): TermChoice {
+export function useReviewTerm(initialId?: string): TermChoice {
   const today = useCampusClock().date;
   const soonestFirst = [...(useTerms().data ?? [])].reverse();
   const intake =
     soonestFirst.find(term => term.admissionsOpen) ??
     soonestFirst.find(term => term.start > today);
-  return useTermChoice(undefined, term => term.id === intake?.id);
+  return useTermChoice(initialId, term => term.id === intake?.id);
 }
 
 interface ReviewQueue {

@@ -3,6 +3,7 @@ import {
   type ManagedSection,
   type OfferSummary,
   type Program,
+  type RouteInput,
   type SectionFilter,
 } from '@aulario/contract';
 import { useState } from 'react';
@@ -54,6 +55,8 @@ export interface Offer extends OfferChoice {
   search: Search;
   show: SectionFilter | undefined;
   setShow(show: SectionFilter | undefined): void;
+  /** What the list asks for. */
+  input: RouteInput<typeof routes.offer.listProgramSections> | undefined;
   sections: PagedList<ManagedSection>;
 }
 
@@ -88,13 +91,11 @@ export function useOffer(initial: OfferView): Offer {
   const { scope } = choice;
   const [show, setShow] = useState(initial.show);
   const search = useSearch();
-  const found = useApiList(
-    routes.offer.listProgramSections,
-    scope && {
-      params: { id: scope.programId },
-      query: { termId: scope.termId, show, search: search.term },
-    },
-  );
+  const input = scope && {
+    params: { id: scope.programId },
+    query: { termId: scope.termId, show, search: search.term },
+  };
+  const found = useApiList(routes.offer.listProgramSections, input);
 
   return {
     ...choice,
@@ -102,6 +103,7 @@ export function useOffer(initial: OfferView): Offer {
     search,
     show,
     setShow,
+    input,
     sections: scope ? found : choice.withoutScope,
   };
 }

@@ -1,4 +1,5 @@
 import { programFields, routes, type Program } from '@aulario/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import type { Loadable, PagedList } from '../../types/loadable';
@@ -18,6 +19,26 @@ export function usePrograms(query: {
 
 export function useProgram(id: string): Loadable<Program> {
   return useApiQuery(getProgram, { params: { id } });
+}
+
+export interface ProgramChoice {
+  program: { value: string; label: string } | undefined;
+  onChange(program: ProgramChoice['program']): void;
+}
+
+/** A filter by program. One that comes in a link has only its id, so its name is looked up. */
+export function useProgramChoice(initialId?: string): ProgramChoice {
+  const [chosen, onChange] = useState(
+    initialId ? { value: initialId, label: '' } : undefined,
+  );
+  const { data } = useApiQuery(
+    getProgram,
+    chosen?.label === '' ? { params: { id: chosen.value } } : undefined,
+  );
+  return {
+    program: chosen && { ...chosen, label: data?.name ?? chosen.label },
+    onChange,
+  };
 }
 
 export function useProgramForm(

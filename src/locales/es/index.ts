@@ -7,6 +7,7 @@ import { common } from './common';
 import { demand } from './demand';
 import { enrollment } from './enrollment';
 import { evaluations } from './evaluations';
+import { exportTexts } from './exports';
 import { flows } from './flows';
 import { grades } from './grades';
 import { graduates } from './graduates';
@@ -25,6 +26,7 @@ import { projects } from './projects';
 import { registration } from './registration';
 import { registry } from './registry';
 import { reminders } from './reminders';
+import { reports } from './reports';
 import { requests } from './requests';
 import { schedule } from './schedule';
 import { transcript } from './transcript';
@@ -41,6 +43,7 @@ export const es = {
   demand,
   enrollment,
   evaluations,
+  exports: exportTexts,
   flows,
   grades,
   graduates,
@@ -59,6 +62,7 @@ export const es = {
   registration,
   registry,
   reminders,
+  reports,
   requests,
   schedule,
   transcript,

@@ -5,12 +5,13 @@ import {
 } from '@aulario/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChips, ListScreen, type Option } from '../../components';
+import { FilterChips, ListScreen } from '../../components';
 import { ProgramFilter } from '../../components/admissions/ProgramFilter';
 import {
   ReviewCard,
   toSelectable,
 } from '../../components/admissions/ReviewCard';
+import { ExportButton } from '../../components/exports/ExportSheet';
 import {
   BulkCheckbox,
   BulkDialog,
@@ -23,20 +24,26 @@ import {
 } from '../../hooks/admissions/useReviewQueue';
 import { useBulkMove } from '../../hooks/flows/useBulkMove';
 import { useStateBadge } from '../../hooks/flows/useStateBadge';
+import { useProgramChoice } from '../../hooks/registry/usePrograms';
 import { useSearch } from '../../hooks/useSearch';
 
-export function AdmissionsScreen(): ReactElement {
+export function AdmissionsScreen(initial: {
+  termId?: string;
+  programId?: string;
+}): ReactElement {
   const { t } = useTranslation();
   const badgeOf = useStateBadge(applicationFlow);
   const search = useSearch();
-  const termChoice = useReviewTerm();
-  const [program, setProgram] = useState<Option>();
+  const termChoice = useReviewTerm(initial.termId);
+  const programChoice = useProgramChoice(initial.programId);
   const [state, setState] = useState<ApplicationState>();
-  const { list, counts } = useReviewQueue(termChoice, {
+  const query = {
     search: search.term,
-    programId: program?.value,
+    termId: termChoice.term?.id,
+    programId: programChoice.program?.value,
     state,
-  });
+  };
+  const { list, counts } = useReviewQueue(termChoice, query);
   const bulk = useBulkMove(applicationFlow);
   const selectable = (list.data ?? [])
     .map(toSelectable)
@@ -51,13 +58,18 @@ export function AdmissionsScreen(): ReactElement {
       }
       list={list}
       search={{ ...search, label: t('admissions.queue.search') }}
+      tool={
+        termChoice.term && (
+          <ExportButton kinds={['applications']} input={{ query }} />
+        )
+      }
       renderItem={application => (
         <ReviewCard application={application} bulk={bulk} />
       )}
       empty={{ icon: 'how-to-reg', message: t('admissions.queue.empty') }}
       footer={bulk.selected.length > 0 && <BulkFooter bulk={bulk} />}
     >
-      <ProgramFilter program={program} onChange={setProgram} />
+      <ProgramFilter {...programChoice} />
       <TermChips choice={termChoice} />
       {counts.length > 0 && (
         <FilterChips

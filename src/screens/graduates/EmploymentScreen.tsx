@@ -11,10 +11,12 @@ import {
 } from '../../components';
 import { ProgramFilter } from '../../components/admissions/ProgramFilter';
 import { useEmployment } from '../../hooks/graduates/useGraduates';
+import { useFormat } from '../../hooks/useFormat';
 import type { Bar } from '../../types/charts';
 
 export function EmploymentScreen(): ReactElement {
   const { t } = useTranslation();
+  const { percent } = useFormat();
   const [program, setProgram] = useState<Option>();
 
   const toBar = ({
@@ -28,9 +30,7 @@ export function EmploymentScreen(): ReactElement {
       label: String(year),
       fraction,
       figure:
-        reported > 0
-          ? `${Math.round(fraction * 100)}%`
-          : t('graduates.employment.noReports'),
+        reported > 0 ? percent(fraction) : t('graduates.employment.noReports'),
       detail: t('graduates.employment.detail', {
         graduates,
         reported,

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips, ListScreen, type Option } from '../../components';
 import { ProgramFilter } from '../../components/admissions/ProgramFilter';
+import { ExportButton } from '../../components/exports/ExportSheet';
 import { GraduateCard, JobRow } from '../../components/graduates/GraduateCard';
 import {
   useGraduates,
@@ -17,14 +18,12 @@ export function GraduatesScreen(): ReactElement {
   const years = useGraduationYears();
   const [program, setProgram] = useState<Option>();
   const [year, setYear] = useState<number>();
+  const query = { search: search.term, programId: program?.value, year };
   return (
     <ListScreen
-      list={useGraduates({
-        search: search.term,
-        programId: program?.value,
-        year,
-      })}
+      list={useGraduates(query)}
       search={{ ...search, label: t('registry.name') }}
+      tool={<ExportButton kinds={['graduates']} input={{ query }} />}
       renderItem={graduate => (
         <GraduateCard
           graduate={graduate}

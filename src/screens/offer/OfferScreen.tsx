@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, ListScreen, Row } from '../../components';
+import { ExportButton } from '../../components/exports/ExportSheet';
 import { ManagedSectionCard } from '../../components/offer/ManagedSectionCard';
 import {
   ClearDraftsNote,
@@ -23,6 +24,11 @@ export function OfferScreen(view: OfferView): ReactElement {
       context={term && t('registry.termNamed', { name: term.name })}
       list={offer.sections}
       search={scope && { ...offer.search, label: t('offer.search') }}
+      tool={
+        offer.input && (
+          <ExportButton kinds={['sections', 'slots']} input={offer.input} />
+        )
+      }
       renderItem={section => (
         <ManagedSectionCard
           section={section}

@@ -8,6 +8,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chips, FilterChips, ListScreen } from '../../components';
+import { ExportButton } from '../../components/exports/ExportSheet';
 import { ProjectCard } from '../../components/projects/ProjectCard';
 import { useAccount } from '../../hooks/accounts/useAccount';
 import { useStateBadge } from '../../hooks/flows/useStateBadge';
@@ -30,15 +31,17 @@ export function ProjectsScreen(params: {
     activeRole === 'research_officer' || activeRole === 'teacher'
       ? activeRole
       : 'student';
+  const query = {
+    search: search.term,
+    type,
+    status,
+    mine: viewer !== 'research_officer',
+  };
   return (
     <ListScreen
-      list={useProjects({
-        search: search.term,
-        type,
-        status,
-        mine: viewer !== 'research_officer',
-      })}
+      list={useProjects(query)}
       search={{ ...search, label: t('projects.search') }}
+      tool={<ExportButton kinds={['projects']} input={{ query }} />}
       renderItem={project => (
         <ProjectCard
           project={project}

@@ -2,6 +2,7 @@ import { studentStatus, type StudentStatus } from '@aulario/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FilterChips, ListScreen } from '../../components';
+import { ExportButton } from '../../components/exports/ExportSheet';
 import { StudentRecordCard } from '../../components/registry/StudentRecordCard';
 import { useStudentRecords } from '../../hooks/registry/useStudentRecords';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -14,10 +15,12 @@ export function StudentRecordsScreen(params: {
   const { navigate } = useAppNavigation();
   const search = useSearch();
   const [status, setStatus] = useState(params.status);
+  const query = { search: search.term, status };
   return (
     <ListScreen
-      list={useStudentRecords({ search: search.term, status })}
+      list={useStudentRecords(query)}
       search={{ ...search, label: t('registry.nameOrCode') }}
+      tool={<ExportButton kinds={['students']} input={{ query }} />}
       renderItem={record => (
         <StudentRecordCard
           record={record}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../components';
+import { ExportButton } from '../../components/exports/ExportSheet';
 import { StudentRecordCard } from '../../components/registry/StudentRecordCard';
 import { useStudentRecords } from '../../hooks/registry/useStudentRecords';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -10,10 +11,12 @@ export function ProgramTranscriptsScreen(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const search = useSearch();
+  const query = { search: search.term };
   return (
     <ListScreen
-      list={useStudentRecords({ search: search.term })}
+      list={useStudentRecords(query)}
       search={{ ...search, label: t('registry.nameOrCode') }}
+      tool={<ExportButton kinds={['students']} input={{ query }} />}
       renderItem={record => (
         <StudentRecordCard
           record={record}
