@@ -85,3 +85,12 @@ export function apiClient(
 ): Api<CallOptions> {
   return bindApi(sendOverHttp(serverUrl, accessToken));
 }
+
+/** `ok`, or the code with which the call is refused. */
+export function outcomeOf(call: Promise<unknown>): Promise<string> {
+  return call.then(
+    () => 'ok',
+    (error: unknown) =>
+      error instanceof RefusedCall ? error.problem.code : Promise.reject(error),
+  );
+}

@@ -2,6 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { RefusedCall } from '../../dev/apiClient';
 import { startWorld, type World } from './world';
 
+export { outcomeOf } from '../../dev/apiClient';
 export { daysFromToday } from './given';
 
 /** One world for the whole test file. */
@@ -24,13 +25,6 @@ export async function refusalOf(call: Promise<unknown>) {
   }
   return outcome.problem;
 }
-
-/** `ok`, or the code with which the call is refused. */
-export const outcomeOf = (call: Promise<unknown>) =>
-  call.then(
-    () => 'ok',
-    error => error.problem?.code ?? Promise.reject(error),
-  );
 
 /** Repeats assertions until they hold, for what a background job does. */
 export async function eventually(check: () => unknown, tries = 200) {
