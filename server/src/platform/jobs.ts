@@ -37,7 +37,7 @@ export function jobLogger(log: WarningLog): Logger {
   });
 }
 
-/** No job takes a minute, so its process has died. The queue itself would wait four hours. */
+/** A job held for a minute is taken to have lost its process. The queue would wait four hours. */
 export const releaseAbandoned: Job = {
   schedule: '* * * * *',
   run: async (_payload, { db }) => {
