@@ -6,9 +6,13 @@ import {
   type ApplicationState,
 } from '@aulario/contract';
 import type { PagedList } from '../../types/loadable';
-import { following, loaded } from '../loadable';
 import { useCampusClock } from '../registry/useCampusClock';
-import { useTermChoice, useTerms, type TermChoice } from '../registry/useTerms';
+import {
+  inTerm,
+  useTermChoice,
+  useTerms,
+  type TermChoice,
+} from '../registry/useTerms';
 import { useApiList, useApiQuery } from '../useApiQuery';
 
 const { listApplications, countApplications } = routes.admissions;
@@ -30,9 +34,10 @@ interface ReviewQueue {
 }
 
 export function useReviewQueue(
-  { terms, term }: TermChoice,
+  choice: TermChoice,
   filters: { search?: string; programId?: string; state?: ApplicationState },
 ): ReviewQueue {
+  const { term } = choice;
   const scope = term && { termId: term.id, programId: filters.programId };
   const list = useApiList(
     listApplications,
@@ -42,7 +47,7 @@ export function useReviewQueue(
     ?.items;
 
   return {
-    list: term ? list : following(terms, loaded([])),
+    list: inTerm(choice, list),
     counts: application.shape.state.options
       .map(
         state =>

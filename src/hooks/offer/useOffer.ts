@@ -7,7 +7,6 @@ import {
   type SectionFilter,
 } from '@aulario/contract';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Loadable, PagedList } from '../../types/loadable';
 import { following, loaded } from '../loadable';
 import { usePrograms } from '../registry/usePrograms';
@@ -110,11 +109,4 @@ export function useOffer(initial: OfferView): Offer {
 
 export function useSection(id: string): Loadable<ManagedSection> {
   return useApiQuery(routes.offer.getSection, { params: { id } });
-}
-
-/** The pill that names a section's term. */
-export function useTermContext(termId: string): string | undefined {
-  const { t } = useTranslation();
-  const { term } = useTermChoice(termId);
-  return term && t('registry.termNamed', { name: term.name });
 }

@@ -1,5 +1,6 @@
 import { MAX_PAGE_SIZE, routes, type Term } from '@aulario/contract';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Loadable, PagedList } from '../../types/loadable';
 import { following, loaded, mapLoadable } from '../loadable';
 import { useApiQuery } from '../useApiQuery';
@@ -18,6 +19,8 @@ export interface TermChoice {
   terms: Loadable<Term[]>;
   /** Undefined while terms load, and when there are none. */
   term: Term | undefined;
+  /** `Term 2027-1`, for the pill under a screen's title. */
+  title: string | undefined;
   choose(termId: string): void;
 }
 
@@ -26,6 +29,7 @@ export function useTermChoice(
   initialId?: string,
   isPreferred: (term: Term) => boolean = () => false,
 ): TermChoice {
+  const { t } = useTranslation();
   const terms = useTerms();
   const [chosenId, choose] = useState(initialId);
   const all = terms.data ?? [];
@@ -34,7 +38,8 @@ export function useTermChoice(
     all.find(each => each.current && isPreferred(each)) ??
     all.find(isPreferred) ??
     all.find(({ current }) => current);
-  return { terms, term, choose };
+  const title = term && t('registry.termNamed', { name: term.name });
+  return { terms, term, title, choose };
 }
 
 /** A list of the chosen term, which is empty when there is no term at all. */

@@ -52,10 +52,7 @@ export function AdmissionsScreen(initial: {
 
   return (
     <ListScreen
-      context={
-        termChoice.term &&
-        t('registry.termNamed', { name: termChoice.term.name })
-      }
+      context={termChoice.title}
       list={list}
       search={{ ...search, label: t('admissions.queue.search') }}
       tool={

@@ -14,11 +14,10 @@ export function DemandScreen(initial: Partial<OfferScope>): ReactElement {
   const choice = useOfferChoice(initial);
   const search = useSearch();
   const { scope, missing } = choice;
-  const { term } = choice.termChoice;
 
   return (
     <ListScreen
-      context={term && t('registry.termNamed', { name: term.name })}
+      context={choice.termChoice.title}
       list={useDemand(choice, search.term)}
       search={scope && { ...search, label: t('demand.search') }}
       renderItem={course => (

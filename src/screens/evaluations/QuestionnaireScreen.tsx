@@ -51,8 +51,7 @@ function QuestionsEditor({ termId, context, questions }: Props): ReactElement {
 
 export function QuestionnaireScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
-  const { term } = useTermChoice(id);
-  const context = term && t('registry.termNamed', { name: term.name });
+  const context = useTermChoice(id).title;
   return (
     <RecordScreen query={useQuestionnaire(id)}>
       {questions =>

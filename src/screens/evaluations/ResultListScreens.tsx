@@ -15,9 +15,7 @@ function ResultList({ mine }: { mine?: boolean }): ReactElement {
   const search = useSearch();
   return (
     <ListScreen
-      context={
-        choice.term && t('registry.termNamed', { name: choice.term.name })
-      }
+      context={choice.title}
       list={useTermResults(choice, { search: search.term, mine })}
       search={
         mine ? undefined : { ...search, label: t('evaluations.results.search') }

@@ -24,9 +24,7 @@ export function GradeSubmissionsScreen({
 
   return (
     <ListScreen
-      context={
-        choice.term && t('registry.termNamed', { name: choice.term.name })
-      }
+      context={choice.title}
       list={useOverseenGradeBooks(choice, { search: search.term, submitted })}
       search={{ ...search, label: t('grades.submissions.search') }}
       renderItem={book => <GradeBookCard book={book} />}

@@ -11,9 +11,7 @@ export function MyGradeBooksScreen(): ReactElement {
   const choice = useTermChoice(undefined, term => term.gradesOpen);
   return (
     <ListScreen
-      context={
-        choice.term && t('registry.termNamed', { name: choice.term.name })
-      }
+      context={choice.title}
       list={useMyGradeBooks(choice)}
       renderItem={book => <GradeBookCard book={book} />}
       empty={{ icon: 'grading', message: t('grades.mine.empty') }}

@@ -25,7 +25,7 @@ export function RoleHomeScreen(): ReactElement {
   const { roles, activeRole, switchRole } = useAccount();
   const roleTabs = useRoleOptions(roles);
   const { menuItems, openLink } = useShell();
-  const { term } = useTermChoice();
+  const context = useTermChoice().title;
   const cards = homeCards.filter(
     card => activeRole && card.roles.includes(activeRole),
   );
@@ -39,10 +39,7 @@ export function RoleHomeScreen(): ReactElement {
   );
 
   return (
-    <Screen
-      context={term && t('registry.termNamed', { name: term.name })}
-      action={<InboxBell />}
-    >
+    <Screen context={context} action={<InboxBell />}>
       {activeRole && roles.length > 1 && (
         <Chips
           label={t('home.viewAs')}

@@ -17,11 +17,10 @@ export function OfferScreen(view: OfferView): ReactElement {
   const { navigate } = useAppNavigation();
   const offer = useOffer(view);
   const { scope, summary, missing } = offer;
-  const { term } = offer.termChoice;
 
   return (
     <ListScreen
-      context={term && t('registry.termNamed', { name: term.name })}
+      context={offer.termChoice.title}
       list={offer.sections}
       search={scope && { ...offer.search, label: t('offer.search') }}
       tool={

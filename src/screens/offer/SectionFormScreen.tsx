@@ -18,13 +18,10 @@ import {
   CourseSheet,
 } from '../../components/offer/OfferSheets';
 import { TimesField } from '../../components/offer/TimesField';
-import {
-  useSection,
-  useTermContext,
-  type OfferScope,
-} from '../../hooks/offer/useOffer';
+import { useSection, type OfferScope } from '../../hooks/offer/useOffer';
 import { useProposal, useProposalCheck } from '../../hooks/offer/useProposal';
 import { useSectionForm } from '../../hooks/offer/useSectionForm';
+import { useTermChoice } from '../../hooks/registry/useTerms';
 
 interface Start extends OfferScope {
   /** The course that a new section starts with, if any. */
@@ -40,7 +37,7 @@ function SectionForm({
   section,
 }: Start & { section?: Section }): ReactElement {
   const { t } = useTranslation();
-  const termContext = useTermContext(termId);
+  const termContext = useTermChoice(termId).title;
   const form = useSectionForm(termId, section, courseId);
   const { control } = form;
   const proposal = useProposal(control, termId, section?.id);

@@ -15,8 +15,9 @@ import {
   CancelButton,
   MoveButton,
 } from '../../components/offer/SectionDecisions';
-import { useSection, useTermContext } from '../../hooks/offer/useOffer';
+import { useSection } from '../../hooks/offer/useOffer';
 import { useCancellation } from '../../hooks/offer/useOfferActions';
+import { useTermChoice } from '../../hooks/registry/useTerms';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 const NEXT_MOVE = {
@@ -37,7 +38,7 @@ function SectionDetails({
 
   return (
     <Screen
-      context={useTermContext(section.termId)}
+      context={useTermChoice(section.termId).title}
       action={<HistoryAction id={id} />}
       footer={
         !cancelledAt && (

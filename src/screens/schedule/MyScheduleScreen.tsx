@@ -18,7 +18,7 @@ export function MyScheduleScreen({
   const { term } = choice;
   return (
     <Screen
-      context={term && t('registry.termNamed', { name: term.name })}
+      context={choice.title}
       action={
         <IconButton
           icon="event"

@@ -10,10 +10,9 @@ export function MyGradesScreen({ termId }: { termId?: string }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const { choice, courses } = useMyGrades(termId);
-  const { term } = choice;
   return (
     <ListScreen
-      context={term && t('registry.termNamed', { name: term.name })}
+      context={choice.title}
       list={courses}
       renderItem={course => <CourseGradesCard course={course} />}
       empty={{

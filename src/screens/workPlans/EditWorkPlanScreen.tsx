@@ -28,12 +28,12 @@ function HoursForm({
   mine: MyWorkPlan;
 }): ReactElement {
   const { t } = useTranslation();
-  const { term } = useTermChoice(termId);
+  const context = useTermChoice(termId).title;
   const form = useWorkPlanForm(termId, mine);
   const hints = useWorkloadWording(mine.workload);
   return (
     <Screen
-      context={term && t('registry.termNamed', { name: term.name })}
+      context={context}
       action={null}
       footer={
         <>

@@ -15,9 +15,7 @@ export function FilingsScreen(): ReactElement {
   const [status, setStatus] = useState<FilingStatus>();
   return (
     <ListScreen
-      context={
-        choice.term && t('registry.termNamed', { name: choice.term.name })
-      }
+      context={choice.title}
       list={useFilings(choice, { search: search.term, status })}
       search={{ ...search, label: t('workPlans.search') }}
       renderItem={filing => <FilingCard filing={filing} />}
