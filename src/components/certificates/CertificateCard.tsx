@@ -30,7 +30,7 @@ function RevokeButton({ id, code, fullName }: Certificate): ReactElement {
         confirmLabel: t('certificates.revoke.action'),
         tone: 'bad',
         irreversible: true,
-        comment: { label: t('certificates.revoke.reason'), required: true },
+        comment: { label: t('common.reason'), required: true },
         onConfirm: useRevocation(id),
       }}
     />

@@ -47,7 +47,7 @@ export function DropButton({
         ...(byRegistrar && {
           summary: t('enrollment.drop.registrarSummary'),
           irreversible: true,
-          comment: { label: t('enrollment.drop.reason'), required: true },
+          comment: { label: t('common.reason'), required: true },
         }),
       }}
     />

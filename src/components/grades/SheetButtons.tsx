@@ -57,7 +57,7 @@ export function SheetButtons({
         <Button
           fill
           variant="outline"
-          label={t('grades.book.save')}
+          label={t('common.saveDraft')}
           write={sheet}
           onPress={actions.saveDraft}
         />

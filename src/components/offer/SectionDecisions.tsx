@@ -61,7 +61,7 @@ export function CancelButton({
         confirmLabel: t('offer.cancel.label'),
         tone: 'bad',
         irreversible: true,
-        comment: { label: t('offer.cancel.reason'), required: true },
+        comment: { label: t('common.reason'), required: true },
         onConfirm: cancel,
       }}
     />

@@ -43,7 +43,7 @@ export function StatusButton({
         title,
         summary: t('progress.status.summary'),
         confirmLabel: t('progress.status.confirm'),
-        comment: { label: t('progress.reason'), required: true },
+        comment: { label: t('common.reason'), required: true },
         children: choice,
         onConfirm: change,
       }}

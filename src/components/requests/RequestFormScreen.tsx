@@ -49,7 +49,7 @@ function SaveButtons({ form }: { form: RequestForm }): ReactElement {
             fill
             key={String(isFinal)}
             variant={isFinal ? 'solid' : 'outline'}
-            label={t(isFinal ? 'requests.submit' : 'requests.keep')}
+            label={t(isFinal ? 'requests.submit' : 'common.saveDraft')}
             disabled={isPending}
             write={{ isPending: isPending && pressed === isFinal }}
             onPress={() => {

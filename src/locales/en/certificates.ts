@@ -23,7 +23,6 @@ export const certificates = {
     question: 'Revoke this certificate?',
     summary:
       'Whoever checks {{code}} will see that it is revoked. {{fullName}} will be told the reason.',
-    reason: 'Reason',
     done: 'Certificate revoked',
   },
   log: {

@@ -48,7 +48,6 @@ export const enrollment = {
       '{{courses}} depend on it as a corequisite, and are dropped with it.',
     confirm_one: 'Drop the course',
     confirm_other: 'Drop the {{count}} courses',
-    reason: 'Reason',
     done: 'Enrollment dropped',
   },
   swap: {

@@ -26,7 +26,6 @@ export const grades = {
     soFar: 'So far {{score}}',
     scoreOf: 'Score of {{name}}',
     next: 'Next',
-    save: 'Save draft',
     saved: 'Draft saved',
     savedAt: 'Draft saved {{time}}',
     draft: 'Draft',
@@ -97,7 +96,6 @@ export const grades = {
   reopen: {
     title: 'Reopen grades',
     extend: 'Set a deadline',
-    reason: 'Reason',
     reasonHint: "The section's teachers read it, and it stays in the history.",
     lastDay: 'Last day to submit',
     summary:

@@ -25,7 +25,6 @@ export const graduates = {
     intro:
       'For someone whose plan is incomplete, or who graduated before Aulario.',
     person: 'Person',
-    reason: 'Reason',
     reasonHint: 'Name the ruling or record. It stays in the history.',
     lacking:
       'Credits still needed: {{credits}}. Required courses not passed: {{courses}}.',

@@ -58,7 +58,6 @@ export const offer = {
     free: 'Free',
     busy: 'Clash',
     small: 'Too small',
-    saveDraft: 'Save draft',
     classIsTold: 'The class is told of any change of time or room.',
     unchecked:
       'Clashes could not be checked just now. They are checked again when you save.',
@@ -92,7 +91,6 @@ export const offer = {
       'Its student is dropped and told why. Its room and teachers become free.',
     summary_other:
       'Its {{count}} students are dropped and told why. Its room and teachers become free.',
-    reason: 'Reason',
     done: 'Section cancelled',
     strandedHint:
       'They stay in these courses and were told to find another section. The history keeps this list.',

@@ -1,7 +1,6 @@
 export const progress = {
   title: 'Degree progress',
   view: 'View',
-  reason: 'Reason',
   searchCourse: 'Course name or code',
   earned: '{{earnedCredits}} of {{totalCredits}} credits',
   creditsLeft_one: '{{count}} credit to go',

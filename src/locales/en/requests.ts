@@ -3,7 +3,6 @@ export const requests = {
   one: 'Request',
   add: 'New request',
   edit: 'Edit request',
-  keep: 'Save draft',
   submit: 'Submit',
   saved: 'Saved, not yet submitted',
   check: 'Check the marked answers.',

@@ -25,7 +25,6 @@ export const certificates: typeof en = {
     question: '¿Revocar este certificado?',
     summary:
       'Quien verifique {{code}} verá que fue revocado. {{fullName}} recibirá un aviso con el motivo.',
-    reason: 'Motivo',
     done: 'Certificado revocado',
   },
   log: {

@@ -50,7 +50,6 @@ export const enrollment: typeof en = {
       '{{courses}} dependen de ella como correquisito y se cancelan con ella.',
     confirm_one: 'Cancelar la asignatura',
     confirm_other: 'Cancelar las {{count}} asignaturas',
-    reason: 'Motivo',
     done: 'Cancelación registrada',
   },
   swap: {

@@ -28,7 +28,6 @@ export const grades: typeof en = {
     soFar: 'Lleva {{score}}',
     scoreOf: 'Nota de {{name}}',
     next: 'Siguiente',
-    save: 'Guardar borrador',
     saved: 'Borrador guardado',
     savedAt: 'Guardada {{time}}',
     draft: 'Borrador',
@@ -100,7 +99,6 @@ export const grades: typeof en = {
   reopen: {
     title: 'Reabrir notas',
     extend: 'Dar un plazo',
-    reason: 'Motivo',
     reasonHint: 'Lo leen los docentes del grupo y queda en el historial.',
     lastDay: 'Último día para entregar',
     summary:

@@ -27,7 +27,6 @@ export const graduates: typeof en = {
     title: 'Otorgar por excepción',
     intro: 'Para quien no ha completado su plan o se graduó antes de Aulario.',
     person: 'Persona',
-    reason: 'Motivo',
     reasonHint: 'Cita la resolución o el acta. Queda en el historial.',
     lacking:
       'Créditos que le faltan: {{credits}}. Asignaturas obligatorias sin aprobar: {{courses}}.',

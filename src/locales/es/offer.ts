@@ -61,7 +61,6 @@ export const offer: typeof en = {
     free: 'Libre',
     busy: 'Cruce',
     small: 'Pequeña',
-    saveDraft: 'Guardar borrador',
     classIsTold:
       'Si cambias el horario o el aula, se les avisa a los estudiantes.',
     unchecked:
@@ -97,7 +96,6 @@ export const offer: typeof en = {
       'Se retira a su estudiante y se le explica el motivo. Su aula y sus docentes quedan libres.',
     summary_other:
       'Se retira a sus {{count}} estudiantes y se les explica el motivo. Su aula y sus docentes quedan libres.',
-    reason: 'Motivo',
     done: 'Grupo cancelado',
     strandedHint:
       'Siguen en estas asignaturas y se les pidió buscar otro grupo. La lista queda en el historial.',

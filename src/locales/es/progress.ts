@@ -3,7 +3,6 @@ import type { progress as en } from '../en/progress';
 export const progress: typeof en = {
   title: 'Avance académico',
   view: 'Vista',
-  reason: 'Motivo',
   searchCourse: 'Nombre o código de la asignatura',
   earned: '{{earnedCredits}} de {{totalCredits}} créditos',
   creditsLeft_one: 'Falta {{count}} crédito',

@@ -5,7 +5,6 @@ export const requests: typeof en = {
   one: 'Solicitud',
   add: 'Nueva solicitud',
   edit: 'Editar solicitud',
-  keep: 'Guardar borrador',
   submit: 'Enviar',
   saved: 'Guardada, aún sin enviar',
   check: 'Revisa las respuestas marcadas.',

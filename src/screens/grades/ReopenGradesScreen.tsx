@@ -29,7 +29,7 @@ function ReopeningForm({ book }: { book: GradeBook }): ReactElement {
         control={form.control}
         name="reason"
         maxLength={MAX_COMMENT_LENGTH}
-        label={t('grades.reopen.reason')}
+        label={t('common.reason')}
         hint={t('grades.reopen.reasonHint')}
       />
       <DateField

@@ -47,7 +47,7 @@ export function ConferByExceptionScreen(): ReactElement {
         multiline
         control={control}
         name="reason"
-        label={t('graduates.exception.reason')}
+        label={t('common.reason')}
         hint={t('graduates.exception.reasonHint')}
       />
     </FormScreen>

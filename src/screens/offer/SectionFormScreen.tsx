@@ -56,7 +56,7 @@ function SectionForm({
     <FormScreen
       form={form}
       context={section?.courseName ?? termContext}
-      submitLabel={section ? undefined : t('offer.form.saveDraft')}
+      submitLabel={section ? undefined : t('common.saveDraft')}
     >
       {!!section?.enrolled && (
         <Note tone="info">{t('offer.form.classIsTold')}</Note>

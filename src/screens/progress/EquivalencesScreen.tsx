@@ -45,7 +45,7 @@ function EquivalenceCard({
               }),
               confirmLabel: label,
               tone: 'bad',
-              comment: { label: t('progress.reason'), required: true },
+              comment: { label: t('common.reason'), required: true },
               onConfirm: remove,
             }}
           />

@@ -72,7 +72,7 @@ export function NewEquivalenceScreen({
       <TextField
         control={form.control}
         name="reason"
-        label={t('progress.reason')}
+        label={t('common.reason')}
         optional
         multiline
       />

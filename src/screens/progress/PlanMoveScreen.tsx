@@ -30,7 +30,7 @@ function PlanMove({ record }: { record: StudentRecord }): ReactElement {
           lost: shown.lostCredits,
         }),
         confirmLabel: t('progress.move.confirm'),
-        comment: { label: t('progress.reason'), required: true },
+        comment: { label: t('common.reason'), required: true },
         onConfirm: reason => move(target.id, reason),
       }}
     />

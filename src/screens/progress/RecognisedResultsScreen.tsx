@@ -42,7 +42,7 @@ function ResultCard({ result }: { result: RecognisedResult }): ReactElement {
               summary: t('progress.results.annulSummary'),
               confirmLabel: label,
               tone: 'bad',
-              comment: { label: t('progress.reason'), required: true },
+              comment: { label: t('common.reason'), required: true },
               onConfirm: annul,
             }}
           />

@@ -110,7 +110,7 @@ function CorrectionForm({
       <Text variant="title">{result.courseName}</Text>
       <ResultFields
         control={form.control}
-        reason={{ label: t('progress.reason') }}
+        reason={{ label: t('common.reason') }}
       />
     </FormScreen>
   );

@@ -26,7 +26,7 @@ function ProjectForm({ project }: { project?: Project }): ReactElement {
     <FormScreen
       form={form}
       context={project?.title}
-      submitLabel={canEdit('title') ? t('projects.saveDraft') : undefined}
+      submitLabel={canEdit('title') ? t('common.saveDraft') : undefined}
     >
       {project?.editable.length === 0 && (
         <Note tone="info">{t('projects.locked')}</Note>
@@ -76,7 +76,7 @@ function ProjectForm({ project }: { project?: Project }): ReactElement {
               optional
               control={control}
               name="reason"
-              label={t('projects.reason')}
+              label={t('common.reason')}
               hint={t('projects.reasonHint')}
             />
           )}

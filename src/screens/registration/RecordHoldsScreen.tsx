@@ -25,7 +25,7 @@ export function RecordHoldsScreen({ id }: { id: string }): ReactElement {
             summary: t('registration.holds.placeSummary'),
             confirmLabel: t('registration.holds.place'),
             tone: 'bad',
-            comment: { label: t('enrollment.drop.reason'), required: true },
+            comment: { label: t('common.reason'), required: true },
             onConfirm: place,
           }}
         />
