@@ -7,7 +7,7 @@ export interface PhoneOptions extends BrowserContextOptions {
   link?: string;
 }
 
-export const SMALL_PHONE = { width: 360, height: 760 };
+const SMALL_PHONE = { width: 360, height: 760 };
 
 /** The preview in a browser context of its own, as on a small phone. */
 export async function openPhone(

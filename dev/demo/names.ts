@@ -11,7 +11,7 @@ const FAMILY =
     ',',
   );
 
-export function inventName(key: string): string {
+function inventName(key: string): string {
   return `${pick(GIVEN, key)} ${pick(FAMILY, key, 1)} ${pick(FAMILY, key, 2)}`;
 }
 

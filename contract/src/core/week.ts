@@ -7,7 +7,9 @@ export interface WeeklyTime {
   endMin: number;
 }
 
-const WEEKDAYS: InBothLanguages<string[]> = {
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+const WEEKDAY_NAMES: InBothLanguages<string[]> = {
   en: [
     'Monday',
     'Tuesday',
@@ -29,7 +31,7 @@ const WEEKDAYS: InBothLanguages<string[]> = {
 };
 
 export function weekdayName(weekday: number, language: Language): string {
-  return WEEKDAYS[language][weekday - 1] ?? '';
+  return WEEKDAY_NAMES[language][weekday - 1] ?? '';
 }
 
 export function shortWeekdayName(weekday: number, language: Language): string {

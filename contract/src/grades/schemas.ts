@@ -106,7 +106,7 @@ export const reopening = gradedSection.extend({
 });
 
 /** `closed` is unsubmitted, with neither the term's window nor a reopening open. */
-export const gradingState = z.enum(['open', 'reopened', 'closed', 'submitted']);
+const gradingState = z.enum(['open', 'reopened', 'closed', 'submitted']);
 export type GradingState = z.infer<typeof gradingState>;
 
 export const gradeBookSummary = z.object({

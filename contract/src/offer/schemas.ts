@@ -27,8 +27,7 @@ export const slot = z.object({
 });
 export type Slot = z.infer<typeof slot>;
 
-export const sectionStatus = z.enum(['draft', 'published', 'closed']);
-export type SectionStatus = z.infer<typeof sectionStatus>;
+const sectionStatus = z.enum(['draft', 'published', 'closed']);
 
 export const section = z.object({
   id,
@@ -151,7 +150,6 @@ export const offerCopy = offerTerm.extend({ fromTermId: id });
 
 /** How many sections a change of the whole offer reached, and how many it passed over. */
 export const offerTally = z.object({ done: z.int(), skipped: z.int() });
-export type OfferTally = z.infer<typeof offerTally>;
 
 export const sectionCancellation = z.object({ reason: comment.min(1) });
 

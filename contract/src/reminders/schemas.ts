@@ -47,4 +47,3 @@ export const reminder = z.object({
   body: z.string(),
   link: z.string(),
 });
-export type Reminder = z.infer<typeof reminder>;

@@ -1,4 +1,4 @@
-import type { WeeklyTime } from '../core';
+import { WEEKDAYS, type WeeklyTime } from '../core';
 
 export interface Block<Time> {
   time: Time;
@@ -14,7 +14,6 @@ export interface WeekLayout<Time> {
   days: { weekday: number; lanes: number; blocks: Block<Time>[] }[];
 }
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const FRIDAY = 5;
 const MIN_HOURS = 6;
 

@@ -16,7 +16,7 @@ export type TranscriptResult = z.infer<typeof transcriptResult>;
 /** Weighted by credits, to two decimals. Null when no scored result has credits. */
 const average = z.number().nullable();
 
-export const transcriptTerm = z.object({
+const transcriptTerm = z.object({
   id,
   name: z.string(),
   average,

@@ -4,7 +4,7 @@ import type { Database } from '../platform/database/connections';
 import { patchRecord } from '../platform/database/records';
 import type { Handlers } from '../platform/http/handler';
 
-export function readInstitution(db: Database): Promise<Institution> {
+function readInstitution(db: Database): Promise<Institution> {
   return db
     .selectFrom('institution')
     .select(['name', 'currency', 'timeZone', 'minCredits', 'maxCredits'])

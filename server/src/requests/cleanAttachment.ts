@@ -18,7 +18,7 @@ function nameAs(name: string, extension: string): string {
   return `${[...stem].slice(0, MAX_NAME_LENGTH).join('') || extension}.${extension}`;
 }
 
-/** A whole PDF as it came, or a photo cleaned as any other. `field` is where a refusal shows. */
+/** A whole PDF as it came, or a photo cleaned like any other. `field` is where a refusal shows. */
 export async function cleanAttachment(
   { name, content }: ReceivedFile,
   field: string,

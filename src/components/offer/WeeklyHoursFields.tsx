@@ -1,4 +1,4 @@
-import { shortWeekdayName } from '@aulario/contract';
+import { shortWeekdayName, WEEKDAYS } from '@aulario/contract';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +7,6 @@ import { ChipsField, IconButton, Row, Stack, Text, type FieldProps } from '..';
 import { colors, radii, space } from '../../config/theme';
 import { useLanguage } from '../../hooks/useLanguage';
 import { TimeField } from './TimeField';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export const BLANK_HOURS = { weekdays: [], startMin: NaN, endMin: NaN };
 
