@@ -65,11 +65,11 @@ begin
   delete from home_programs where teacher_id = p_teacher_id returning program_id into v_old_id;
   insert into home_programs select p_teacher_id, p_program_id where p_program_id is not null;
   if v_old_id is distinct from p_program_id then
-    perform internal.log('user', p_teacher_id, v_teacher.email, jsonb_build_array(jsonb_build_object(
-      'field', 'homeProgram',
-      'old', (select name from programs where id = v_old_id),
-      'new', (select name from programs where id = p_program_id)
-    )));
+    perform internal.log('user', p_teacher_id, v_teacher.email, internal.one_change(
+      'homeProgram',
+      (select name from programs where id = v_old_id),
+      (select name from programs where id = p_program_id)
+    ));
     perform internal.announce_handover(array_agg(id)) from work_plans where teacher_id = p_teacher_id;
   end if;
 end $$;
