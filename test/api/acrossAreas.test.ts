@@ -11,9 +11,9 @@ import {
   seatsOf,
   swap,
 } from '../server/enrollment';
-import { noticeTitles } from '../server/givenClass';
+import { historyOf, noticeTitles } from '../server/feeds';
 import { givenFinalist } from '../server/graduates';
-import { historyOf, on, openCase } from '../server/offices';
+import { on, openCase } from '../server/offices';
 import { givenRegistrar } from '../server/progress';
 import { givenCall, setRoles } from '../server/teaching';
 

@@ -1,3 +1,4 @@
+import { historyOf } from './feeds';
 import type { World } from './world';
 
 /** A section of course A with its teacher, students and assessments, and short ways to grade it. */
@@ -79,12 +80,6 @@ export async function givenClass(
         params: { id: term.id },
         body: { gradesOpen: false },
       }),
-    history: async (subjectId = sectionId) =>
-      (await registrar.api.history.listHistory({ query: { subjectId } })).items,
+    history: (id = sectionId) => historyOf(registrar, { id }),
   };
 }
-
-export const noticeTitles = async person =>
-  (await person.api.inbox.listNotifications({ query: {} })).items.map(
-    notice => notice.title,
-  );

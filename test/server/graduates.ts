@@ -1,3 +1,4 @@
+import { historyOf } from './feeds';
 import type { World } from './world';
 
 /** A student who has passed the listed courses of a plan of A and B, and a registrar to confer on them. */
@@ -17,8 +18,6 @@ export async function givenFinalist(
     by.api.graduates.conferDegree({
       body: { userId: student.id, programId: program.id, ...more },
     });
-  const history = async ({ id }) =>
-    (await registrar.api.history.listHistory({ query: { subjectId: id } }))
-      .items;
+  const history = record => historyOf(registrar, record);
   return { program, plan, term, registrar, student, confer, history };
 }

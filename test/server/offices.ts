@@ -38,11 +38,3 @@ export async function approvedProject(leader, officer, fields = {}) {
 /** Runs the recurring job's work as if it were that instant. */
 export const remindAt = (world, instant) =>
   sql`select internal.send_reminders(${instant})`.execute(world.owner);
-
-/** Oldest first. */
-export const inboxOf = async person =>
-  (await person.api.inbox.listNotifications({ query: {} })).items.reverse();
-
-/** Newest first. */
-export const historyOf = async (person, { id }) =>
-  (await person.api.history.listHistory({ query: { subjectId: id } })).items;

@@ -1,3 +1,4 @@
+import { historyOf } from './feeds';
 const reason = 'Council minute 12';
 const about = student => ({ id: student.record.id });
 
@@ -14,13 +15,10 @@ export const transcriptOf = student =>
     query: { recordId: student.record.id },
   });
 
-export const lastNotice = async person =>
-  (await person.api.inbox.listNotifications({ query: {} })).items[0];
-
 /** A registrar, with short ways to act on a student's record. */
 export async function givenRegistrar({ given }, roles = ['registrar']) {
   const registrar = await given.person(roles);
-  const { progress, history } = registrar.api;
+  const { progress } = registrar.api;
   return {
     ...registrar,
     equate: (fromCode, toCode) =>
@@ -54,8 +52,7 @@ export async function givenRegistrar({ given }, roles = ['registrar']) {
         params: about(student),
         body: { status, reason },
       }),
-    history: async ({ id }) =>
-      (await history.listHistory({ query: { subjectId: id } })).items,
+    history: record => historyOf(registrar, record),
   };
 }
 

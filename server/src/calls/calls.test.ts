@@ -1,6 +1,6 @@
 import { campusTime } from '@aulario/contract';
 import { daysFromToday, outcomeOf, sharedWorld } from '../../../test/server';
-import { noticeTitles } from '../../../test/server/givenClass';
+import { noticeTitles } from '../../../test/server/feeds';
 import { givenCall, setRoles } from '../../../test/server/teaching';
 
 const world = sharedWorld();

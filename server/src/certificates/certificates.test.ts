@@ -1,6 +1,6 @@
 import { role } from '@aulario/contract';
 import { outcomeOf, refusalOf, sharedWorld } from '../../../test/server';
-import { noticeTitles } from '../../../test/server/givenClass';
+import { noticeTitles } from '../../../test/server/feeds';
 import { givenFinalist } from '../../../test/server/graduates';
 
 const world = sharedWorld();

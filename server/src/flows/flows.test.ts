@@ -11,6 +11,7 @@ import {
   apply,
   moveApplication as move,
 } from '../../../test/server/admissions';
+import { historyOf, inboxOf } from '../../../test/server/feeds';
 
 const world = sharedWorld();
 let registrar, term;
@@ -30,10 +31,6 @@ async function submitted(program?, fields = {}) {
   };
 }
 
-const logOf = async (person, { id }) =>
-  (await person.api.history.listHistory({ query: { subjectId: id } })).items;
-const inboxOf = async person =>
-  (await person.api.inbox.listNotifications({ query: {} })).items;
 const queueOf = async (person, query = {}) =>
   (await person.api.flows.listPending({ query })).items.map(({ id }) => id);
 
@@ -59,7 +56,7 @@ it('logs each move, and tells those who wait', async () => {
   ]);
   await move(director, 'admit', record, 'Welcome');
 
-  const log = await logOf(owner, record);
+  const log = await historyOf(owner, record);
   expect(
     log.map(({ changes, reason }) => [changes[0].old, changes[0].new, reason]),
   ).toEqual([
@@ -67,7 +64,7 @@ it('logs each move, and tells those who wait', async () => {
     ['submitted', 'under_review', null],
     [null, 'submitted', null],
   ]);
-  expect(await logOf(director, record)).toEqual(log);
+  expect(await historyOf(director, record)).toEqual(log);
   expect(await inboxOf(director)).toMatchObject(waiting);
   expect(await inboxOf(registrar)).toMatchObject(waiting);
   expect(await inboxOf(owner)).toMatchObject([
@@ -111,7 +108,7 @@ it('makes only one of several decisions sent at once', async () => {
     ...Array(3).fill('move_out_of_order'),
     'ok',
   ]);
-  expect(await logOf(director, record)).toHaveLength(2);
+  expect(await historyOf(director, record)).toHaveLength(2);
 });
 
 it('cannot be told from a missing record by a stranger', async () => {
@@ -119,7 +116,7 @@ it('cannot be told from a missing record by a stranger', async () => {
   const { director: stranger } = await world.given.program();
   for (const { id } of [record, { id: randomUUID() }]) {
     expect(await outcomeOf(move(stranger, 'admit', { id }))).toBe('not_found');
-    expect(await logOf(stranger, { id })).toEqual([]);
+    expect(await historyOf(stranger, { id })).toEqual([]);
     for (const { sql: run } of [stranger, world.anonymous]) {
       await expect(
         run(`select app.make_move('application', $1, 'matriculate', null)`, [

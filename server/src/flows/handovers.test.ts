@@ -1,8 +1,9 @@
 import { sharedWorld } from '../../../test/server';
 import { apply } from '../../../test/server/admissions';
 import { editSection } from '../../../test/server/enrollment';
+import { inboxOf } from '../../../test/server/feeds';
 import { givenClass } from '../../../test/server/givenClass';
-import { inboxOf, on } from '../../../test/server/offices';
+import { on } from '../../../test/server/offices';
 import { filePlan } from '../../../test/server/teaching';
 
 const world = sharedWorld();
@@ -12,7 +13,7 @@ beforeEach(async () => {
 });
 
 const linksSentTo = async person =>
-  (await inboxOf(person)).map(({ link }) => link);
+  (await inboxOf(person)).map(({ link }) => link).reverse();
 
 async function programWithApplications() {
   const { given } = world;

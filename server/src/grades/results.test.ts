@@ -1,7 +1,8 @@
 import { addDays, finalScoreOf } from '@aulario/contract';
 import fc from 'fast-check';
 import { outcomeOf, refusalOf, sharedWorld } from '../../../test/server';
-import { givenClass, noticeTitles } from '../../../test/server/givenClass';
+import { noticeTitles } from '../../../test/server/feeds';
+import { givenClass } from '../../../test/server/givenClass';
 
 const world = sharedWorld();
 const oneExam = { names: ['Ana'], weights: { Exam: 100 } };

@@ -1,5 +1,6 @@
 import { outcomeOf, refusalOf, sharedWorld } from '../../../test/server';
-import { givenClass, noticeTitles } from '../../../test/server/givenClass';
+import { noticeTitles } from '../../../test/server/feeds';
+import { givenClass } from '../../../test/server/givenClass';
 
 const world = sharedWorld();
 

@@ -1,9 +1,9 @@
 import { role } from '@aulario/contract';
 import { randomUUID } from 'node:crypto';
 import { refusalOf, sharedWorld } from '../../../test/server';
+import { inboxOf } from '../../../test/server/feeds';
 import {
   campusDay,
-  inboxOf,
   on,
   openCase,
   remindAt,

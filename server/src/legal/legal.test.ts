@@ -1,11 +1,6 @@
 import { eventually, outcomeOf, sharedWorld } from '../../../test/server';
-import {
-  campusDay,
-  historyOf,
-  inboxOf,
-  on,
-  openCase,
-} from '../../../test/server/offices';
+import { historyOf, inboxOf } from '../../../test/server/feeds';
+import { campusDay, on, openCase } from '../../../test/server/offices';
 
 const world = sharedWorld();
 let officer, colleague, legal;
@@ -53,8 +48,8 @@ it('hands a case only to an officer, and mails nothing but its reference', async
   );
   const notices = [...(await inboxOf(colleague)), ...(await inboxOf(officer))];
   expect(notices.map(({ title }) => title)).toEqual([
-    'A legal matter is now yours',
     'A legal matter has a new owner',
+    'A legal matter is now yours',
     'Legal matter: closed',
   ]);
   await eventually(() =>

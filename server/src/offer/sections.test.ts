@@ -4,14 +4,10 @@ import {
   refusalOf,
   sharedWorld,
 } from '../../../test/server';
+import { inboxOf, noticeTitles } from '../../../test/server/feeds';
 import { at, givenOffer } from '../../../test/server/offer';
 
 const world = sharedWorld();
-
-const inboxOf = async person =>
-  (await person.api.inbox.listNotifications({ query: {} })).items;
-const titlesFor = async person =>
-  (await inboxOf(person)).map(({ title }) => title);
 
 describe('a draft', () => {
   it('takes the lowest free group, even when several are made at once', async () => {
@@ -167,7 +163,7 @@ describe('a published section', () => {
       teacherId: teacher.id,
       coTeacherIds: [colleague.id],
     });
-    expect(await titlesFor(teacher)).toEqual([]);
+    expect(await noticeTitles(teacher)).toEqual([]);
 
     await world.given.enrollment(assistant, await publish(section));
     for (const body of [
@@ -179,8 +175,10 @@ describe('a published section', () => {
     expect(await change(section, { teacherId: colleague.id })).toMatchObject({
       coTeachers: [],
     });
-    expect(await titlesFor(colleague)).toEqual(['You will teach A, group 1']);
-    expect(await titlesFor(teacher)).toEqual([
+    expect(await noticeTitles(colleague)).toEqual([
+      'You will teach A, group 1',
+    ]);
+    expect(await noticeTitles(teacher)).toEqual([
       'You no longer teach A, group 1',
       'You will teach A, group 1',
     ]);
@@ -221,7 +219,7 @@ describe('cancelling', () => {
       enrolled: 0,
       stranded: [{ studentId: student.id, courseName: 'C' }],
     });
-    expect(await titlesFor(student)).toEqual([
+    expect(await noticeTitles(student)).toEqual([
       'C has lost its corequisite',
       'B, group 1 was cancelled',
     ]);

@@ -1,6 +1,7 @@
 import { role } from '@aulario/contract';
 import { outcomeOf, refusalOf, sharedWorld } from '../../../test/server';
-import { historyOf, on } from '../../../test/server/offices';
+import { historyOf } from '../../../test/server/feeds';
+import { on } from '../../../test/server/offices';
 import {
   draftRequest,
   givenRequester,

@@ -1,11 +1,8 @@
 import { outcomeOf, sharedWorld } from '../../../test/server';
 import { enroll, givenOffer } from '../../../test/server/enrollment';
+import { lastNotice } from '../../../test/server/feeds';
 import { givenClass } from '../../../test/server/givenClass';
-import {
-  givenRegistrar,
-  lastNotice,
-  transcriptOf,
-} from '../../../test/server/progress';
+import { givenRegistrar, transcriptOf } from '../../../test/server/progress';
 
 const world = sharedWorld();
 let registrar, plan, term, sections, student;

@@ -6,10 +6,10 @@ import {
   givenOffer,
   offerFor,
 } from '../../../test/server/enrollment';
+import { lastNotice } from '../../../test/server/feeds';
 import { givenClass } from '../../../test/server/givenClass';
 import {
   givenRegistrar,
-  lastNotice,
   statesOf,
   transcriptOf,
 } from '../../../test/server/progress';

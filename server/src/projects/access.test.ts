@@ -1,6 +1,7 @@
 import { role } from '@aulario/contract';
 import { outcomeOf, sharedWorld } from '../../../test/server';
-import { draftProject, inboxOf, on } from '../../../test/server/offices';
+import { inboxOf } from '../../../test/server/feeds';
+import { draftProject, on } from '../../../test/server/offices';
 
 const world = sharedWorld();
 let leader, member, officer, stranger, project;

@@ -1,9 +1,8 @@
 import { outcomeOf, sharedWorld } from '../../../test/server';
+import { historyOf, inboxOf, lastNotice } from '../../../test/server/feeds';
 import {
   approvedProject,
   draftProject,
-  historyOf,
-  inboxOf,
   on,
 } from '../../../test/server/offices';
 
@@ -105,9 +104,7 @@ it('lets only the office change an approved budget, and logs it', async () => {
     reason: 'Second site',
     changes: [{ field: 'budget', old: 12_500_000.5, new: 2e7 }],
   });
-  expect((await inboxOf(leader)).at(-1).title).toMatch(
-    'budget or dates changed',
-  );
+  expect((await lastNotice(leader)).title).toMatch('budget or dates changed');
 });
 
 it('never changes a budget behind a submission made at the same moment', async () => {

@@ -11,7 +11,7 @@ import {
   studentsOf,
   swap,
 } from '../../../test/server/enrollment';
-import { historyOf, inboxOf } from '../../../test/server/offices';
+import { historyOf, noticeTitles } from '../../../test/server/feeds';
 
 const world = sharedWorld();
 let offer, student, sections, registrar;
@@ -145,10 +145,10 @@ describe('a hold', () => {
 
     await registrar.api.registration.liftHold({ params: { id: hold.id } });
     expect(await outcomeOf(enroll(student, sections.B))).toBe('ok');
-    expect((await inboxOf(student)).map(({ title }) => title)).toEqual([
-      'The registrar put your enrollment on hold',
-      'We could not give you a seat in C',
+    expect(await noticeTitles(student)).toEqual([
       'A hold on your enrollment was lifted',
+      'We could not give you a seat in C',
+      'The registrar put your enrollment on hold',
     ]);
     expect((await historyOf(registrar, student.record))[0]).toMatchObject({
       changes: [{ field: 'hold', new: 'lifted' }],

@@ -1,11 +1,11 @@
 import { weekdayOf } from '@aulario/contract';
 import { sql } from 'kysely';
 import { eventually, sharedWorld } from '../../../test/server';
+import { inboxOf } from '../../../test/server/feeds';
 import {
   approvedProject,
   campusDay,
   draftProject,
-  inboxOf,
   on,
   openCase,
   remindAt,
@@ -22,7 +22,8 @@ const remindersOf = async (person, { id }) =>
     .filter(
       ({ title, link }) => title.includes('deadline') && link.endsWith(id),
     )
-    .map(({ title }) => title.split('deadline ')[1]);
+    .map(({ title }) => title.split('deadline ')[1])
+    .reverse();
 const setZone = timeZone =>
   world.owner.updateTable('institution').set({ timeZone }).execute();
 

@@ -8,8 +8,9 @@ import {
   monday,
   seatsOf,
 } from '../../../test/server/enrollment';
+import { historyOf, inboxOf } from '../../../test/server/feeds';
 import { givenClass } from '../../../test/server/givenClass';
-import { campusDay, historyOf, inboxOf } from '../../../test/server/offices';
+import { campusDay } from '../../../test/server/offices';
 import {
   moveRequest,
   openProcesses,

@@ -1,6 +1,7 @@
 import { outcomeOf, refusalOf, sharedWorld } from '../../../test/server';
 import { change } from '../../../test/server/enrollment';
-import { campusDay, inboxOf, on, remindAt } from '../../../test/server/offices';
+import { inboxOf, noticeTitles } from '../../../test/server/feeds';
+import { campusDay, on, remindAt } from '../../../test/server/offices';
 import {
   draftRequest,
   givenRequester,
@@ -31,8 +32,6 @@ beforeEach(async () => {
 
 const pendingFor = async person =>
   (await person.api.flows.listPending({ query: {} })).items;
-const titlesFor = async person =>
-  (await inboxOf(person)).map(({ title }) => title);
 const answer = (request, answers) =>
   student.api.requests.updateRequest(on(request, { answers }));
 
@@ -62,9 +61,9 @@ it('goes through each step to its approval', async () => {
     status: 'approved',
     due: null,
   });
-  expect(await titlesFor(student)).toEqual([
-    'Request: on to the next step',
+  expect(await noticeTitles(student)).toEqual([
     'Request: approved',
+    'Request: on to the next step',
   ]);
 
   const found = async search =>

@@ -13,8 +13,7 @@ import {
   studentsOf,
   swap,
 } from '../../../test/server/enrollment';
-import { noticeTitles } from '../../../test/server/givenClass';
-import { historyOf, inboxOf } from '../../../test/server/offices';
+import { historyOf, inboxOf, noticeTitles } from '../../../test/server/feeds';
 import { overlapping } from '../../../test/server/overlapping';
 
 const world = sharedWorld();

@@ -1,7 +1,7 @@
 import { addDays, hourKinds, totalHours } from '@aulario/contract';
 import fc from 'fast-check';
 import { outcomeOf, refusalOf, sharedWorld } from '../../../test/server';
-import { noticeTitles } from '../../../test/server/givenClass';
+import { noticeTitles } from '../../../test/server/feeds';
 import { filePlan, HOURS, setRoles } from '../../../test/server/teaching';
 
 const world = sharedWorld();
