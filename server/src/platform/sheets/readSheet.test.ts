@@ -82,9 +82,9 @@ test('says why a file cannot be read', async () => {
   });
   expect(
     await refusal(
-      zipSync({ 'a.xml': new Uint8Array(65 * 2 ** 20) }, { level: 1 }),
+      zipSync({ 'a.xml': new Uint8Array(33 * 2 ** 20) }, { level: 1 }),
     ),
-  ).toEqual({ code: 'workbook_too_large', megabytes: 64 });
+  ).toEqual({ code: 'workbook_too_large', megabytes: 32 });
 });
 
 test.each(['csv', 'xlsx'] as const)(

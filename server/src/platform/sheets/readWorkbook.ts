@@ -9,7 +9,8 @@ interface Worksheet {
   text: string;
 }
 
-const MAX_UNPACKED_MEGABYTES = 64;
+// Reading takes about six times this much memory.
+const MAX_UNPACKED_MEGABYTES = 32;
 
 export function isWorkbook(content: Buffer): boolean {
   return content.subarray(0, 4).toString('latin1') === 'PK\x03\x04';
