@@ -48,6 +48,12 @@ describe('a refusal', () => {
       400,
       'unprintable_text',
     ],
+    [
+      'deep nesting',
+      `{"name":"a","capacity":1,"x":${'['.repeat(1e5)}${']'.repeat(1e5)}}`,
+      400,
+      'malformed',
+    ],
     ['a huge number', '{"name":"a","capacity":1e12}', 400, 'too_high'],
     [
       'more than 1 MB',

@@ -12,13 +12,7 @@ const MAX_KEY_LENGTH = 100;
  */
 export async function applyOnce(
   request: FastifyRequest,
-  {
-    db,
-    caller,
-    settings,
-    body,
-    file,
-  }: CallerContext & { body?: unknown; file?: ReceivedFile },
+  { db, caller, settings, file }: CallerContext & { file?: ReceivedFile },
   write: () => Promise<unknown>,
 ): Promise<unknown> {
   const retryKey = request.headers['idempotency-key'];
@@ -40,8 +34,7 @@ export async function applyOnce(
     JSON.stringify([
       request.method,
       request.url,
-      // As validated: what was sent may nest too deeply to be written out.
-      body,
+      request.body,
       file && sha256(file.content),
     ]),
   );

@@ -31,6 +31,8 @@ type Responder = (
 ) => Promise<unknown>;
 
 const MAX_FAULTS_LISTED = 50;
+// A field of any shape passes its schema, and would then overflow the stack.
+const MAX_NESTING = 20;
 
 /** The arguments of `app.authenticate`. */
 function credentialsOf(route: Route, request: FastifyRequest): unknown[] {
@@ -43,7 +45,19 @@ function credentialsOf(route: Route, request: FastifyRequest): unknown[] {
   return [sha256(token), Array.isArray(route.access) ? route.access : null];
 }
 
+function nestsBeyond(value: unknown, levels: number): boolean {
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    (levels === 0 ||
+      Object.values(value).some(inner => nestsBeyond(inner, levels - 1)))
+  );
+}
+
 function inputOf(route: Route, request: FastifyRequest): object {
+  if (nestsBeyond(request.body, MAX_NESTING)) {
+    throw new Refusal({ code: 'malformed' });
+  }
   const input: Record<string, unknown> = {};
   for (const part of ['params', 'query', 'body'] as const) {
     const result = route[part] && validate(route[part], request[part] ?? {});
