@@ -12,8 +12,8 @@ import {
   TextField,
 } from '..';
 import type { ApplicationForm } from '../../hooks/admissions/useApplicationForm';
+import { ProgramSheet } from '../registry/ProgramSheet';
 import { PhotoField } from './PhotoField';
-import { ProgramSheet } from './ProgramSheet';
 
 export function ApplicationFields({
   form: { control, programName },

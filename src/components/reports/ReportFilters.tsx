@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips, Stack, Text } from '..';
 import type { ReportView } from '../../hooks/reports/useReports';
-import { ProgramFilter } from '../admissions/ProgramFilter';
+import { ProgramFilter } from '../registry/ProgramFilter';
 import { TermChips } from '../registry/TermChips';
 
 export function ReportFilters({ view }: { view: ReportView }): ReactElement {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, FailureNote, ListRow, QueryView } from '..';
 import { useHomeProgram } from '../../hooks/workPlans/useHomeProgram';
-import { ProgramSheet } from '../admissions/ProgramSheet';
+import { ProgramSheet } from '../registry/ProgramSheet';
 
 export function HomeProgramCard({
   teacherId,

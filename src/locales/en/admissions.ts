@@ -5,7 +5,6 @@ export const admissions = {
   closed: 'Admissions are closed',
   closedHint:
     'No term takes applications now. Come back later, or ask the registrar for the next dates.',
-  noPrograms: 'The registrar has not added any program yet.',
   mine: {
     title: 'My applications',
     empty: 'Applying takes a few minutes. Have your identity document at hand.',
@@ -68,7 +67,6 @@ export const admissions = {
   queue: {
     title: 'Admissions',
     search: 'Name, document or reference',
-    allPrograms: 'All programs',
     empty:
       "Applications arrive here while a term's admissions are open. Try another term or filter.",
   },

@@ -16,6 +16,8 @@ export const registry = {
   },
   programs: {
     title: 'Programs',
+    all: 'All programs',
+    noneYet: 'The registrar has not added any program yet.',
     add: 'New program',
     noDirector: 'No director yet',
     noPlan: 'No published study plan',

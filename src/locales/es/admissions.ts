@@ -7,7 +7,6 @@ export const admissions: typeof en = {
   closed: 'Las admisiones están cerradas',
   closedHint:
     'Ningún periodo recibe inscripciones ahora. Vuelve más adelante o pregunta las próximas fechas en Registro Académico.',
-  noPrograms: 'Registro Académico aún no ha agregado programas.',
   mine: {
     title: 'Mis inscripciones',
     empty:
@@ -71,7 +70,6 @@ export const admissions: typeof en = {
   queue: {
     title: 'Admisiones',
     search: 'Nombre, documento o radicado',
-    allPrograms: 'Todos los programas',
     empty:
       'Las inscripciones llegan aquí mientras un periodo tiene las admisiones abiertas. Prueba otro periodo u otro filtro.',
   },

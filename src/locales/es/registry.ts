@@ -19,6 +19,8 @@ export const registry: typeof en = {
   },
   programs: {
     title: 'Programas',
+    all: 'Todos los programas',
+    noneYet: 'Registro Académico aún no ha agregado programas.',
     add: 'Nuevo programa',
     noDirector: 'Nadie lo dirige todavía',
     noPlan: 'Sin plan de estudios publicado',

@@ -6,7 +6,6 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips, ListScreen } from '../../components';
-import { ProgramFilter } from '../../components/admissions/ProgramFilter';
 import {
   ReviewCard,
   toSelectable,
@@ -17,6 +16,7 @@ import {
   BulkDialog,
   BulkFooter,
 } from '../../components/flows/BulkControls';
+import { ProgramFilter } from '../../components/registry/ProgramFilter';
 import { TermChips } from '../../components/registry/TermChips';
 import {
   useReviewQueue,

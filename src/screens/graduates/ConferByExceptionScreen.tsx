@@ -9,9 +9,9 @@ import {
   Text,
   TextField,
 } from '../../components';
-import { ProgramSheet } from '../../components/admissions/ProgramSheet';
 import { AuditNote } from '../../components/graduates/AuditNote';
 import { PersonSheet } from '../../components/people/PersonSheet';
+import { ProgramSheet } from '../../components/registry/ProgramSheet';
 import { useExceptionForm } from '../../hooks/graduates/useConferral';
 
 export function ConferByExceptionScreen(): ReactElement {

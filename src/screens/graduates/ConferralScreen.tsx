@@ -7,7 +7,7 @@ import {
   ListScreen,
   type Option,
 } from '../../components';
-import { ProgramFilter } from '../../components/admissions/ProgramFilter';
+import { ProgramFilter } from '../../components/registry/ProgramFilter';
 import { StudentRecordCard } from '../../components/registry/StudentRecordCard';
 import {
   useCeremony,

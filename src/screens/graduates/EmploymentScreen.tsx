@@ -9,7 +9,7 @@ import {
   Screen,
   type Option,
 } from '../../components';
-import { ProgramFilter } from '../../components/admissions/ProgramFilter';
+import { ProgramFilter } from '../../components/registry/ProgramFilter';
 import { useEmployment } from '../../hooks/graduates/useGraduates';
 import { useFormat } from '../../hooks/useFormat';
 import type { Bar } from '../../types/charts';

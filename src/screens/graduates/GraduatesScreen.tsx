@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips, ListScreen, type Option } from '../../components';
-import { ProgramFilter } from '../../components/admissions/ProgramFilter';
 import { ExportButton } from '../../components/exports/ExportSheet';
 import { GraduateCard, JobRow } from '../../components/graduates/GraduateCard';
+import { ProgramFilter } from '../../components/registry/ProgramFilter';
 import {
   useGraduates,
   useGraduationYears,

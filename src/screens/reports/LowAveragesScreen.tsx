@@ -2,7 +2,7 @@ import type { AverageBasis, ReportScope } from '@aulario/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconRow, ListScreen } from '../../components';
-import { ProgramFilter } from '../../components/admissions/ProgramFilter';
+import { ProgramFilter } from '../../components/registry/ProgramFilter';
 import { TermChips } from '../../components/registry/TermChips';
 import { BasisChips } from '../../components/reports/ReportFilters';
 import { useLowAverages, useReportView } from '../../hooks/reports/useReports';

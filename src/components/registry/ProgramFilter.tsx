@@ -5,7 +5,7 @@ import { useAccount } from '../../hooks/accounts/useAccount';
 import { usePrograms } from '../../hooks/registry/usePrograms';
 import { ProgramSheet } from './ProgramSheet';
 
-/** Hidden from someone who reviews only one program. */
+/** Hidden from someone who has only one program to choose. */
 export function ProgramFilter({
   program,
   onChange,
@@ -25,7 +25,7 @@ export function ProgramFilter({
       <>
         <ChoiceBox
           label={t('registry.program')}
-          shown={program?.label ?? t('admissions.queue.allPrograms')}
+          shown={program?.label ?? t('registry.programs.all')}
           onOpen={() => setOpen(true)}
           onClear={program && (() => onChange(undefined))}
         />

@@ -16,7 +16,7 @@ export function ProgramSheet({
       {...picker}
       list={usePrograms({ search: search.term, mine })}
       search={search}
-      emptyMessage={t('admissions.noPrograms')}
+      emptyMessage={t('registry.programs.noneYet')}
       toOption={({ id, name, level }) => ({
         value: id,
         label: name,
