@@ -43,7 +43,7 @@ export const templateQuery = importTarget.extend({
   format: sheetFormat.default('xlsx'),
 });
 
-export const importStatus = z.enum(['running', 'done', 'failed']);
+const importStatus = z.enum(['running', 'done', 'failed']);
 export type ImportStatus = z.infer<typeof importStatus>;
 
 export const importSummary = z.object({

@@ -44,7 +44,7 @@ export type ReportSummary = z.infer<typeof reportSummary>;
 export const reportQuery = searchQuery.extend(reportScope.shape);
 
 /** `hardest` is by pass rate, and leaves out the courses that have no results. */
-export const courseOrder = z.enum(['fullest', 'emptiest', 'hardest']);
+const courseOrder = z.enum(['fullest', 'emptiest', 'hardest']);
 export type CourseOrder = z.infer<typeof courseOrder>;
 
 export const courseReportQuery = reportQuery.extend({

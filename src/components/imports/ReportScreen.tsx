@@ -46,7 +46,8 @@ export function ReportScreen({
           label={t('common.filter')}
           options={groups.map(({ group, count }) => ({
             value: group,
-            label: `${t(`imports.groups.${group}`)} · ${number(count)}`,
+            label: t(`imports.groups.${group}`),
+            count,
           }))}
           value={shown}
           onChange={show}

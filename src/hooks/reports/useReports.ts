@@ -9,7 +9,6 @@ import {
   type RoomReport,
   type SectionReport,
 } from '@aulario/contract';
-import { useTranslation } from 'react-i18next';
 import type { Loadable, PagedList } from '../../types/loadable';
 import { following } from '../loadable';
 import { useProgramChoice, type ProgramChoice } from '../registry/usePrograms';
@@ -34,7 +33,6 @@ export interface ReportView {
 }
 
 export function useReportView(initial: Partial<ReportScope>): ReportView {
-  const { t } = useTranslation();
   const termChoice = useTermChoice(initial.termId);
   const programChoice = useProgramChoice(initial.programId);
   const { term } = termChoice;
@@ -42,7 +40,7 @@ export function useReportView(initial: Partial<ReportScope>): ReportView {
     termChoice,
     programChoice,
     scope: term && { termId: term.id, programId: programChoice.program?.value },
-    context: term && t('registry.termNamed', { name: term.name }),
+    context: termChoice.title,
   };
 }
 
