@@ -222,7 +222,7 @@ describe("a registrar with every role but the legal office's", () => {
 
 // Last, since it changes the university.
 it('answers no malformed request with a server error', async () => {
-  const { faults, unreached, sent } = await sweepMalformed(
+  const { faults, unreached } = await sweepMalformed(
     { db: world.owner, settings: world.settings, apiUrl: world.url },
     demo.logins,
     { seed: 1, tries: 12, perRoute: 6 },
