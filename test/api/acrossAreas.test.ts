@@ -104,6 +104,17 @@ it.each([
   ).toMatchObject({ enrolled: 0, waiting: 0 });
 });
 
+it("keeps the reason for a leave from the section's teacher and director", async () => {
+  const teacher = await world.given.person(['teacher']);
+  await enroll(student, await anotherGroup({ teacherId: teacher.id }));
+  await registrar.setStatus(student, 'on_leave');
+  const counts = [];
+  for (const { sql } of [student, teacher, program.director]) {
+    counts.push((await sql('select drop_reason from enrollments')).length);
+  }
+  expect(counts).toEqual([1, 0, 0]);
+});
+
 it('lets someone who graduated from one program come back to another', async () => {
   const finalist = await givenFinalist(world);
   const record = await world.given.record(finalist.student, plan, term, {

@@ -12,6 +12,9 @@ grant select on enrollments to :requests;
 create policy read on enrollments for select using (
   student_id = (select app.caller_id())
   or (select app.has_role('registrar'))
-  or section_id in (select app.taught_sections())
-  or (select app.has_role('director')) and app.directs_class(section_id)
+  -- The reason for a drop may be an illness or a sanction.
+  or status = 'active' and (
+    section_id in (select app.taught_sections())
+    or (select app.has_role('director')) and app.directs_class(section_id)
+  )
 );
