@@ -12,7 +12,6 @@ function gradeBook(db, caller, sectionId) {
       enrollmentId,
       fullName: db.find('users', studentId).fullName,
       studentCode: db.find('studentRecords', recordId).studentCode,
-      mayScore: section.teacherId === caller.id,
       scores: Object.fromEntries(
         db
           .all('grades', { enrollmentId })

@@ -52,8 +52,8 @@ export const gradesReasons = {
     es: 'Hay una nota de un estudiante o una evaluación que no está en este grupo',
   }),
   own_grade: defineReason(403, {
-    en: 'You cannot grade yourself. Another teacher of the section or the registrar does',
-    es: 'No puedes calificarte. Lo hace otro docente del grupo o Registro Académico',
+    en: 'You cannot grade yourself',
+    es: 'No puedes calificarte',
   }),
   stale_scores: defineReason<{ scores: NewerScore[] }>(409, {
     en: ({ scores }) =>

@@ -70,9 +70,8 @@ export const gradesRoutes = {
   saveScores: {
     method: 'PUT',
     path: '/grades',
-    summary:
-      'Save scores as a draft, all or none. The registrar scores only a student who also teaches the section',
-    access: ['teacher', 'registrar'],
+    summary: 'Save scores as a draft, all or none',
+    access: ['teacher'],
     body: scoreSheet,
     response: savedScores,
   },

@@ -134,8 +134,6 @@ const rosterEntry = z.object({
   enrollmentId: id,
   fullName: z.string(),
   studentCode: z.string(),
-  /** Whether the caller is someone who grades this student. */
-  mayScore: z.boolean(),
   /** By assessment. A blank is left out. */
   scores: z.record(z.string(), z.number()),
   savedAt: instant.nullable(),

@@ -22,7 +22,7 @@ export const importRules: Record<ImportKind, ImportRules> = {
   sections: { roles: ['director'], target: 'termId', maxRows: 10_000 },
   slots: { roles: ['director'], target: 'termId', maxRows: 20_000 },
   scores: {
-    roles: ['teacher', 'registrar'],
+    roles: ['teacher'],
     target: 'sectionId',
     maxRows: 5000,
   },

@@ -43,13 +43,3 @@ end $$;
 create function app.shows_to_student(p_state grade_state, p_released boolean) returns boolean
 language sql immutable
 return p_state = 'submitted' or p_released;
-
--- Nobody grades themselves, so the registrar may score a student who also teaches the section.
-create function internal.may_score(p_caller_id uuid, p_roles text[], p_student_id uuid, p_graders uuid[])
-returns boolean
-language sql immutable as $$
-  select p_student_id <> p_caller_id and (
-    'teacher' = any (p_roles) and p_caller_id = any (p_graders)
-    or 'registrar' = any (p_roles) and p_student_id = any (p_graders)
-  )
-$$;

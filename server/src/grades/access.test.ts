@@ -45,7 +45,7 @@ it('its teacher, its director and the registrar can read a grade book, and other
   }
   expect(await group.read(group.registrar)).toMatchObject({
     teaches: false,
-    roster: [{ mayScore: false }, { result: { passed: false } }],
+    roster: [{ result: { passed: true } }, { result: { passed: false } }],
   });
 
   expect(await outcomeOf(group.read(outsider))).toBe('not_found');
@@ -117,7 +117,7 @@ it('no request can write the tables, and what is submitted cannot be changed eve
   }
 });
 
-it('a co-teacher can grade the class but cannot grade themselves, which the registrar can', async () => {
+it('a co-teacher can grade the class but never themselves, and the registrar cannot grade', async () => {
   const person = await world.given.person(['student', 'teacher']);
   const record = await world.given.record(person, group.plan, group.term);
   await world.owner
@@ -130,9 +130,7 @@ it('a co-teacher can grade the class but cannot grade themselves, which the regi
     outcomeOf(group.save([group.entry(row, 0, 5)], grader));
   expect(await give(0, person)).toBe('ok');
   expect(await give(2, person)).toBe('own_grade');
-  expect(await give(2, group.registrar)).toBe('ok');
-  const { roster } = await group.read(person);
-  expect(roster.map(entry => entry.mayScore)).toEqual([true, true, false]);
+  expect(await give(2, group.registrar)).toBe('forbidden');
 });
 
 it("keeps a past term's section on its teacher's list while it can be graded", async () => {

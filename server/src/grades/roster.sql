@@ -1,20 +1,15 @@
 -- Definer functions check the reader once, where the policy on grades would for each score.
 
 create function app.grade_roster(p_section_id uuid) returns table (
-  enrollment_id uuid, full_name text, student_code text, may_score boolean,
-  scores jsonb, saved_at timestamptz, result jsonb
+  enrollment_id uuid, full_name text, student_code text, scores jsonb, saved_at timestamptz, result jsonb
 )
 language sql stable security definer set search_path = public, pg_temp as $$
-  select e.id, u.full_name, r.student_code,
-    internal.may_score(
-      c.id, c.roles, e.student_id, (select internal.graders_of(s) from sections s where s.id = p_section_id)
-    ),
-    coalesce(given.scores, '{}'), given.saved_at,
+  select e.id, u.full_name, r.student_code, coalesce(given.scores, '{}'), given.saved_at,
     (
       select jsonb_build_object('finalScore', final_score, 'passed', passed)
       from course_results where enrollment_id = e.id
     )
-  from internal.caller() c, enrollments e
+  from enrollments e
   join users u on u.id = e.student_id
   join student_records r on r.id = e.record_id
   cross join lateral (

@@ -41,7 +41,7 @@ export function GradeBookMenu({ book }: { book: GradeBook }): ReactElement {
             </IconRow>
           </Stack>
           <Stack gap="none">
-            {isGradable(book) && (
+            {book.teaches && isGradable(book) && (
               <ListRow
                 icon="upload-file"
                 label={t('imports.scores')}

@@ -29,7 +29,7 @@ export function Roster({
   const { t } = useTranslation();
   const { roster, assessments } = book;
   const focus = useColumnFocus(roster);
-  const editable = useOnline() && isGradable(book);
+  const editable = useOnline() && book.teaches && isGradable(book);
 
   return (
     <FlatList
@@ -46,7 +46,7 @@ export function Roster({
             assessments={assessments}
             assessmentId={assessment.id}
             edits={edits}
-            editable={editable && student.mayScore}
+            editable={editable}
             onType={sheet.type}
             focus={focus}
           />

@@ -26,10 +26,8 @@ export function useColumnFocus(roster: readonly RosterEntry[]): ColumnFocus {
         }
       },
       advanceFrom: from => {
-        const index = roster.findIndex(
-          ({ mayScore }, position) => mayScore && position > from,
-        );
-        if (index < 0) {
+        const index = from + 1;
+        if (index >= roster.length) {
           Keyboard.dismiss();
           return;
         }

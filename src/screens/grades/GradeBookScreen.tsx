@@ -36,11 +36,10 @@ function OpenGradeBook({ book }: { book: GradeBook }): ReactElement {
   const sheet = useScoreSheet(book);
   const { assessment, chips, showFinals } = useColumnChoice(book);
   const column = { book, sheet, assessment };
-  const isGrader = book.teaches || book.roster.some(each => each.mayScore);
   const hasAssessments = book.assessments.length > 0;
 
   function footer(): ReactNode {
-    if (isGrader && isGradable(book)) {
+    if (book.teaches && isGradable(book)) {
       return (
         hasAssessments && (
           <SheetButtons book={book} sheet={sheet} onSubmitted={showFinals} />
