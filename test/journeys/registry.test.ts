@@ -29,6 +29,7 @@ test('a registrar sets an empty university up from Home', async ({
     phone.page.getByRole('switch', { name: 'Enrollment open' }),
   ).toBeChecked();
   await phone.tap('Back');
+  await phone.card('2027-1').sees('Enrollment open');
 
   await phone.tap('Add directors and teachers');
   await phone.fill('E-mail', 'ivan@university.example');
@@ -94,4 +95,20 @@ test("a change of roles, and a disabled account, reach the person's phone", asyn
   await phone.sees('Disabled');
   await theirs.page.reload();
   await theirs.sees('Your sign-in has ended. Sign in again to continue.');
+});
+
+test('Home says when a card could not be loaded, until a retry works', async ({
+  world,
+  open,
+}) => {
+  const warning = 'Something did not load. More may be waiting for you.';
+  const phone = await open(await world.given.person(['registrar']), '/rooms');
+  await phone.sees('Nothing here yet');
+  await phone.page.route('**/notifications?*', route => route.abort());
+  await phone.menu('Home');
+  await phone.sees(warning);
+
+  await phone.page.unrouteAll();
+  await phone.tap('Try again');
+  await phone.doesNotSee(warning);
 });

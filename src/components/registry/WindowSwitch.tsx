@@ -20,6 +20,7 @@ export function WindowSwitch({
   const { t } = useTranslation();
   const change = useTermWindow(term.id, window);
   const [asked, setAsked] = useState<'open' | 'close'>();
+  const effect = asked === 'close' ? 'onceClosed' : 'hint';
 
   return (
     <>
@@ -33,7 +34,7 @@ export function WindowSwitch({
       {asked && (
         <DecisionDialog
           title={t('registry.termNamed', { name: term.name })}
-          summary={`${t(`registry.windows.${window}.hint`)} ${t('registry.terms.atOnce')}`}
+          summary={`${t(`registry.windows.${window}.${effect}`)} ${t('registry.terms.atOnce')}`}
           confirmLabel={t(`registry.windows.${window}.${asked}`)}
           onConfirm={() => change.mutateAsync(asked === 'open')}
           onClose={() => setAsked(undefined)}

@@ -1,8 +1,10 @@
 import type { HomeCard } from '../../types/screens';
+import { LiveTermCards } from './LiveTermCards';
 import { RegistryFigures } from './RegistryFigures';
 import { SetupCard } from './SetupCard';
 
 export const registryHomeCards: HomeCard[] = [
   { roles: ['registrar'], Card: SetupCard },
-  { roles: ['registrar'], Card: RegistryFigures },
+  { roles: ['registrar'], Card: LiveTermCards },
+  { roles: ['registrar'], Card: RegistryFigures, secondary: true },
 ];

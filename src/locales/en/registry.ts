@@ -31,6 +31,7 @@ export const registry = {
     current: 'Current',
     nameHint: 'Such as 2027-1.',
     windows: 'Windows',
+    allClosed: 'Every window is closed',
     atOnce: 'The change applies to everyone at once.',
     empty: 'Add a term, so that directors can build its offer.',
     saved: 'Term saved',
@@ -40,21 +41,26 @@ export const registry = {
       hint: 'Anyone can apply to a program for this term.',
       open: 'Open admissions',
       close: 'Close admissions',
+      onceClosed: 'Nobody else will be able to apply for this term.',
     },
     enrollOpen: {
       hint: 'While it is open, students enroll and drop.',
       open: 'Open enrollment',
       close: 'Close enrollment',
+      onceClosed: 'Students will no longer be able to enroll or drop.',
     },
     gradesOpen: {
       hint: 'While it is open, teachers record and submit grades.',
       open: 'Open grading',
       close: 'Close grading',
+      onceClosed:
+        'Teachers will no longer be able to record or submit grades, except in sections that you reopen.',
     },
     evalOpen: {
       hint: 'While it is open, students evaluate their teachers.',
       open: 'Open the evaluation',
       close: 'Close the evaluation',
+      onceClosed: 'Students will no longer be able to evaluate their teachers.',
     },
   },
   rooms: {

@@ -34,6 +34,7 @@ export const registry: typeof en = {
     current: 'Actual',
     nameHint: 'Como 2027-1.',
     windows: 'Etapas',
+    allClosed: 'Todas las etapas cerradas',
     atOnce: 'El cambio aplica de inmediato para todos.',
     empty: 'Agrega un periodo para que los programas armen su oferta.',
     saved: 'Periodo guardado',
@@ -43,21 +44,27 @@ export const registry: typeof en = {
       hint: 'Cualquier persona puede inscribirse a un programa para este periodo.',
       open: 'Abrir admisiones',
       close: 'Cerrar admisiones',
+      onceClosed: 'Nadie más podrá inscribirse para este periodo.',
     },
     enrollOpen: {
       hint: 'Mientras esté abierta, los estudiantes matriculan y cancelan asignaturas.',
       open: 'Abrir la matrícula',
       close: 'Cerrar la matrícula',
+      onceClosed:
+        'Los estudiantes ya no podrán matricular ni cancelar asignaturas.',
     },
     gradesOpen: {
       hint: 'Mientras esté abierto, los docentes registran y entregan notas.',
       open: 'Abrir el registro de notas',
       close: 'Cerrar el registro de notas',
+      onceClosed:
+        'Los docentes ya no podrán registrar ni entregar notas, salvo en los grupos que reabras.',
     },
     evalOpen: {
       hint: 'Mientras esté abierta, los estudiantes evalúan a sus docentes.',
       open: 'Abrir la evaluación',
       close: 'Cerrar la evaluación',
+      onceClosed: 'Los estudiantes ya no podrán evaluar a sus docentes.',
     },
   },
   rooms: {
