@@ -2,7 +2,7 @@ import { defineNotice } from '../core';
 
 export const registryNotices = {
   matriculated: defineNotice<{ program: string; studentCode: string }>({
-    link: () => '/enrollment',
+    link: () => '/progress',
     en: ({ program, studentCode }) => ({
       title: `Welcome to ${program}`,
       body: `Your student code is ${studentCode}.`,
