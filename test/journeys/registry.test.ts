@@ -65,6 +65,8 @@ test('a registrar sets an empty university up from Home', async ({
   await phone.menu('Change log');
   await phone.chip('Term');
   await phone.card(/2027-1, Marta Gil/).sees('No → Yes');
+  await phone.tap(/No → Yes/);
+  await phone.sees('History');
 });
 
 test("a change of roles, and a disabled account, reach the person's phone", async ({

@@ -3,17 +3,17 @@ import { id, instant, pageQuery } from '../core';
 import { flowSubjects, flowTable } from '../flowTable';
 
 const subjectsWithoutFlow = [
-  'equivalence',
-  'institution',
-  'plan',
-  'program',
-  'room',
-  'section',
   'student_record',
-  'term',
+  'section',
   'user',
+  'term',
   'graduate',
   'certificate',
+  'plan',
+  'program',
+  'equivalence',
+  'room',
+  'institution',
 ] as const;
 
 /** The kinds of record whose screen shows a history. */

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, IconRow, Stack, Text } from '..';
 import { useChangeWording } from '../../hooks/history/useChangeWording';
 import { useSubjectName } from '../../hooks/history/useSubjectName';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 
 const CHANGES_AT_FIRST = 6;
 
-/** `named` also says which record changed, for a log that mixes them. */
+/** `named` also says which record changed and opens its history, for a log that mixes them. */
 export function HistoryCard({
   entry,
   named,
@@ -17,6 +18,7 @@ export function HistoryCard({
   named?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
   const inWords = useChangeWording(entry.subject);
   const nameOf = useSubjectName();
   const when = useFormat().dateTime(entry.at);
@@ -30,6 +32,11 @@ export function HistoryCard({
       subtitle={named ? `${actor} · ${when}` : when}
       badge={
         named ? { label: nameOf(entry.subject), tone: 'neutral' } : undefined
+      }
+      onPress={
+        named
+          ? () => navigate('RecordHistory', { id: entry.subjectId })
+          : undefined
       }
       actions={
         hidden > 0 && (
