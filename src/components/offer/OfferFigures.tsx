@@ -10,7 +10,6 @@ import { useFormat } from '../../hooks/useFormat';
 const FIGURES = [
   { show: 'draft', icon: 'edit-note', accent: 'indigo' },
   { show: 'clashing', icon: 'warning-amber', accent: 'amber' },
-  { show: 'published', icon: 'event-available', accent: 'green' },
 ] as const;
 
 function ProgramFigures({
@@ -40,6 +39,11 @@ function ProgramFigures({
                   ? t('offer.sections', { count: total })
                   : t('offer.empty.sections')}
               </IconRow>
+              {total > 0 && (
+                <IconRow icon="event-available">
+                  {t('offer.publishAll.done', { count: counts.published })}
+                </IconRow>
+              )}
             </Card>
             {total > 0 && (
               <TileGrid>

@@ -33,6 +33,7 @@ function PlanEditor({ plan }: { plan: StudyPlan }): ReactElement {
   const outline = usePlanOutline(plan);
   const drag = useCourseDrag();
   const isEditable = plan.mine && plan.status === 'draft';
+  const hasCourses = plan.courses.length > 0;
   const listed = outline.filter === 'electives' ? 'group' : 'course';
 
   const actions = isEditable ? (
@@ -41,11 +42,11 @@ function PlanEditor({ plan }: { plan: StudyPlan }): ReactElement {
       <Row align="stretch">
         <Button
           fill
-          variant="outline"
+          variant={hasCourses ? 'outline' : undefined}
           label={t(`plans.${listed}.add`)}
           onPress={() => navigate(NEW_SCREENS[listed], { planId: plan.id })}
         />
-        <PublishButton plan={plan} />
+        {hasCourses && <PublishButton plan={plan} />}
       </Row>
     </>
   ) : (
@@ -107,7 +108,7 @@ function PlanEditor({ plan }: { plan: StudyPlan }): ReactElement {
             )
           }
         />
-        {(plan.courses.length > 0 || !!outline.search.text) && (
+        {(hasCourses || !!outline.search.text) && (
           <SearchBox {...outline.search} label={t('plans.searchCourses')} />
         )}
         <FilterChips<number | 'electives'>
