@@ -17,7 +17,6 @@ export const MENU_GROUPS = [
   'legal',
   'graduates',
   'registry',
-  'data',
   'account',
 ] as const;
 

@@ -12,7 +12,7 @@ export const certificatesReasons = {
     es: ({ kind }) =>
       ({
         enrollment: 'No tienes una matrícula vigente que certificar',
-        grades: 'Aún no tienes notas finales que certificar',
+        grades: 'Aún no tienes notas definitivas que certificar',
         degree: 'Aún no tienes un título que certificar',
       })[kind],
   }),

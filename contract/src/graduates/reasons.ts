@@ -23,7 +23,7 @@ export const graduatesReasons = {
     en: ({ courses }) =>
       `Still enrolled in ${courses.join(', ')}. Wait for the final grades, or drop those enrollments first`,
     es: ({ courses }) =>
-      `Aún tiene matrícula en ${courses.join(', ')}. Espera las notas finales o cancela antes esas matrículas`,
+      `Aún tiene matrícula en ${courses.join(', ')}. Espera las notas definitivas o cancela antes esas matrículas`,
   }),
   conferred_in_future: defineReason(400, {
     field: 'conferredOn',

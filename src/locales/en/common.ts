@@ -70,7 +70,6 @@ export const common = {
     projects: 'Research and extension',
     legal: 'Legal office',
     graduates: 'Degrees and graduates',
-    data: 'Data',
     account: 'Account',
   },
 };

@@ -18,7 +18,7 @@ export const certificates: typeof en = {
     holder:
       'Se expedirá a nombre de {{name}}. Si no es correcto, pide a Registro Académico que lo corrija.',
     empty:
-      'Podrás obtener un certificado cuando matricules una asignatura, tengas una nota final o recibas tu título.',
+      'Podrás obtener un certificado cuando matricules una asignatura, tengas una nota definitiva o recibas tu título.',
   },
   revoke: {
     action: 'Revocar',

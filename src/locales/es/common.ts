@@ -72,7 +72,6 @@ export const common: typeof en = {
     projects: 'Investigación y extensión',
     legal: 'Oficina jurídica',
     graduates: 'Grados y egresados',
-    data: 'Datos',
     account: 'Cuenta',
   },
 };

@@ -36,7 +36,7 @@ export const evaluations: typeof en = {
       'Puedes evaluar tus grupos mientras Registro Académico mantenga abierta la evaluación docente.',
   },
   results: {
-    mine: 'Mis evaluaciones',
+    mine: 'Mi evaluación docente',
     search: 'Asignatura o docente',
     empty: 'No hay grupos publicados en este periodo. Prueba con otro.',
     covers: 'Sobre {{top}}, según {{responses}} respuestas',

@@ -51,14 +51,14 @@ export const progress: typeof en = {
   figures: {
     title: 'Créditos y promedios',
     averages: 'Promedio por periodo',
-    noAverages: 'La gráfica empieza con las primeras notas finales.',
+    noAverages: 'La gráfica empieza con las primeras notas definitivas.',
     required: 'Asignaturas obligatorias',
   },
   status: {
     title: 'Cambiar estado',
     confirm: 'Cambiar',
     summary:
-      'Solo un estudiante activo puede matricular. La reserva de cupo y el retiro cancelan las matrículas sin nota final. El estudiante recibe el motivo.',
+      'Solo un estudiante activo puede matricular. La reserva de cupo y el retiro cancelan las matrículas sin nota definitiva. El estudiante recibe el motivo.',
     drops_one: 'Se cancelará {{count}} matrícula: {{courses}}.',
     drops_other: 'Se cancelarán {{count}} matrículas: {{courses}}.',
     done: 'Estado cambiado',

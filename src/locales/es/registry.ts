@@ -82,7 +82,7 @@ export const registry: typeof en = {
     record: 'Registro de estudiante',
     add: 'Nuevo registro de estudiante',
     active: 'Estudiantes activos',
-    plan: '{{programName}} · plan {{planVersion}}',
+    plan: '{{programName}} · plan\u00a0{{planVersion}}',
     since: 'Ingresó en {{termName}}',
     entryTerm: 'Periodo de ingreso',
     person: 'Datos personales y roles',

@@ -30,7 +30,7 @@ export const requests: typeof en = {
     decided: 'Aquí queda lo que decidas en «Aprobaciones pendientes».',
   },
   noSections: {
-    grade_appeal: 'Aún no tienes notas finales para revisar.',
+    grade_appeal: 'Aún no tienes notas definitivas para revisar.',
     extra_seat: 'Ningún grupo que puedas matricular ahora está lleno.',
     taken: 'No estás cursando ninguna asignatura.',
   },
@@ -41,7 +41,7 @@ export const requests: typeof en = {
     extra_seat:
       'El grupo tendrá un cupo más y el estudiante quedará matriculado.',
     leave_of_absence:
-      'El estudiante quedará en reserva de cupo y se cancelarán sus asignaturas sin nota final.',
+      'El estudiante quedará en reserva de cupo y se cancelarán sus asignaturas sin nota definitiva.',
   },
   file: {
     choose: 'Elegir archivo',

@@ -13,7 +13,7 @@ export const transcript: typeof en = {
   share: 'Compartir como texto',
   empty: {
     student:
-      'Cada asignatura aparece aquí cuando su docente entrega las notas finales. Mientras tanto, síguela en Mis notas.',
+      'Cada asignatura aparece aquí cuando su docente entrega las notas definitivas. Mientras tanto, síguela en Mis notas.',
     unrecorded:
       'No tienes resultados registrados. Si falta alguno, consulta a Registro Académico.',
     program:
@@ -33,7 +33,7 @@ export const transcript: typeof en = {
     title: 'Mis notas',
     provisional: 'Provisional',
     soFar: 'Hasta ahora',
-    final: 'Nota final',
+    final: 'Nota definitiva',
     graded: '{{weight}}% calificado',
     needed: 'Necesitas {{score}} en el {{weight}}% restante para aprobar',
     enough: 'Si estas notas se mantienen, ya te alcanza para aprobar',

@@ -14,7 +14,7 @@ export const importsScreens = {
     icon,
     roles,
     link: '/imports',
-    menu: 'data',
+    menu: 'registry',
   },
   NewImport: {
     component: NewImportScreen,

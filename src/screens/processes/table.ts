@@ -4,7 +4,7 @@ import { EditProcessScreen, NewProcessScreen } from './ProcessFormScreens';
 import { ProcessPreviewScreen } from './ProcessPreviewScreen';
 import { ProcessScreen } from './ProcessScreen';
 
-const shared = { icon: 'account-tree', roles: ['registrar'] } as const;
+const shared = { icon: 'alt-route', roles: ['registrar'] } as const;
 
 export const processesScreens = {
   Processes: {
