@@ -104,10 +104,10 @@ test('Home says when a card could not be loaded, until a retry works', async ({
   open,
 }) => {
   const warning = 'Something did not load. More may be waiting for you.';
-  const phone = await open(await world.given.person(['registrar']), '/rooms');
+  const phone = await open(await world.given.person(['registrar']));
   await phone.sees('Nothing here yet');
   await phone.page.route('**/notifications?*', route => route.abort());
-  await phone.menu('Home');
+  await phone.page.reload();
   await phone.sees(warning);
 
   await phone.page.unrouteAll();

@@ -6,5 +6,5 @@ import { SetupCard } from './SetupCard';
 export const registryHomeCards: HomeCard[] = [
   { roles: ['registrar'], Card: SetupCard },
   { roles: ['registrar'], Card: LiveTermCards },
-  { roles: ['registrar'], Card: RegistryFigures, secondary: true },
+  { roles: ['registrar'], Card: RegistryFigures },
 ];

@@ -16,8 +16,8 @@ export const reportsScreens = {
     component: ReportsScreen,
     title: 'reports.title',
     link: '/reports',
-    menu: 'data',
-    shortcut: true,
+    menu: 'program',
+    shortcut: ['director'],
   },
   SeatsReport: {
     ...shared,
