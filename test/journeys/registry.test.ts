@@ -63,6 +63,8 @@ test('a registrar sets an empty university up from Home', async ({
   await phone.card('Sara Ríos, B-1').sees('Biology · plan 1');
 
   await phone.menu('Change log');
+  await phone.sees('Sara Ríos · B-1');
+  await phone.sees('Iván Peña · ivan@university.example');
   await phone.chip('Term');
   await phone.card(/2027-1, Marta Gil/).sees('No → Yes');
   await phone.tap(/No → Yes/);
