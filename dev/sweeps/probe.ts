@@ -4,6 +4,7 @@ import {
   type Route,
   type Routes,
 } from '@aulario/contract';
+import { maxHeaderSize } from 'node:http';
 import { request, FormData } from 'undici';
 import { DEEP_NESTING } from './oddValues';
 
@@ -64,8 +65,10 @@ export async function sendProbe(
   route: Route,
   probe: Probe,
 ): Promise<Answer> {
-  const body = bodyOf(route, probe);
-  const reply = await request(serverUrl + addressOf(route, probe), {
+  const address = addressOf(route, probe);
+  // Node refuses so long an address and hangs up, which would break a body on its way.
+  const body = address.length < maxHeaderSize ? bodyOf(route, probe) : null;
+  const reply = await request(serverUrl + address, {
     method: route.method,
     headers: {
       authorization: `Bearer ${accessToken}`,
