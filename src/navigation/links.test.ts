@@ -1,3 +1,4 @@
+import { notices } from '@aulario/contract';
 import { screenEntries } from '../config/screens';
 import { resolveLink } from './links';
 
@@ -13,3 +14,14 @@ it('reads parameters from the path and the query', () => {
     termId: '9',
   });
 });
+
+it.each(Object.entries(notices))(
+  'the notice %s links to a screen',
+  (_kind, notice) => {
+    const anyFacts = new Proxy(
+      { subject: 'application' },
+      { get: (known, name) => known[name] ?? 'x' },
+    );
+    expect(resolveLink(notice.link(anyFacts))).toBeDefined();
+  },
+);
