@@ -56,7 +56,8 @@ export async function superviseWorkers(
       if (isStopping) {
         return;
       }
-      if (!hasListened) {
+      // One that was killed while starting says nothing about the rest.
+      if (!hasListened && cause !== 'SIGKILL') {
         couldNotStart = true;
         return stop();
       }
