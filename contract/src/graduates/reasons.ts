@@ -30,6 +30,11 @@ export const graduatesReasons = {
     en: 'Choose today or an earlier day',
     es: 'Elige hoy o un día anterior',
   }),
+  conferred_before_last_term: defineReason(400, {
+    field: 'conferredOn',
+    en: "A degree cannot be dated before the student's last term with results starts",
+    es: 'La fecha de grado no puede ser anterior al inicio del último periodo con notas',
+  }),
   invalid_phone: defineReason(400, {
     en: 'Enter a phone number such as +57 300 123 4567',
     es: 'Escribe un teléfono como +57 300 123 4567',

@@ -3,6 +3,9 @@ import { outcomeOf, refusalOf, sharedWorld } from '../../../test/server';
 import { noticeTitles } from '../../../test/server/feeds';
 import { givenFinalist } from '../../../test/server/graduates';
 
+const VALID = 'This certificate is valid';
+const CHANGED = 'What this certificate says has since changed';
+
 const world = sharedWorld();
 const issue = (person, kind, more = {}) =>
   person.api.certificates.issueCertificate({ body: { kind, ...more } });
@@ -29,7 +32,7 @@ it('needs the names of the institution and the holder', async () => {
 
 it('certifies only what is true of the caller', async () => {
   const { student, plan, term } = await givenFinalist(world, { passed: [] });
-  const other = await givenFinalist(world);
+  const other = await givenFinalist(world, { termStart: '2024-08-01' });
   expect(await kindsOffered(student)).toEqual([]);
   expect((await refusalOf(issue(student, 'degree'))).detail).toBe(
     'You have no degree to certify yet',
@@ -69,6 +72,47 @@ it('keeps what it said at issue, and repeats itself only for the same facts', as
   expect(first.code).toMatch(/^(\w{4}-){3}\w{4}$/);
   expect(await check(first)).toContain('Cumulative average: 4.20');
   expect(await check(later, 'es')).toContain('Promedio acumulado: 3,35');
+});
+
+it.each(['withdrawn', 'on_leave'])(
+  'says that an enrollment has changed once the student is %s',
+  async status => {
+    const { student, registrar, plan, term } = await givenFinalist(world, {
+      passed: [],
+    });
+    const enroll = async course =>
+      world.given.enrollment(student, await world.given.section(course, term));
+    await enroll(plan.courses.A);
+    const certificate = await issue(student, 'enrollment');
+    await enroll(plan.courses.B);
+    expect(await check(certificate)).toContain(VALID);
+
+    const setStatus = to =>
+      registrar.api.progress.changeStatus({
+        params: { id: student.record.id },
+        body: { status: to, reason: 'Asked for' },
+      });
+    await setStatus(status);
+    expect(await check(certificate)).toContain(CHANGED);
+    // Coming back restores no seat.
+    await setStatus('active');
+    expect(await check(certificate)).not.toContain(VALID);
+  },
+);
+
+it('says that grades have changed after a correction, but not after a further result', async () => {
+  const { student, plan, term } = await givenFinalist(world, { passed: [] });
+  const { id } = await world.given.result(student, plan.courses.A, term, 4);
+  const certificate = await issue(student, 'grades');
+  await world.given.result(student, plan.courses.B, term, 2.5);
+  expect(await check(certificate)).toContain(VALID);
+
+  await world.owner
+    .updateTable('courseResults')
+    .set({ finalScore: 3.5 })
+    .where('id', '=', id)
+    .execute();
+  expect(await check(certificate)).toContain(CHANGED);
 });
 
 it('takes a new name only once the registrar has saved it', async () => {

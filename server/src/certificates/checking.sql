@@ -1,8 +1,33 @@
+-- Whether the record still bears a certificate out. Later seats and results take nothing from it.
+create function internal.still_holds(p_facts jsonb, p_record student_records) returns boolean
+language plpgsql stable as $$
+begin
+  if p_facts ->> 'kind' = 'grades' then
+    return internal.transcript(p_record)::jsonb -> 'terms' @> (
+      select jsonb_agg(term - '{name,average}'::text[]) from jsonb_array_elements(p_facts -> 'terms') term
+    );
+  end if;
+  return p_record.status in ('active', 'graduated') and not exists (
+    select course ->> 'courseCode' from jsonb_array_elements(p_facts -> 'courses') course
+    except
+    select s.course_code
+    from enrollments e join sections s on s.id = e.section_id join terms t on t.id = e.term_id
+    where e.student_id = p_record.user_id and e.record_id = p_record.id and e.status = 'active'
+      and t.name = p_facts #>> '{term,name}'
+  );
+end $$;
+
 -- The code is the only credential. Of a revoked certificate it tells nothing but the day.
-create function app.check_certificate(p_code text) returns table (facts jsonb, revoked_on date)
+create function app.check_certificate(p_code text)
+returns table (facts jsonb, revoked_on date, has_changed boolean)
 language sql stable security definer set search_path = public, pg_temp as $$
-  select case when revoked_at is null then facts end, (revoked_at at time zone time_zone)::date
-  from certificates, institution where code = p_code
+  select case when revoked_at is null then facts end, (revoked_at at time zone time_zone)::date,
+    kind <> 'degree' and revoked_at is null and not exists (
+      select from student_records r
+      where r.user_id = c.user_id and r.student_code = facts ->> 'studentCode'
+        and internal.still_holds(facts, r)
+    )
+  from certificates c, institution where code = p_code
 $$;
 
 -- A definer function, because row-level security keeps the trigram index from being used.

@@ -41,6 +41,9 @@ const en = {
     valid: 'This certificate is valid',
     validHint:
       'The document that you were given must say the same as this page.',
+    changed: 'What this certificate says has since changed',
+    changedHint:
+      'It was issued as shown here, but the academic record no longer says the same. Ask its holder for a new one.',
     revoked: 'This certificate was revoked',
     revokedHint: (day: string) =>
       `It has not been valid since ${day}. Ask its holder for a new one.`,
@@ -90,6 +93,9 @@ const es: typeof en = {
     valid: 'Este certificado es válido',
     validHint:
       'El documento que recibiste debe decir lo mismo que esta página.',
+    changed: 'Lo que dice este certificado ha cambiado',
+    changedHint:
+      'Se expidió como aparece aquí, pero la historia académica ya no dice lo mismo. Pide uno nuevo a su titular.',
     revoked: 'Este certificado fue revocado',
     revokedHint: day =>
       `No es válido desde el ${day}. Pide uno nuevo a su titular.`,

@@ -18,8 +18,13 @@ create function internal.graduate_student(p_record student_records, p_reason tex
 language plpgsql as $$
 declare
   v_courses text[] := array(
-    select s.course_name from internal.ungraded_seats(p_record) e join sections s on s.id = e.section_id
-    order by s.course_name
+    select course_name from sections where id in (
+      select section_id from internal.ungraded_seats(p_record)
+      union all
+      select section_id from enrollments join grade_reopenings using (section_id)
+      where student_id = p_record.user_id and record_id = p_record.id and status = 'active'
+    )
+    order by course_name
   );
 begin
   if v_courses <> '{}' then

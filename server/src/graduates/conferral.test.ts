@@ -105,6 +105,47 @@ it('waits for a course that has no final grade, even by exception', async () => 
   );
 });
 
+it('waits for a section whose grades are reopened', async () => {
+  const { student, registrar, plan, term, confer } = await givenFinalist(
+    world,
+    { passed: ['A'] },
+  );
+  const section = await world.given.section(plan.courses.B, term);
+  const seat = await world.given.enrollment(student, section);
+  const result = await world.given.result(student, plan.courses.B, term, 4);
+  await world.owner
+    .updateTable('courseResults')
+    .set({ enrollmentId: seat.id })
+    .where('id', '=', result.id)
+    .execute();
+  await registrar.sql(`select app.reopen_grades($1, 'Appeal', $2)`, [
+    section.id,
+    daysFromToday(3),
+  ]);
+  expect((await refusalOf(confer())).detail).toMatch(/^Still enrolled in B\./);
+
+  await world.owner
+    .deleteFrom('gradeReopenings')
+    .where('sectionId', '=', section.id)
+    .execute();
+  expect(await outcomeOf(confer())).toBe('ok');
+});
+
+it('dates no degree before the last term with results starts', async () => {
+  const { student, registrar, plan, confer } = await givenFinalist(world, {
+    passed: ['A'],
+  });
+  const last = await world.given.term({ start: daysFromToday(-10) });
+  await world.given.result(student, plan.courses.B, last, 4);
+  const body = { conferredOn: daysFromToday(-11) };
+  expect(await outcomeOf(confer(body))).toBe('conferred_before_last_term');
+
+  const params = await confer({ conferredOn: last.start });
+  expect(
+    await outcomeOf(registrar.api.graduates.updateGraduate({ params, body })),
+  ).toBe('conferred_before_last_term');
+});
+
 it('confers once when two requests race', async () => {
   const { confer } = await givenFinalist(world);
   const outcomes = await Promise.all([confer(), confer()].map(outcomeOf));
@@ -130,7 +171,7 @@ it('takes no future date, and logs the correction that only a registrar makes', 
   expect(await outcomeOf(confer({ conferredOn: daysFromToday(2) }))).toBe(
     'conferred_in_future',
   );
-  const degree = await confer({ conferredOn: '2024-06-01' });
+  const degree = await confer({ conferredOn: daysFromToday(-9) });
   const redate = (person, conferredOn) =>
     outcomeOf(
       person.api.graduates.updateGraduate({
@@ -139,16 +180,16 @@ it('takes no future date, and logs the correction that only a registrar makes', 
       }),
     );
 
-  expect(await redate(student, '2024-06-02')).toBe('forbidden');
+  expect(await redate(student, daysFromToday(-8))).toBe('forbidden');
   expect(
     await student.sql(
       `update graduates set conferred_on = '2001-01-01' returning id`,
     ),
   ).toEqual([]);
   expect(await redate(registrar, daysFromToday(2))).toBe('conferred_in_future');
-  expect(await redate(registrar, '2024-06-02')).toBe('ok');
+  expect(await redate(registrar, daysFromToday(-8))).toBe('ok');
   expect((await history(degree))[0].changes).toEqual([
-    { field: 'conferredOn', old: '2024-06-01', new: '2024-06-02' },
+    { field: 'conferredOn', old: daysFromToday(-9), new: daysFromToday(-8) },
   ]);
 });
 

@@ -7,7 +7,10 @@ const lastYear = new Date().getFullYear() - 1;
 let angela, beto, registrar;
 
 async function graduated(fullName, year, profile) {
-  const finalist = await givenFinalist(world, { fullName });
+  const finalist = await givenFinalist(world, {
+    fullName,
+    termStart: `${year}-08-01`,
+  });
   const degree = await finalist.confer({
     conferredOn: `${year}-12-31`,
     ...profile,

@@ -7,6 +7,11 @@ begin
     perform app.refuse('own_degree');
   elsif new.conferred_on > app.today() then
     perform app.refuse('conferred_in_future');
+  elsif exists (
+    select from public.course_results r join public.terms t on t.id = r.term_id
+    where r.record_id = new.record_id and t.start > new.conferred_on
+  ) then
+    perform app.refuse('conferred_before_last_term');
   end if;
   return new;
 end $$;

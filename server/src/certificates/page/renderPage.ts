@@ -8,7 +8,8 @@ import { statementCard } from './statementCard';
 import { styleSheet } from './styleSheet';
 
 export type Finding =
-  { facts: Facts; revokedOn: null } | { facts: null; revokedOn: string };
+  | { facts: Facts; revokedOn: null; hasChanged: boolean }
+  | { facts: null; revokedOn: string };
 
 interface Check {
   institution: string;
@@ -39,7 +40,9 @@ function outcome({ code, finding, language }: Check): Markup[] {
     return [verdict('bad', words.revoked, words.revokedHint(day))];
   }
   return [
-    verdict('good', words.valid, words.validHint),
+    finding.hasChanged
+      ? verdict('waiting', words.changed, words.changedHint)
+      : verdict('good', words.valid, words.validHint),
     statementCard(statementOf(finding.facts, language)),
   ];
 }

@@ -21,7 +21,10 @@ export const graduates = defineKind({
   }),
   identity: ['email', 'program'],
   rowsPerWrite: 2000,
-  blame: { conferred_in_future: 'conferredOn' },
+  blame: {
+    conferred_in_future: 'conferredOn',
+    conferred_before_last_term: 'conferredOn',
+  },
 
   async plan(rows, { db }) {
     const findProgram = await programFinder(db);
