@@ -1,8 +1,4 @@
-import {
-  useIsFocused,
-  useNavigationState,
-  useRoute,
-} from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { useAccount } from '../hooks/accounts/useAccount';
@@ -11,17 +7,13 @@ import { CrashedScreen } from '../screens/home/CrashedScreen';
 import { NotAvailableScreen } from '../screens/home/NotAvailableScreen';
 import type { ScreenEntry } from '../types/screens';
 import { isOpenTo } from './links';
+import { isMenuRoute } from './menuRoutes';
 
 /** Draws a screen of the table for those whose roles it lists, and for nobody else. */
 export function GuardedScreen({ entry }: { entry: ScreenEntry }): ReactElement {
-  const { key, params } = useRoute();
-  const depth = useNavigationState(state =>
-    state.routes.findIndex(route => route.key === key),
-  );
-  const placed = useMemo(
-    () => ({ ...entry, isTopLevel: !!entry.menu && depth <= 1 }),
-    [entry, depth],
-  );
+  const route = useRoute();
+  const isTopLevel = route.name === 'Home' || isMenuRoute(route);
+  const placed = useMemo(() => ({ ...entry, isTopLevel }), [entry, isTopLevel]);
   const Content = isOpenTo(entry, useAccount().roles)
     ? (entry.component as ComponentType)
     : NotAvailableScreen;
@@ -30,7 +22,7 @@ export function GuardedScreen({ entry }: { entry: ScreenEntry }): ReactElement {
     <ScreenEntryContext value={placed}>
       <ScreenFocusContext value={useIsFocused()}>
         <CrashBoundary Fallback={CrashedScreen}>
-          <Content {...params} />
+          <Content {...route.params} />
         </CrashBoundary>
       </ScreenFocusContext>
     </ScreenEntryContext>

@@ -13,6 +13,7 @@ import { ShellContext } from '../hooks/useShell';
 import type { ScreenName, ScreenParams } from '../types/screens';
 import { GuardedScreen } from './GuardedScreen';
 import { isOpenTo, resolveLink } from './links';
+import { menuRoute } from './menuRoutes';
 import { SideMenu } from './SideMenu';
 import type { IncomingLink } from './useIncomingLink';
 
@@ -72,7 +73,9 @@ export function Navigator({
       key: navigation.getRootState()?.routes[0]?.key,
     };
     setMenuOpen(false);
-    navigation.reset({ routes: name === 'Home' ? [home] : [home, { name }] });
+    navigation.reset({
+      routes: name === 'Home' ? [home] : [home, menuRoute(name)],
+    });
   };
 
   return (

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { screenEntries } from '../../src/config/screens';
 import { fakeWorld } from '../fake/fakeWorld';
 import { givenTerm } from '../fake/givenTerm';
-import { phoneOf, tap, type } from './startApp';
+import { button, menu, phoneOf, tap, type } from './startApp';
 
 const heading = name => screen.getByRole('heading', { name });
 
@@ -33,9 +33,37 @@ it("switches to the role that an alert's screen needs", async () => {
 
   await phone.does(() => phone.device.tapAlert('/enrollment'));
   expect(heading('Enrollment')).toBeOnTheScreen();
-  await tap('Menu');
-  await tap('Home');
+  await menu('Home');
   expect(screen.getByRole('radio', { name: 'Student' })).toBeChecked();
+});
+
+it('shows a back arrow unless the screen was chosen in the side menu', async () => {
+  const world = fakeWorld();
+  const phone = await phoneOf(world, await world.given.person(['student']));
+  await phone.start('aulario://profile');
+  expect(screen.queryByRole('button', { name: 'Menu' })).toBeNull();
+  await tap('Back');
+  expect(heading('Home')).toBeOnTheScreen();
+
+  await menu('Profile');
+  expect(heading('Profile')).toBeOnTheScreen();
+  expect(button('Menu')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+});
+
+it('gives no applicant tab to someone with another role, and still opens their applications', async () => {
+  const world = fakeWorld();
+  const phone = await phoneOf(
+    world,
+    await world.given.person(['applicant', 'student', 'graduate']),
+  );
+  await phone.device.storage.setItem('aulario.role', 'applicant');
+  await phone.start();
+  expect(screen.getByRole('radio', { name: 'Student' })).toBeChecked();
+  expect(screen.queryByRole('radio', { name: 'Applicant' })).toBeNull();
+
+  await phone.does(() => phone.device.tapAlert('/my-applications'));
+  expect(heading('My applications')).toBeOnTheScreen();
 });
 
 it.each([

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { CACHE_KEY } from '../../src/services/queryCache';
 import { fakeWorld } from '../fake/fakeWorld';
 import { givenGradeBook, givenTerm } from '../fake/givenTerm';
-import { button, phoneOf, settle, tap, type } from './startApp';
+import { button, menu, phoneOf, settle, tap, type } from './startApp';
 
 const BLOCKED = 'Missing prerequisite: A';
 const replying = (status, text) => async () => ({ status, text });
@@ -47,8 +47,7 @@ describe('offline', () => {
     expect(stored()).toContain('Ana Ruiz');
     phone.interference = noRoute;
     await phone.does(() => phone.device.setOnline(false));
-    await tap('Menu');
-    await tap('Sign out');
+    await menu('Sign out');
 
     expect(button('Send me a code')).toBeDisabled();
     expect(stored()).not.toMatch(/Ana Ruiz|courseName/);

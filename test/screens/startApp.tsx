@@ -20,6 +20,15 @@ export async function tap(name) {
   await settle();
 }
 
+/** Goes back to a screen that has the side menu, and chooses from it. */
+export async function menu(item) {
+  while (!screen.queryByRole('button', { name: 'Menu' })) {
+    await tap('Back');
+  }
+  await tap('Menu');
+  await tap(item);
+}
+
 export async function type(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await settle();

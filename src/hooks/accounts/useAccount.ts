@@ -5,8 +5,9 @@ import { useServices } from '../useServices';
 
 export interface Account {
   me: Me;
-  /** The person's roles, in the order of Home's tabs. */
   roles: Role[];
+  /** The roles that have a tab on Home. Anyone can apply from the menu, so applicant gives way to any other. */
+  homeRoles: Role[];
   /** The role whose Home and menu show. It changes the view, never the rights. */
   activeRole: Role | undefined;
   switchRole(role: Role): void;
@@ -49,9 +50,11 @@ export function useAccountOf(me: Me): Account | undefined {
 
   return useMemo(() => {
     const roles = ROLE_ORDER.filter(role => me.roles.includes(role));
-    const activeRole = roles.find(role => role === chosen) ?? roles[0];
+    const homeRoles =
+      roles.length > 1 ? roles.filter(role => role !== 'applicant') : roles;
+    const activeRole = homeRoles.find(role => role === chosen) ?? homeRoles[0];
     return chosen === undefined
       ? undefined
-      : { me, roles, activeRole, switchRole };
+      : { me, roles, homeRoles, activeRole, switchRole };
   }, [me, chosen, switchRole]);
 }

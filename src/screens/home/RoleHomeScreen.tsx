@@ -22,8 +22,8 @@ import { useShell } from '../../hooks/useShell';
 
 export function RoleHomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { roles, activeRole, switchRole } = useAccount();
-  const roleTabs = useRoleOptions(roles);
+  const { homeRoles, activeRole, switchRole } = useAccount();
+  const roleTabs = useRoleOptions(homeRoles);
   const { menuItems, openLink } = useShell();
   const context = useTermChoice().title;
   const cards = homeCards.filter(
@@ -40,7 +40,7 @@ export function RoleHomeScreen(): ReactElement {
 
   return (
     <Screen context={context} action={<InboxBell />}>
-      {activeRole && roles.length > 1 && (
+      {activeRole && homeRoles.length > 1 && (
         <Chips
           label={t('home.viewAs')}
           options={roleTabs}

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+const MENU = /^Men[uú]$/;
+
 const startingWith = text =>
   new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}`);
 
@@ -55,8 +57,13 @@ export function phoneOn(page: Page) {
   return {
     ...screen,
     page,
+    /** Goes back to a screen that has the side menu, and chooses from it. */
     async menu(item) {
-      await screen.tap(/^Men[uú]$/);
+      const corner = screen.button(/^(Men[uú]|Back|Volver)$/).first();
+      while (!MENU.test(await corner.getAttribute('aria-label'))) {
+        await corner.click();
+      }
+      await screen.tap(MENU);
       await screen.dialog().tap(item);
     },
     /** Makes a flow's move, and confirms it. */
