@@ -18,6 +18,7 @@ test('a work plan of 50 hours is refused, and one of 40 is returned, revised and
 
   const registry = await open(await given.person(['registrar']));
   await registry.menu('Work plans');
+  await registry.sees(/^1 teacher has no home program/);
   await registry.card('Ana Uribe').tap('Set a program');
   await registry.card('Home program').tap(/^Set a program/);
   await registry.dialog().chip(/^Physics/);
@@ -27,6 +28,7 @@ test('a work plan of 50 hours is refused, and one of 40 is returned, revised and
   await office.menu('Work plans');
   await office.chip('Not filed · 1');
   await office.card('Ana Uribe').sees(teacher.email);
+  await office.doesNotSee(/has no home program/);
 
   const phone = await open(teacher);
   await phone.card('My work plan').tap(/Not filed/);

@@ -3,7 +3,7 @@ import { workPlanFlow } from './flow';
 import {
   dueWorkPlan,
   filing,
-  filingCount,
+  filingCounts,
   filingQuery,
   homeProgram,
   homeProgramChoice,
@@ -78,7 +78,7 @@ export const workPlansRoutes = {
     summary: 'The same teachers, counted by where their plan stands',
     access: ['director', 'registrar'],
     query: workPlanTerm,
-    response: page(filingCount),
+    response: filingCounts,
   },
   getHomeProgram: {
     method: 'GET',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { flowFields, id, searchQuery } from '../core';
+import { flowFields, id, page, searchQuery } from '../core';
 import { projectSummary } from '../projects/schemas';
 import { workPlanFlow } from './flow';
 
@@ -81,8 +81,14 @@ export const filingQuery = searchQuery.extend({
   status: filingStatus.optional(),
 });
 
-export const filingCount = z.object({ status: filingStatus, count: z.int() });
+const filingCount = z.object({ status: filingStatus, count: z.int() });
 export type FilingCount = z.infer<typeof filingCount>;
+
+export const filingCounts = page(filingCount).extend({
+  /** The university's teachers who have no home program, and so are on no director's list. */
+  withoutProgram: z.int(),
+});
+export type FilingCounts = z.infer<typeof filingCounts>;
 
 export const homeProgramChoice = z.object({ programId: id.nullable() });
 

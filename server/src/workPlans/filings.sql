@@ -44,3 +44,13 @@ create function app.count_filings(p_term_id uuid) returns table (status text, co
 language sql stable security definer set search_path = public, pg_temp as $$
   select status, count(*) from internal.filings(p_term_id) group by status order by status
 $$;
+
+create function app.count_teachers_without_program() returns int
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  perform internal.require_role(case when app.has_role('director') then 'director' else 'registrar' end);
+  return (
+    select count(*) from unnest(internal.holders_of('teacher')) teacher (id)
+    where not exists (select from home_programs where teacher_id = teacher.id)
+  );
+end $$;

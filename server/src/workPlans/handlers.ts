@@ -69,10 +69,15 @@ export const workPlansHandlers: Handlers<typeof workPlansRoutes> = {
       query,
     ),
 
-  countFilings: async ({ db, query }) =>
-    singlePage(
+  countFilings: async ({ db, query }) => ({
+    ...singlePage(
       await rowsOfFunction<FilingCount>(db, 'count_filings', query.termId),
     ),
+    withoutProgram: await callFunction<number>(
+      db,
+      'count_teachers_without_program',
+    ),
+  }),
 
   getHomeProgram: ({ db, params }) => readHomeProgram(db, params.id),
 

@@ -154,6 +154,19 @@ it('lists who has not filed for their director, and those without a program for 
   ]);
 });
 
+it('counts the teachers without a home program for directors and the registrar', async () => {
+  const count = async ({ api }) =>
+    (await api.workPlans.countFilings({ query: { termId: term.id } }))
+      .withoutProgram;
+  const before = await count(registrar);
+  await setHome(teacher, null);
+
+  expect(await count(program.director)).toBe(before + 1);
+  await expect(
+    teacher.sql('select app.count_teachers_without_program()'),
+  ).rejects.toThrow('forbidden');
+});
+
 it('averages the published timetable over the term', async () => {
   const start = '2040-02-01';
   const later = await world.given.term({ start, end: addDays(start, 111) });

@@ -3,6 +3,8 @@ import {
   routes,
   workPlanFlow,
   type Filing,
+  type FilingCount,
+  type FilingCounts,
   type FilingStatus,
 } from '@aulario/contract';
 import { useTranslation } from 'react-i18next';
@@ -36,15 +38,17 @@ export function useFilingBadge(): (status: string) => StateBadge {
       : badgeOf(status);
 }
 
-/** Each status, with how many teachers have it. */
-export function useFilingOptions({
+export function useFilingCounts({
   term,
-}: TermChoice): { value: FilingStatus; label: string; count?: number }[] {
+}: TermChoice): FilingCounts | undefined {
+  return useApiQuery(countFilings, term && { query: { termId: term.id } }).data;
+}
+
+/** Each status, with how many teachers have it. */
+export function useFilingOptions(
+  counts: FilingCount[] | undefined,
+): { value: FilingStatus; label: string; count?: number }[] {
   const badgeOf = useFilingBadge();
-  const counts = useApiQuery(
-    countFilings,
-    term && { query: { termId: term.id } },
-  ).data?.items;
   return filingStatus.options.map(value => ({
     value,
     label: badgeOf(value).label,

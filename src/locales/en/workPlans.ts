@@ -38,6 +38,10 @@ export const workPlans = {
   },
   home: {
     none: 'No home program',
+    missing_one:
+      '{{count}} teacher has no home program, so no director sees their plan. The registrar sets it under People.',
+    missing_other:
+      '{{count}} teachers have no home program, so no director sees their plans. The registrar sets it under People.',
     set: 'Set a program',
     clear: 'Remove from the program',
     toDirector: "Its director reviews this teacher's work plans.",
