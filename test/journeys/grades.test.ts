@@ -63,7 +63,7 @@ test('a teacher sets weights, grades and submits, and edits again only once the 
 
   const office = await open(group.registrar);
   await office.card('Grade submissions').tap(/All grades are submitted/);
-  await office.chip('Submitted 1');
+  await office.chip('Submitted · 1');
   await office.tap(/Group 1/);
   await office.tap('Reopen grades');
   await office.tap('Open grading');
@@ -147,7 +147,12 @@ test('a director reads a grade book, and a teacher without sections has none', a
   await phone.card('Ana').sees('4.2');
   await expect(phone.button(/Submit|Save draft|Set a deadline/)).toHaveCount(0);
 
-  const newcomer = await open(await world.given.person(['teacher']));
+  const teacher = await world.given.person(['teacher']);
+  // A section without students has no grades to record.
+  await world.given.section(group.plan.courses.A, group.term, {
+    teacherId: teacher.id,
+  });
+  const newcomer = await open(teacher);
   await newcomer
     .card('Grades to record')
     .sees('You have no sections to grade yet');

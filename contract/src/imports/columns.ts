@@ -175,9 +175,9 @@ export const importColumns: Record<ImportKind, readonly SheetColumn[]> = {
     credits,
     number(
       'finalScore',
-      'Nota final',
+      'Nota definitiva',
       'Final score',
-      'nota definitiva, definitiva, nota, calificación, score, grade',
+      'nota final, definitiva, nota, calificación, score, grade',
     ),
   ],
   graduates: [

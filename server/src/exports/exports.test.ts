@@ -48,7 +48,7 @@ test("a grade sheet and a roster are in the reader's language, for those who rea
       'Nombre completo',
       'Midterm',
       'Final',
-      'Nota final entregada',
+      'Nota definitiva entregada',
     ],
     [ana, 'Ana', 4, 2.5, 3.1],
     [beto, 'Beto', 1, 2, 1.6],

@@ -27,6 +27,7 @@ describe('saving scores', () => {
     expect((await group.read()).scoreCount).toBe(1);
     expect((await group.history())[0]).toMatchObject({
       actorName: group.teacher.fullName,
+      subjectName: `A · ${group.section.groupLabel} · ${group.term.name}`,
       changes: [
         { field: 'score', about: 'Midterm · Ana', old: 4, new: 0 },
         { field: 'score', about: 'Final · Ana', old: 2.5, new: null },

@@ -27,7 +27,10 @@ $$;
 
 create function internal.log_section(s sections, p_changes jsonb, p_reason text default null) returns void
 language sql as $$
-  select internal.log('section', s.id, s.course_name || ' · ' || s.group_label, p_changes, p_reason)
+  select internal.log(
+    'section', s.id, concat_ws(' · ', s.course_name, s.group_label, t.name), p_changes, p_reason
+  )
+  from terms t where t.id = s.term_id
 $$;
 
 -- Those who know that they teach it, which nobody does of a draft.

@@ -50,7 +50,9 @@ export function GradesToRecordCard(): ReactElement {
   return (
     <Card title={t('grades.toRecord')}>
       <QueryView query={useLiveGradeBooks()}>
-        {books => <Unsubmitted books={books} />}
+        {books => (
+          <Unsubmitted books={books.filter(book => book.enrolled > 0)} />
+        )}
       </QueryView>
     </Card>
   );

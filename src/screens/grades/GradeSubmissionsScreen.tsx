@@ -42,9 +42,8 @@ export function GradeSubmissionsScreen({
       <FilterChips
         options={(['unsubmitted', 'submitted'] as const).map(kind => ({
           value: kind === 'submitted',
-          label:
-            t(`grades.submissions.${kind}`) +
-            (counts ? ` ${counts[kind]}` : ''),
+          label: t(`grades.submissions.${kind}`),
+          count: counts?.[kind],
         }))}
         value={submitted}
         onChange={setSubmitted}

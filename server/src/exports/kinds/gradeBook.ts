@@ -12,7 +12,7 @@ const ROSTER = { es: 'Lista de clase', en: 'Roster' };
 
 const finalScore: SheetColumn = {
   key: 'finalScore',
-  es: 'Nota final entregada',
+  es: 'Nota definitiva entregada',
   en: 'Submitted final score',
   type: 'number',
 };
