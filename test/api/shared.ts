@@ -58,6 +58,8 @@ export const READS = [
   'GET /users',
   'POST /section-proposals/candidates',
   'POST /section-proposals/check',
+  // Any director learns how many teachers have no home program.
+  'GET /work-plans/filings/counts',
 ];
 
 /** These make or change only the caller's own records. */

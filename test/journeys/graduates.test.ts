@@ -48,7 +48,6 @@ test('one person goes from first sign-in to graduate, and on to a master’s', a
     await office.follow('/');
 
     await phone.page.reload();
-    await phone.chip('Student');
     await phone.menu('Enrollment');
     await phone.card(course).tap('Enroll');
     await phone.card(course).sees('Enrolled');
@@ -109,6 +108,7 @@ test('the registrar confers by exception, and the history keeps why', async ({
 }) => {
   const { registrar, program } = await givenFinalist(world, {
     passed: ['A'],
+    termStart: '2025-02-01',
     fullName: 'Iván Peña',
   });
   const office = await open(registrar, '/conferral');
