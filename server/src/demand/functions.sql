@@ -39,16 +39,15 @@ begin
         select bool_or(how = 'plans') as plans, bool_or(how = 'holds') as holds,
           bool_or(how = 'waits') as waits
         from (
-          select 'plans',
-            (select user_id from student_records r where r.id = record_id and status = 'active')
-          from planned_courses where term_id = p_term_id and course_code = course.code
+          select 'plans', r.user_id
+          from planned_courses p join student_records r on r.id = p.record_id
+          where p.term_id = p_term_id and p.course_code = course.code and r.status = 'active'
           union all
           select 'holds', student_id from enrollments
           where section_id = any (offered.section_ids) and status = 'active'
           union all
           select 'waits', student_id from waitlist_entries where section_id = any (offered.section_ids)
         ) interest (how, student_id)
-        where student_id is not null
         group by student_id
       ) students
     ) people

@@ -9,7 +9,8 @@ select s.id, s.course_code, s.course_name, s.group_label, s.term_id, t.name as t
   app.count_scores(s.id) as score_count
 from sections s
 join terms t on t.id = s.term_id
-left join grade_reopenings r on r.section_id = s.id
+-- Looked up by section: in a plain join, stale statistics can make its policy run for every pair.
+left join lateral (select * from grade_reopenings where section_id = s.id offset 0) r on true
 where s.status <> 'draft' and s.cancelled_at is null and (
   (select app.has_role('registrar'))
   or s.program_id in (select app.directed_programs())
