@@ -90,12 +90,12 @@ with built_in (effect, first_role, name_es, name_en, description_es, description
   values
     (
       'grade_appeal', 'teacher', 'Revisión de calificación', 'Grade appeal',
-      'Pide que revisen tu nota final. Si se aprueba, el docente podrá corregirla.',
+      'Pide que revisen tu nota definitiva. Si se aprueba, el docente podrá corregirla.',
       'Ask for a final grade to be reviewed. If approved, the teacher can correct it.'
     ),
     (
       'late_drop', 'director', 'Cancelación extemporánea', 'Late drop',
-      'Cancela una asignatura fuera de plazo, mientras no tenga nota final.',
+      'Cancela una asignatura fuera de plazo, mientras no tenga nota definitiva.',
       'Drop a course after the deadline, while it has no final grade.'
     ),
     (
@@ -105,7 +105,7 @@ with built_in (effect, first_role, name_es, name_en, description_es, description
     ),
     (
       'leave_of_absence', 'director', 'Reserva de cupo', 'Leave of absence',
-      'Haz una pausa en tu programa. Se cancelarán tus asignaturas sin nota final.',
+      'Haz una pausa en tu programa. Se cancelarán tus asignaturas sin nota definitiva.',
       'Take a break from your program. Your courses without a final grade are dropped.'
     )
 ),
