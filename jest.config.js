@@ -5,7 +5,7 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['<rootDir>/test/screens/setup.js'],
+      setupFiles: ['<rootDir>/test/screens/setup.ts'],
       testMatch: [
         '<rootDir>/{src,test/screens,dev/phone,dev/push}/**/*.test.{ts,tsx}',
       ],
