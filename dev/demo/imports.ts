@@ -16,11 +16,13 @@ export async function addImports(demo: Demo): Promise<void> {
   await startImport({
     params: { kind: 'people' },
     query: {},
+    headers: { 'accept-language': 'es' },
     file: new File([PEOPLE_WITH_FAULTS], 'Docentes de cátedra.csv'),
   });
   const { id } = await startImport({
     params: { kind: 'rooms' },
     query: {},
+    headers: { 'accept-language': 'es' },
     file: new File([ROOMS], 'Aulas de la sede norte.csv'),
   });
   demo.show(['Import'], { id });

@@ -21,7 +21,7 @@ it("reads in the reader's language, and counts what is unread", async () => {
   });
   expect(items[0]).toMatchObject({
     title: 'Te damos la bienvenida a Law',
-    link: '/enrollment',
+    link: '/progress',
     read: false,
   });
   await inbox.markRead({ params: { id: items[0].id } });
@@ -56,7 +56,7 @@ it('mails those who have not turned it off, with a link that opens the app', asy
   expect(mailsTo(reader)).toMatchObject([{ subject: 'Welcome to Law' }]);
   const [path] = /\/open\S+/.exec(mailsTo(reader)[0].text);
   const response = await fetch(world.url + path, { redirect: 'manual' });
-  expect(response.headers.get('location')).toBe('aulario://enrollment');
+  expect(response.headers.get('location')).toBe('aulario://progress');
 });
 
 it('loses no mail, and blocks nothing, while the mail server is down', async () => {
