@@ -42,8 +42,11 @@ it('finishes the requests under way on SIGTERM, and takes no more', async () => 
   await rooms.awaitedBy(1);
 
   const exitCode = server.stop();
+  // A connection accepted at the instant of closing gets no answer until the exit, so each try is brief.
   await eventually(() =>
-    expect(api.service.health()).rejects.toThrow('fetch failed'),
+    expect(
+      fetch(`${server.url}/health`, { signal: AbortSignal.timeout(500) }),
+    ).rejects.toThrow('fetch failed'),
   );
   await rooms.release();
 

@@ -21,7 +21,7 @@ class RequestLog extends LogController {
         req: request,
         res: reply,
         err: error ?? undefined,
-        responseTime: reply.elapsedTime,
+        responseTime: Math.round(reply.elapsedTime * 10) / 10,
       },
       'request completed',
     );
