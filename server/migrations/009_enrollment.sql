@@ -1,7 +1,16 @@
 create type enrollment_status as enum ('active', 'dropped');
 
+-- It starts with the time, so a term's seats, scores and results lie together in their indexes,
+-- however many years lie before them.
+create function time_ordered_id() returns uuid
+language sql volatile
+return encode(overlay(
+  uuid_send(gen_random_uuid())
+  placing substr(int8send((date_part('epoch', clock_timestamp()) * 1000)::bigint), 3) from 1
+), 'hex')::uuid;
+
 create table enrollments (
-  id uuid primary key default gen_random_uuid(),
+  id uuid primary key default time_ordered_id(),
   student_id uuid not null,
   record_id uuid not null,
   section_id uuid not null,

@@ -16,7 +16,7 @@ create table assessments (
   weight numeric(5, 2) not null check (weight > 0 and weight <= 100),
   released boolean not null default false
 );
-create index assessments_by_section on assessments (section_id);
+create index assessments_by_section on assessments (section_id, position);
 
 create type grade_state as enum ('draft', 'submitted');
 

@@ -10,11 +10,15 @@ language sql stable as $$
     and not u.disabled
 $$;
 
+create function app.present_token(p_access_hash bytea) returns text
+language sql
+return set_config('aulario.token', encode(p_access_hash, 'hex'), true);
+
 -- Starts every signed-in request. With `p_roles`, the caller needs one of them.
 create function app.authenticate(p_access_hash bytea, p_roles text[], out id uuid, out roles text[])
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  perform set_config('aulario.token', encode(p_access_hash, 'hex'), true);
+  perform app.present_token(p_access_hash);
   select c.id, c.roles into id, roles from internal.caller() c;
   if not found then
     perform app.refuse('unauthenticated');
@@ -45,9 +49,13 @@ end $$;
 create function internal.require_role(p_role text) returns uuid
 language plpgsql stable as $$
 declare
-  v_id uuid := (select id from internal.caller() where p_role = any (roles));
+  v_id uuid;
 begin
-  if v_id is null then
+  select id into v_id from internal.caller() where p_role = any (roles);
+  if not found then
+    -- A token that has lapsed is told apart, so that the app renews it.
+    perform app.refuse('unauthenticated')
+    where current_setting('aulario.token', true) <> '' and app.caller_id() is null;
     perform app.refuse('forbidden');
   end if;
   return v_id;

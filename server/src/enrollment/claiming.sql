@@ -10,7 +10,8 @@ declare
   v_check record;
 begin
   select is_held, reasons into v_check
-  from internal.check_sections(p_record, s.term_id, array[s.id], p_alongside, p_kept_load);
+  from internal.check_sections(p_record, s.term_id, array[s.course_code], p_alongside, p_kept_load)
+  where (section).id = s.id;
   if not v_check.is_held and v_check.reasons = '[]' then
     insert into enrollments (student_id, record_id, section_id, term_id, course_code)
     values (p_record.user_id, p_record.id, s.id, s.term_id, s.course_code);

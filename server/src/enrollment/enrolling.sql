@@ -42,7 +42,8 @@ begin
   perform internal.lock_student(v_student_id, v_section.term_id);
   v_record := internal.fitting_record(v_student_id, p_record_id, v_section.course_code);
   select is_held, reasons into v_check
-  from internal.check_sections(v_record, v_section.term_id, array[p_section_id]);
+  from internal.check_sections(v_record, v_section.term_id, array[v_section.course_code])
+  where (section).id = p_section_id;
 
   if v_check.is_held then
     select * into v_enrollment from enrollments

@@ -19,6 +19,7 @@ export const enrollmentHandlers: Handlers<typeof enrollmentRoutes> = {
 
   enroll: {
     sqlFunction: 'enroll',
+    checksRole: true,
     args: ({ body }) => [body.sectionId, body.recordId],
   },
 

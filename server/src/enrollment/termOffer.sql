@@ -22,7 +22,6 @@ declare
   v_codes text[] := array(select code from courses where plan_id = v_record.plan_id);
   v_places jsonb := internal.waitlist_places(v_student_id);
   v_seats jsonb;
-  v_section_ids uuid[];
 begin
   if v_record.id is null then
     return null;
@@ -30,17 +29,10 @@ begin
 
   select jsonb_object_agg(
     section_id, internal.enrollment_json(e)::jsonb || jsonb_build_object('neededBy', app.needed_by(e.id))
-  ) into v_seats
+  ), v_codes || array_agg(course_code) filter (where course_code <> all (v_codes)) into v_seats, v_codes
   from enrollments e
   where student_id = v_student_id and term_id = p_term_id and status = 'active'
     and (record_id = v_record.id or course_code = any (v_codes));
-
-  v_section_ids := array(
-    select id from sections
-    where term_id = p_term_id and course_code = any (v_codes) and status = 'published'
-    union all
-    select jsonb_object_keys(v_seats)::uuid
-  );
 
   return internal.single_page(array(
     select internal.offered_section(
@@ -49,7 +41,8 @@ begin
       coalesce(semester, (select c.semester from courses c where c.id = (section).course_id)),
       v_seats -> (section).id::text, reasons, v_places ->> (section).id::text
     )
-    from internal.check_sections(v_record, p_term_id, v_section_ids)
+    from internal.check_sections(v_record, p_term_id, v_codes)
+    where ((section).status = 'published' and credits is not null) or v_seats ? (section).id::text
     order by semester, (section).course_code, length((section).group_label), (section).group_label
   ));
 end $$;

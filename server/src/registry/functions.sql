@@ -9,11 +9,13 @@ create function app.current_term_id() returns uuid
 language plpgsql stable as $$
 declare
   v_today date := app.today();
+  v_id uuid;
 begin
-  return coalesce(
-    (select id from public.terms where "end" >= v_today order by start, id limit 1),
-    (select id from public.terms order by "end" desc, id limit 1)
-  );
+  select id into v_id from public.terms where "end" >= v_today order by start, id limit 1;
+  if not found then
+    select id into v_id from public.terms order by "end" desc, id limit 1;
+  end if;
+  return v_id;
 end $$;
 
 -- Empty once the director role is revoked, although programs still name the person.

@@ -57,7 +57,7 @@ begin
       where r.record_id = p_record.id;
   elsif p_effect = 'extra_seat' then
     for v_term in
-      select t.id, array_agg(s.id) as full_ids
+      select t.id, array_agg(distinct s.course_code) as codes
       from terms t join sections s on s.term_id = t.id
       where t.enroll_open and s.enrolled >= s.capacity
         and s.course_code = any (array(select code from courses where plan_id = p_record.plan_id))
@@ -65,7 +65,7 @@ begin
     loop
       -- A clash or a corequisite can be put right while the request waits. A prerequisite cannot.
       return query
-        select (section).id from internal.check_sections(p_record, v_term.id, v_term.full_ids)
+        select (section).id from internal.check_sections(p_record, v_term.id, v_term.codes)
         where reasons::jsonb -> 0 ->> 'code' = 'full'
           and not reasons::jsonb @> '[{"code": "missing_prereq"}]';
     end loop;

@@ -12,6 +12,7 @@ export const transcriptHandlers: Handlers<typeof transcriptRoutes> = {
   },
   listMyGrades: {
     sqlFunction: 'my_grades',
+    checksRole: true,
     args: ({ query }) => [query.termId],
   },
 };

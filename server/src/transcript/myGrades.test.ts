@@ -89,15 +89,14 @@ it("cannot show a student's courses to anyone else", async () => {
     student,
     await world.given.section(plan.courses.A, term),
   );
+  const query = 'select app.my_grades($1)::json as reply';
+  const classmate = await world.given.student(plan, term);
+  const [{ reply }] = await classmate.sql(query, [term.id]);
+  expect(reply.items).toEqual([]);
   for (const person of [
-    await world.given.student(plan, term),
     await world.given.person(['registrar']),
     world.anonymous,
   ]) {
-    const [{ reply }] = await person.sql(
-      'select app.my_grades($1)::json as reply',
-      [term.id],
-    );
-    expect(reply.items).toEqual([]);
+    await expect(person.sql(query, [term.id])).rejects.toThrow('forbidden');
   }
 });

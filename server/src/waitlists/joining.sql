@@ -36,7 +36,8 @@ begin
       when reasons = '[]' then '[{"code": "seat_available"}]'
       else jsonb_path_query_array(reasons::jsonb, '$[*] ? (@.code != "full")')
     end into v_reasons
-    from internal.check_sections(v_record, v_section.term_id, array[p_section_id]);
+    from internal.check_sections(v_record, v_section.term_id, array[v_section.course_code])
+    where (section).id = p_section_id;
     perform internal.refuse_any(v_reasons);
     insert into waitlist_entries (section_id, student_id, record_id)
     values (p_section_id, v_student_id, v_record.id);

@@ -59,6 +59,8 @@ type Procedure<R extends Route> = (
  */
 export interface SqlCall<Input> {
   sqlFunction: string;
+  /** The function begins with `internal.require_role`, so the token need not be looked up before it too. */
+  checksRole?: true;
   args(input: Input): unknown[];
 }
 

@@ -74,13 +74,20 @@ function sqlResponder(
   call: SqlCall<object>,
   { pool }: Services,
 ): Responder {
+  const name = `${route.method} ${route.path}`;
+  const opening = call.checksRole
+    ? 'app.present_token($1)'
+    : 'app.authenticate($1, $2)';
   return async (request, reply) => {
-    const credentials = credentialsOf(route, request);
+    const [token, roles] = credentialsOf(route, request);
+    const credentials = call.checksRole ? [token] : [token, roles];
     const args = call.args(inputOf(route, request));
-    const placeholders = args.map((_arg, index) => `$${index + 3}`).join(', ');
+    const placeholders = args.map(
+      (_arg, index) => `$${credentials.length + index + 1}`,
+    );
     const rows = await runStatement<{ reply: string | null }>(pool, {
-      name: `${route.method} ${route.path}`,
-      text: `select app.${call.sqlFunction}(${placeholders})::text as reply from app.authenticate($1, $2)`,
+      name,
+      text: `select app.${call.sqlFunction}(${placeholders.join()})::text as reply from ${opening}`,
       values: [...credentials, ...args],
     });
     reply.type('application/json; charset=utf-8');
