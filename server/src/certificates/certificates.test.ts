@@ -1,5 +1,10 @@
 import { role } from '@aulario/contract';
-import { outcomeOf, refusalOf, sharedWorld } from '../../../test/server';
+import {
+  daysFromToday,
+  outcomeOf,
+  refusalOf,
+  sharedWorld,
+} from '../../../test/server';
 import { noticeTitles } from '../../../test/server/feeds';
 import { givenFinalist } from '../../../test/server/graduates';
 
@@ -113,6 +118,51 @@ it('says that grades have changed after a correction, but not after a further re
     .where('id', '=', id)
     .execute();
   expect(await check(certificate)).toContain(CHANGED);
+});
+
+it('stays valid when the student code, the term or the program is renamed', async () => {
+  const { student, registrar, plan, term } = await givenFinalist(world, {
+    passed: [],
+  });
+  await world.given.result(student, plan.courses.A, term, 4);
+  await world.given.enrollment(
+    student,
+    await world.given.section(plan.courses.B, term),
+  );
+  const issued = [
+    await issue(student, 'enrollment'),
+    await issue(student, 'grades'),
+  ];
+
+  const { registry } = registrar.api;
+  await registry.updateStudentRecord({
+    params: student.record,
+    body: { studentCode: 'RECODED' },
+  });
+  await registry.updateTerm({ params: term, body: { name: 'Renamed' } });
+  await registry.updateProgram({
+    params: { id: plan.programId },
+    body: { name: 'Renamed' },
+  });
+  for (const certificate of issued) {
+    const page = await check(certificate);
+    expect(page).toContain(VALID);
+    expect(page).toContain(term.name);
+  }
+});
+
+it("says that a degree's certificate has changed once its date is corrected", async () => {
+  const { student, registrar, confer } = await givenFinalist(world);
+  const { id } = await confer();
+  const certificate = await issue(student, 'degree');
+  expect(await check(certificate)).toContain(VALID);
+
+  await registrar.api.graduates.updateGraduate({
+    params: { id },
+    body: { conferredOn: daysFromToday(-1) },
+  });
+  expect(await check(certificate)).toContain(CHANGED);
+  expect(await check(await issue(student, 'degree'))).toContain(VALID);
 });
 
 it('takes a new name only once the registrar has saved it', async () => {

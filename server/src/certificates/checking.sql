@@ -1,19 +1,25 @@
--- Whether the record still bears a certificate out. Later seats and results take nothing from it.
-create function internal.still_holds(p_facts jsonb, p_record student_records) returns boolean
+-- Whether the records still bear a certificate out. They are found by id, since codes and names
+-- can be changed. Later seats and results take nothing from it.
+create function internal.still_holds(p_facts jsonb) returns boolean
 language plpgsql stable as $$
+declare
+  v_id uuid := p_facts ->> 'recordId';
+  v_record student_records := (select r from student_records r where id = v_id);
 begin
-  if p_facts ->> 'kind' = 'grades' then
-    return internal.transcript(p_record)::jsonb -> 'terms' @> (
+  if p_facts ->> 'kind' = 'degree' then
+    return exists (select from graduates where id = v_id and conferred_on = (p_facts ->> 'conferredOn')::date);
+  elsif p_facts ->> 'kind' = 'grades' then
+    return internal.transcript(v_record)::jsonb -> 'terms' @> (
       select jsonb_agg(term - '{name,average}'::text[]) from jsonb_array_elements(p_facts -> 'terms') term
     );
   end if;
-  return p_record.status in ('active', 'graduated') and not exists (
+  return v_record.status in ('active', 'graduated') and not exists (
     select course ->> 'courseCode' from jsonb_array_elements(p_facts -> 'courses') course
     except
     select s.course_code
-    from enrollments e join sections s on s.id = e.section_id join terms t on t.id = e.term_id
-    where e.student_id = p_record.user_id and e.record_id = p_record.id and e.status = 'active'
-      and t.name = p_facts #>> '{term,name}'
+    from enrollments e join sections s on s.id = e.section_id
+    where e.student_id = v_record.user_id and e.record_id = v_record.id and e.status = 'active'
+      and e.term_id = (p_facts #>> '{term,id}')::uuid
   );
 end $$;
 
@@ -22,12 +28,8 @@ create function app.check_certificate(p_code text)
 returns table (facts jsonb, revoked_on date, has_changed boolean)
 language sql stable security definer set search_path = public, pg_temp as $$
   select case when revoked_at is null then facts end, (revoked_at at time zone time_zone)::date,
-    kind <> 'degree' and revoked_at is null and not exists (
-      select from student_records r
-      where r.user_id = c.user_id and r.student_code = facts ->> 'studentCode'
-        and internal.still_holds(facts, r)
-    )
-  from certificates c, institution where code = p_code
+    revoked_at is null and internal.still_holds(facts) is not true
+  from certificates, institution where code = p_code
 $$;
 
 -- A definer function, because row-level security keeps the trigram index from being used.

@@ -2,7 +2,7 @@ import type { Term, Transcript } from '@aulario/contract';
 
 export interface EnrollmentFacts {
   kind: 'enrollment';
-  term: Pick<Term, 'name' | 'start' | 'end'>;
+  term: Pick<Term, 'id' | 'name' | 'start' | 'end'>;
   courses: {
     courseCode: string;
     courseName: string;
@@ -22,6 +22,8 @@ interface DegreeFacts {
 
 /** What app.issue_certificate stores. Old certificates keep their shape, so only add optional fields. */
 export type Facts = (EnrollmentFacts | GradesFacts | DegreeFacts) & {
+  /** The student record or, for a degree, the graduate. */
+  recordId: string;
   institution: string;
   fullName: string;
   docNumber: string | null;

@@ -20,7 +20,7 @@ $$;
 create function internal.enrollment_facts(p_record student_records) returns jsonb
 language sql stable as $$
   select jsonb_build_object(
-    'term', jsonb_build_object('name', t.name, 'start', t.start, 'end', t."end"),
+    'term', jsonb_build_object('id', t.id, 'name', t.name, 'start', t.start, 'end', t."end"),
     'courses', jsonb_agg(jsonb_build_object(
       'courseCode', s.course_code, 'courseName', s.course_name, 'groupLabel', s.group_label,
       'credits', coalesce(own.credits, offered.credits)
@@ -87,9 +87,9 @@ declare
   v_id uuid;
 begin
   select facts || jsonb_build_object(
-    'kind', kind, 'programName', program_name, 'studentCode', student_code, 'issuedOn', app.today(),
-    'institution', (select name from institution), 'fullName', internal.registered_name(v_user_id),
-    'docNumber', (select doc_number from users where id = v_user_id)
+    'kind', kind, 'recordId', record_id, 'programName', program_name, 'studentCode', student_code,
+    'issuedOn', app.today(), 'institution', (select name from institution),
+    'fullName', internal.registered_name(v_user_id), 'docNumber', (select doc_number from users where id = v_user_id)
   )
   into v_facts from internal.certifiable(v_user_id) with ordinality
   where kind = p_kind and record_id = coalesce(p_record_id, record_id) order by ordinality limit 1;
