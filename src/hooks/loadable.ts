@@ -24,3 +24,14 @@ export function following<Data>(
     ? { data: undefined, error: first.error, isPaused: first.isPaused }
     : second;
 }
+
+/** Two queries that a screen needs both of. */
+export function together<First, Second>(
+  first: Loadable<First>,
+  second: Loadable<Second>,
+): Loadable<[First, Second]> {
+  return following(
+    first,
+    mapLoadable(second, data => [first.data as First, data]),
+  );
+}

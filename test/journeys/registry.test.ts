@@ -12,10 +12,14 @@ test('a registrar sets an empty university up from Home', async ({
 
   await phone.tap('Name the institution');
   await phone.fill('Name', 'Universidad del Sur');
-  await phone.fill('Time zone', 'Lima');
-  await phone.tap('Save');
-  await phone.sees('Enter a time zone by its name, such as America/Bogota');
-  await phone.fill('Time zone', 'America/Lima');
+  for (const [field, option] of [
+    ['Time zone', 'Lima'],
+    ['Currency', 'Peruvian Sol'],
+  ]) {
+    await phone.tap(new RegExp(`^${field}`));
+    await phone.dialog().fill('Search', 'peru');
+    await phone.dialog().chip(new RegExp(`^${option}`));
+  }
   await phone.tap('Save');
 
   await phone.tap('Add the first term');

@@ -1,6 +1,7 @@
 import { byId, page, searchQuery, type Routes } from '../core';
 import {
   institution,
+  institutionChoices,
   institutionFields,
   newStudentRecord,
   program,
@@ -31,6 +32,13 @@ export const registryRoutes = {
     access: ['registrar'],
     body: institutionFields.partial(),
     response: institution,
+  },
+  getChoices: {
+    method: 'GET',
+    path: '/institution/choices',
+    summary: 'The time zones and currencies to choose from, by name',
+    access: ['registrar'],
+    response: institutionChoices,
   },
   getCounts: {
     method: 'GET',

@@ -33,6 +33,19 @@ export const institutionFields = z.object({
   maxCredits: creditBound,
 });
 
+const settingChoice = z.object({
+  value: z.string(),
+  label: z.string(),
+  detail: z.string(),
+});
+export type SettingChoice = z.infer<typeof settingChoice>;
+
+export const institutionChoices = z.object({
+  timeZones: z.array(settingChoice),
+  currencies: z.array(settingChoice),
+});
+export type InstitutionChoices = z.infer<typeof institutionChoices>;
+
 export const programLevel = z.enum(['undergrad', 'grad']);
 export type ProgramLevel = z.infer<typeof programLevel>;
 

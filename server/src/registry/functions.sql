@@ -5,6 +5,17 @@ begin
   return (select (now() at time zone time_zone)::date from public.institution);
 end $$;
 
+-- The zones of places, and the one in use, which comes first.
+create function app.time_zones() returns table (name text, "offset" text)
+language sql stable as $$
+  select z.name, case when utc_offset < '0' then '-' else '+' end
+    || to_char(greatest(utc_offset, -utc_offset), 'HH24:MI')
+  from pg_timezone_names z, public.institution i
+  where z.name ~ '^(UTC$|(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)/)'
+    or z.name = i.time_zone
+  order by z.name <> i.time_zone, z.name
+$$;
+
 create function app.current_term_id() returns uuid
 language plpgsql stable as $$
 declare

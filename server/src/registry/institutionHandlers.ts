@@ -1,8 +1,10 @@
 import type { Institution, registryRoutes } from '@aulario/contract';
 import { sql } from 'kysely';
 import type { Database } from '../platform/database/connections';
+import { rowsOfFunction } from '../platform/database/functions';
 import { patchRecord } from '../platform/database/records';
 import type { Handlers } from '../platform/http/handler';
+import { currencyChoices, timeZoneChoices, type Zone } from './settingChoices';
 
 function readInstitution(db: Database): Promise<Institution> {
   return db
@@ -21,6 +23,17 @@ export const institutionHandlers = {
       .executeTakeFirstOrThrow();
     await patchRecord(db, 'institution', id, body);
     return readInstitution(db);
+  },
+
+  getChoices: async ({ db, language }) => {
+    const { currency } = await readInstitution(db);
+    return {
+      timeZones: timeZoneChoices(
+        await rowsOfFunction<Zone>(db, 'time_zones'),
+        language,
+      ),
+      currencies: currencyChoices(currency, language),
+    };
   },
 
   getCounts: ({ db }) =>

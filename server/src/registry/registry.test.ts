@@ -26,6 +26,30 @@ describe('the institution', () => {
     });
   });
 
+  it('offers each city and currency once, by name, and always those in use', async () => {
+    await update({ timeZone: 'Etc/GMT+5', currency: 'ZZZ' });
+    const { timeZones, currencies } = await registry.getChoices();
+    const named = label => timeZones.filter(each => each.label === label);
+    expect(named('Bogota')).toEqual([
+      {
+        value: 'America/Bogota',
+        label: 'Bogota',
+        detail: 'Colombia Standard Time · UTC-05:00',
+      },
+    ]);
+    expect(named('Kolkata')[0].detail).toContain('UTC+05:30');
+    expect(named('Buenos Aires')).toHaveLength(1);
+    expect(named('GMT+5')).toHaveLength(1);
+    expect(currencies).toEqual(
+      expect.arrayContaining([
+        { value: 'COP', label: 'Colombian Peso', detail: 'COP' },
+        { value: 'ZZZ', label: 'ZZZ', detail: 'ZZZ' },
+      ]),
+    );
+    expect(currencies.map(({ value }) => value)).not.toContain('MXP');
+    await update({ timeZone: 'America/Bogota' });
+  });
+
   it('refuses an unknown time zone and a reversed credit range', async () => {
     expect(await outcomeOf(update({ timeZone: 'Mars/Olympus' }))).toBe(
       'unknown_time_zone',

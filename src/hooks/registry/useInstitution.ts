@@ -1,4 +1,8 @@
-import { routes, type Institution } from '@aulario/contract';
+import {
+  routes,
+  type Institution,
+  type InstitutionChoices,
+} from '@aulario/contract';
 import type { Loadable } from '../../types/loadable';
 import { useApiQuery } from '../useApiQuery';
 
@@ -8,4 +12,8 @@ export function useInstitution(): Loadable<Institution> {
     {},
     { offline: true, ambient: true },
   );
+}
+
+export function useInstitutionChoices(): Loadable<InstitutionChoices> {
+  return useApiQuery(routes.registry.getChoices, {});
 }

@@ -8,8 +8,8 @@ export const registry = {
   termNamed: 'Term {{name}}',
   institution: {
     title: 'Institution',
-    timeZoneHint: 'Such as America/Bogota. A deadline ends at midnight there.',
-    currencyHint: 'Its three-letter code, such as COP.',
+    timeZoneHint: 'A city that keeps your time. Deadlines end at its midnight.',
+    currencyHint: 'For project budgets. Changing it converts no amount.',
     minCredits: 'Fewest credits for a course',
     maxCredits: 'Most credits for a course',
     saved: 'Settings saved',

@@ -11,8 +11,9 @@ export const registry: typeof en = {
   institution: {
     title: 'Institución',
     timeZoneHint:
-      'Como America/Bogota. Los plazos vencen a la medianoche de esa zona.',
-    currencyHint: 'Su código de tres letras, como COP.',
+      'Una ciudad con tu misma hora. Los plazos vencen a su medianoche.',
+    currencyHint:
+      'La de los presupuestos de proyectos. Cambiarla no convierte ningún valor.',
     minCredits: 'Mínimo de créditos por asignatura',
     maxCredits: 'Máximo de créditos por asignatura',
     saved: 'Configuración guardada',

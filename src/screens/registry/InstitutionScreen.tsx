@@ -1,19 +1,26 @@
-import type { Institution } from '@aulario/contract';
+import type { Institution, InstitutionChoices } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FormScreen,
   NumberField,
   RecordScreen,
+  SelectField,
   TextField,
 } from '../../components';
-import { useInstitution } from '../../hooks/registry/useInstitution';
+import { together } from '../../hooks/loadable';
+import {
+  useInstitution,
+  useInstitutionChoices,
+} from '../../hooks/registry/useInstitution';
 import { useInstitutionForm } from '../../hooks/registry/useInstitutionForm';
 
 function InstitutionForm({
   institution,
+  choices,
 }: {
   institution: Institution;
+  choices: InstitutionChoices;
 }): ReactElement {
   const { t } = useTranslation();
   const form = useInstitutionForm(institution);
@@ -26,20 +33,19 @@ function InstitutionForm({
         label={t('registry.name')}
         autoCapitalize="words"
       />
-      <TextField
+      <SelectField
         control={control}
         name="timeZone"
         label={t('registry.log.fields.timeZone')}
         hint={t('registry.institution.timeZoneHint')}
-        autoCorrect={false}
+        options={choices.timeZones}
       />
-      <TextField
+      <SelectField
         control={control}
         name="currency"
         label={t('registry.log.fields.currency')}
         hint={t('registry.institution.currencyHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
+        options={choices.currencies}
       />
       <NumberField
         control={control}
@@ -56,9 +62,13 @@ function InstitutionForm({
 }
 
 export function InstitutionScreen(): ReactElement {
+  const institution = useInstitution();
+  const choices = useInstitutionChoices();
   return (
-    <RecordScreen query={useInstitution()}>
-      {institution => <InstitutionForm institution={institution} />}
+    <RecordScreen query={together(institution, choices)}>
+      {([saved, offered]) => (
+        <InstitutionForm institution={saved} choices={offered} />
+      )}
     </RecordScreen>
   );
 }
