@@ -38,6 +38,27 @@ export const offerNotices = {
         : `Salió de tu horario de ${facts.term}.`,
     }),
   }),
+  teacher_lost: defineNotice<
+    GroupInTerm & {
+      teacher: string;
+      others: number;
+      sectionId: string;
+      programId: string;
+    }
+  >({
+    link: ({ others, sectionId, programId, termId }) =>
+      others > 0
+        ? `/offer?programId=${programId}&termId=${termId}&show=teacherless`
+        : `/sections/${sectionId}`,
+    en: facts => ({
+      title: `${facts.teacher} is no longer an active teacher`,
+      body: `Assign someone else in ${facts.term} to ${nameGroup(facts, 'en')}${facts.others ? `, and ${facts.others} more` : ''}.`,
+    }),
+    es: facts => ({
+      title: `${facts.teacher} ya no tiene activo el rol de docente`,
+      body: `Asigna a otra persona en ${facts.term} para ${nameGroup(facts, 'es')}${facts.others ? `, y ${facts.others} más` : ''}.`,
+    }),
+  }),
   section_moved: defineNotice<
     GroupInTerm & { times: WeeklyTime[]; rooms: string[] }
   >({

@@ -122,10 +122,11 @@ export const offerableCourse = z.object({
 });
 export type OfferableCourse = z.infer<typeof offerableCourse>;
 
-/** `clashing` are the drafts that have obstacles. */
+/** `clashing` are the drafts that have obstacles. `teacherless` have no teacher, or one who has left. */
 export const sectionFilter = z.enum([
   'draft',
   'clashing',
+  'teacherless',
   'published',
   'closed',
   'cancelled',

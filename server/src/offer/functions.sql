@@ -74,6 +74,14 @@ language sql stable as $$
   select case when s.cancelled_at is null then s.status::text else 'cancelled' end
 $$;
 
+create function internal.sections_of_teacher(p_teacher_id uuid) returns uuid[]
+language sql stable as $$
+  select array(
+    select id from sections where teacher_id = p_teacher_id
+    union select section_id from section_co_teachers where teacher_id = p_teacher_id
+  )
+$$;
+
 create function internal.sections_in_room(p_room_id uuid) returns uuid[]
 language sql stable as $$
   select array(

@@ -32,6 +32,19 @@ language sql immutable as $$
   select u.roles @> '{teacher}' and not u.disabled
 $$;
 
+-- Still to be taught or graded, and it has no teacher, or names one who can no longer teach.
+create function internal.needs_teacher(s sections) returns boolean
+language sql stable as $$
+  select s.cancelled_at is null and s.grades_submitted_at is null and (
+    s.teacher_id is null
+    or exists (select from users u where u.id = s.teacher_id and not internal.may_teach(u))
+    or exists (
+      select from section_co_teachers c join users u on u.id = c.teacher_id
+      where c.section_id = s.id and not internal.may_teach(u)
+    )
+  )
+$$;
+
 -- A reason for each other section that wants the same room or teacher: up to ten, published ones first.
 create function internal.booking_clashes(s sections, p_co_teacher_ids uuid[], p_slots slots[])
 returns setof jsonb

@@ -35,6 +35,7 @@ begin
       where s.program_id = p_program_id and s.term_id = p_term_id
         and case
           when p_show = 'clashing' then s.id in (select internal.clashing_drafts(p_program_id, p_term_id))
+          when p_show = 'teacherless' then internal.needs_teacher(s)
           else p_show is null or internal.section_state(s) = p_show
         end
         and (p_search is null or fold(concat_ws(
@@ -60,12 +61,13 @@ begin
       select json_build_object(
         'draft', count(*) filter (where state = 'draft'),
         'clashing', (select count(*) from internal.clashing_drafts(p_program_id, p_term_id)),
+        'teacherless', count(*) filter (where needs_teacher),
         'published', count(*) filter (where state = 'published'),
         'closed', count(*) filter (where state = 'closed'),
         'cancelled', count(*) filter (where state = 'cancelled')
       )
       from (
-        select internal.section_state(s) as state from sections s
+        select internal.section_state(s) as state, internal.needs_teacher(s) from sections s
         where s.program_id = p_program_id and s.term_id = p_term_id
       ) states
     ),

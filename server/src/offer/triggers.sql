@@ -35,15 +35,36 @@ create trigger follow_delete after delete on section_co_teachers referencing old
 create function internal.follow_teacher_name() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  perform internal.rewrite_sections(array(
-    select id from sections where teacher_id = new.id
-    union select section_id from section_co_teachers where teacher_id = new.id
-  ));
+  perform internal.rewrite_sections(internal.sections_of_teacher(new.id));
   return null;
 end $$;
 
 create trigger name_in_sections after update of full_name on users
   for each row when (new.full_name <> old.full_name) execute function internal.follow_teacher_name();
+
+-- One notice for each program and term, however many of its sections the teacher had.
+create function internal.announce_lost_teacher() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform internal.notify(array[director_id], 'teacher_lost', internal.group_facts(sections[1]) || jsonb_build_object(
+    'teacher', coalesce(nullif(new.full_name, ''), new.email), 'others', cardinality(sections) - 1,
+    'sectionId', (sections[1]).id, 'programId', (sections[1]).program_id
+  ), p_by_mail => true)
+  from (
+    select p.director_id, array_agg(s order by s.course_name, s.group_label) as sections
+    from sections s join terms t on t.id = s.term_id join programs p on p.id = s.program_id
+    where s.id = any (internal.sections_of_teacher(new.id)) and internal.needs_teacher(s)
+      and (t."end" >= app.today() or t.grades_open) and p.director_id = any (internal.holders_of('director'))
+    group by p.id, t.id
+  ) offers;
+  return null;
+end $$;
+
+create trigger lost_teacher after update of roles, disabled on users
+  for each row when (
+    old.roles @> '{teacher}' and not old.disabled and (new.disabled or not new.roles @> '{teacher}')
+  )
+  execute function internal.announce_lost_teacher();
 
 create function internal.follow_room_name() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$

@@ -102,7 +102,14 @@ it('counts, filters, searches and pages the sections of one program', async () =
   const query = { termId: term.id };
 
   expect(await offer.getOfferSummary({ params, query })).toEqual({
-    counts: { draft: 2, clashing: 1, published: 1, closed: 0, cancelled: 1 },
+    counts: {
+      draft: 2,
+      clashing: 1,
+      teacherless: 3,
+      published: 1,
+      closed: 0,
+      cancelled: 1,
+    },
     previousTerm: null,
   });
   expect(await groups({ show: 'draft' })).toEqual(['A9', 'A10']);
@@ -130,3 +137,40 @@ it('offers each course code once, from the newest published plan that has it', a
     plan.courses.C.id,
   ]);
 });
+
+it.each([{ roles: ['student'] }, { disabled: true }])(
+  'tells the director which sections lose their teacher after %j',
+  async change => {
+    const { director, teacher, program, plan, term, published, cancel, list } =
+      await givenOffer(world);
+    const stayer = await world.given.person(['teacher']);
+    const past = await world.given.term({
+      start: daysFromToday(-200),
+      end: daysFromToday(-100),
+      gradesOpen: false,
+    });
+    await world.given.section(plan.courses.A, past, { teacherId: teacher.id });
+    await published('A', { teacherId: teacher.id });
+    await published('A', { teacherId: stayer.id });
+    await published('B', { teacherId: stayer.id, coTeacherIds: [teacher.id] });
+    await cancel(await published('C', { teacherId: teacher.id }));
+    expect(await list({ show: 'teacherless' })).toEqual([]);
+
+    const { people } = (await world.given.person(['registrar'])).api;
+    const request = { params: { id: teacher.id }, body: change };
+    await (change.roles ? people.setRoles : people.updatePerson)(request);
+
+    expect(await inboxOf(director)).toMatchObject([
+      {
+        title: `${teacher.fullName} is no longer an active teacher`,
+        body: `Assign someone else in ${term.name} to A (group 1), and 1 more.`,
+        link: `/offer?programId=${program.id}&termId=${term.id}&show=teacherless`,
+      },
+    ]);
+    const obstacles = [{ code: 'not_a_teacher', name: teacher.fullName }];
+    expect(await list({ show: 'teacherless' })).toMatchObject([
+      { courseCode: 'A', obstacles },
+      { courseCode: 'B', obstacles },
+    ]);
+  },
+);

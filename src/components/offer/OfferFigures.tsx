@@ -44,6 +44,11 @@ function ProgramFigures({
                   {t('offer.publishAll.done', { count: counts.published })}
                 </IconRow>
               )}
+              {counts.teacherless > 0 && (
+                <IconRow icon="person-off">
+                  {t('offer.teacherless', { count: counts.teacherless })}
+                </IconRow>
+              )}
             </Card>
             {total > 0 && (
               <TileGrid>

@@ -15,6 +15,8 @@ export const offer = {
   seats_other: '{{count}} seats',
   seatsTaken_one: '{{enrolled}} of {{count}} seat taken',
   seatsTaken_other: '{{enrolled}} of {{count}} seats taken',
+  teacherless_one: '{{count}} section needs a teacher',
+  teacherless_other: '{{count}} sections need a teacher',
   moreClashes: 'Open the section to see more clashes.',
   from: 'from {{date}}',
   until: 'until {{date}}',
@@ -26,6 +28,7 @@ export const offer = {
   filters: {
     draft: 'Drafts',
     clashing: 'With clashes',
+    teacherless: 'Needing a teacher',
     published: 'Published',
     closed: 'Closed',
     cancelled: 'Cancelled',

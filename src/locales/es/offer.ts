@@ -17,6 +17,8 @@ export const offer: typeof en = {
   seats_other: '{{count}} cupos',
   seatsTaken_one: '{{enrolled}} de {{count}} cupo ocupado',
   seatsTaken_other: '{{enrolled}} de {{count}} cupos ocupados',
+  teacherless_one: '{{count}} grupo necesita docente',
+  teacherless_other: '{{count}} grupos necesitan docente',
   moreClashes: 'Abre el grupo para ver más cruces.',
   from: 'desde el {{date}}',
   until: 'hasta el {{date}}',
@@ -28,6 +30,7 @@ export const offer: typeof en = {
   filters: {
     draft: 'Borradores',
     clashing: 'Con cruces',
+    teacherless: 'Sin docente',
     published: 'Publicados',
     closed: 'Cerrados',
     cancelled: 'Cancelados',
