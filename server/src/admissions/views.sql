@@ -17,11 +17,11 @@ from applications;
 -- The director admits, and then the registrar matriculates. As two selects, a director's queue
 -- can start from their programs instead of from every application.
 create view internal.application_flow as
-select a.id, state, a.name, detail, search_text, since, owner_id,
+select a.id, state, a.name, detail, detail as own_name, search_text, since, owner_id,
   'director' as approver_role, p.director_id as approver_id
 from internal.application_standing a join programs p on p.id = a.program_id
 where state in ('submitted', 'under_review', 'rejected', 'withdrawn')
 union all
-select id, state, name, detail, search_text, since, owner_id, 'registrar', null::uuid
+select id, state, name, detail, detail, search_text, since, owner_id, 'registrar', null::uuid
 from internal.application_standing
 where state in ('admitted', 'matriculated');

@@ -45,7 +45,7 @@ from teaching_calls c
 join programs p on p.id = c.program_id;
 
 create view internal.call_application_flow as
-select a.id, a.state, u.full_name as name, c.title as detail,
+select a.id, a.state, u.full_name as name, c.title as detail, c.title as own_name,
   u.search_text || ' ' || c.search_text collate "default" as search_text,
   a.moved_at as since, a.teacher_id as owner_id, 'director' as approver_role, p.director_id as approver_id
 from call_applications a

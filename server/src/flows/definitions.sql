@@ -8,6 +8,8 @@ create type internal.flow as (
   name text,
   names jsonb,
   detail text,
+  own_name text,
+  own_detail text,
   search_text text,
   since timestamptz,
   owner_id uuid,

@@ -1,3 +1,12 @@
+-- What a notice calls a record: `name`, and `names` by language where it has them.
+create function internal.titles(p_name text, p_names jsonb, p_detail text) returns jsonb
+language sql stable as $$
+  select jsonb_build_object(
+    'name', concat_ws(' · ', p_name, p_detail),
+    'names', (select jsonb_object_agg(key, concat_ws(' · ', value, p_detail)) from jsonb_each_text(p_names))
+  )
+$$;
+
 -- Logs where a record now stands, and tells those who wait. An area calls it itself for a new record,
 -- with only the subject and the id, and for a record that the move of another one carries along.
 create function internal.announce_move(
@@ -11,15 +20,10 @@ declare
   v_facts jsonb;
   v_told uuid[];
 begin
-  select *, concat_ws(' · ', name, detail) as title into strict v_now
-  from internal.flow_standings where subject = p_subject and id = p_id;
-  v_facts := jsonb_build_object(
-    'subject', p_subject, 'id', p_id, 'name', v_now.title, 'state', v_now.state, 'comment', p_comment,
-    'names', (
-      select jsonb_object_agg(key, concat_ws(' · ', value, v_now.detail)) from jsonb_each_text(v_now.names)
-    )
-  );
-  perform internal.log(p_subject, p_id, v_now.title, jsonb_build_array(
+  select * into strict v_now from internal.flow_standings where subject = p_subject and id = p_id;
+  v_facts := jsonb_build_object('subject', p_subject, 'id', p_id, 'state', v_now.state, 'comment', p_comment)
+    || internal.titles(v_now.name, v_now.names, v_now.detail);
+  perform internal.log(p_subject, p_id, v_facts ->> 'name', jsonb_build_array(
     jsonb_build_object('field', 'state', 'old', p_from, 'new', v_now.state, 'move', p_move)
   ), p_comment);
 
@@ -31,16 +35,17 @@ begin
   if p_from is null or v_flow -> 'moves' -> p_move @> '{"silent": true}' then
     return;
   end if;
-  v_told := array(
-    select id from users
+  perform internal.notify(
+    array_agg(id), case when v_now.state = p_from then 'step_passed' else 'state_changed' end,
+    v_facts || case when is_own then internal.titles(v_now.own_name, v_now.names, v_now.own_detail) else '{}' end,
+    p_by_mail => true
+  )
+  from (
+    select id, id = v_now.owner_id and v_now.own_name is not null as is_own from users
     where id = any (array_remove(v_now.watcher_ids || v_now.owner_id, v_actor))
       and (v_now.owner_id is not null or v_flow ->> 'ownerRole' = any (roles))
-  );
-  if v_now.state = p_from then
-    perform internal.notify(v_told, 'step_passed', v_facts, p_by_mail => true);
-  else
-    perform internal.notify(v_told, 'state_changed', v_facts, p_by_mail => true);
-  end if;
+  ) told
+  group by is_own;
 end $$;
 
 -- Locks a record and returns its state, if the caller can make that move on it now.

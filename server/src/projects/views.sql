@@ -23,7 +23,7 @@ from project_summaries s
 join projects p using (id);
 
 create view internal.project_flow as
-select p.id, p.status as state, p.title as name, u.full_name as detail, p.moved_at as since,
+select p.id, p.status as state, p.title as name, u.full_name as detail, p.title as own_name, p.moved_at as since,
   p.search_text || ' ' || left(u.search_text, -length(u.email)) collate "default" as search_text,
   p.leader_id as owner_id, p.member_ids as watcher_ids,
   case when p.ever_submitted then 'research_officer' end as approver_role

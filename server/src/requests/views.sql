@@ -44,7 +44,7 @@ select r.id, r.status as state,
   u.full_name || ' · ' || r.reference as detail, r.search_text, r.moved_at as since,
   r.requester_id as owner_id, r.approver_role,
   case r.approver_role when 'director' then p.director_id when 'teacher' then s.teacher_id end as approver_id,
-  r.due
+  r.due, r.reference
 from requests r
 left join process_versions v using (process_id, version)
 left join users u on u.id = r.requester_id
@@ -52,7 +52,8 @@ left join programs p on p.id = r.program_id
 left join sections s on s.id = r.section_id;
 
 create view internal.request_flow as
-select id, state, name, names, detail, search_text, since, owner_id, approver_role, approver_id
+select id, state, name, names, detail, name as own_name, reference as own_detail,
+  search_text, since, owner_id, approver_role, approver_id
 from internal.request_standing;
 
 -- Only the overdue, or a phone would fill with alerts for steps that a colleague decides in time.

@@ -23,8 +23,8 @@ where w.status = 'returned'
     and t.id = (select app.current_term_id()) and t."end" >= (select app.today());
 
 create view internal.work_plan_flow as
-select w.id, w.status as state, u.full_name as name, t.name as detail, w.moved_at as since,
-  w.teacher_id as owner_id,
+select w.id, w.status as state, u.full_name as name, t.name as detail, t.name as own_name,
+  w.moved_at as since, w.teacher_id as owner_id,
   case when w.status <> 'draft' then 'director' end as approver_role, p.director_id as approver_id
 from work_plans w
 left join users u on u.id = w.teacher_id
