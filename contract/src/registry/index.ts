@@ -1,3 +1,4 @@
 export * from './campusTime';
 export * from './routes';
 export * from './schemas';
+export * from './termInProgress';

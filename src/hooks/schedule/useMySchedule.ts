@@ -1,7 +1,8 @@
 import { routes, type Section } from '@aulario/contract';
 import type { Loadable } from '../../types/loadable';
 import { following, mapLoadable } from '../loadable';
-import { useTermChoice, type TermChoice } from '../registry/useTerms';
+import { useTermInProgress } from '../registry/useTermInProgress';
+import type { TermChoice } from '../registry/useTerms';
 import { useApiQuery } from '../useApiQuery';
 
 /** Home reads it too, so the screen opens offline once Home has been seen. */
@@ -9,7 +10,7 @@ export function useMySchedule(termId?: string): {
   choice: TermChoice;
   sections: Loadable<Section[]>;
 } {
-  const choice = useTermChoice(termId);
+  const choice = useTermInProgress(termId);
   const query = useApiQuery(
     routes.schedule.getMySchedule,
     choice.terms.data && { query: { termId: choice.term?.id } },

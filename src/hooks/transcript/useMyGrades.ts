@@ -1,7 +1,8 @@
 import { routes, type CourseGrades } from '@aulario/contract';
 import type { Loadable } from '../../types/loadable';
 import { following, mapLoadable } from '../loadable';
-import { useTermChoice, type TermChoice } from '../registry/useTerms';
+import { useTermInProgress } from '../registry/useTermInProgress';
+import type { TermChoice } from '../registry/useTerms';
 import { useApiQuery } from '../useApiQuery';
 
 /** Home reads it too, so the screen opens offline once Home has been seen. */
@@ -9,8 +10,7 @@ export function useMyGrades(termId?: string): {
   choice: TermChoice;
   courses: Loadable<CourseGrades[]>;
 } {
-  // Final grades arrive after a term's last day, when the next one is already current.
-  const choice = useTermChoice(termId, term => term.gradesOpen);
+  const choice = useTermInProgress(termId);
   const query = useApiQuery(
     routes.transcript.listMyGrades,
     choice.terms.data && { query: { termId: choice.term?.id } },
