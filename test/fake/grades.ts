@@ -57,10 +57,11 @@ export const grades = {
   saveScores(request) {
     const { db, body } = request;
     openBook(request);
-    for (const { enrollmentId, assessmentId, score } of body.scores) {
+    const scores = body.scores.map(({ enrollmentId, assessmentId, score }) => {
       db.upsert('grades', { enrollmentId, assessmentId }, { score });
-    }
-    return { sectionId: body.sectionId, changed: body.scores.length };
+      return { enrollmentId, assessmentId, score };
+    });
+    return { sectionId: body.sectionId, scores, changed: scores.length };
   },
 
   submitGrades(request) {

@@ -85,7 +85,12 @@ export const scoreSheet = gradedSection.extend({
     ),
 });
 
-export const savedScores = gradedSection.extend({ changed: z.int() });
+export const savedScores = gradedSection.extend({
+  /** Those that were sent, as they are now stored. */
+  scores: z.array(scoreEntry.omit({ lastSeen: true })),
+  /** How many of them differ from what was stored before. */
+  changed: z.int(),
+});
 
 /** A score that someone changed after the sender last saw it. */
 export interface NewerScore {

@@ -64,12 +64,10 @@ export function useScoreSheet(book: GradeBook): ScoreSheet {
 
   const write = useWrite(
     (scores: ScoreEntry[], call) =>
-      call(saveScores, { body: { sectionId: book.id, scores } }).then(
-        () => scores,
-      ),
+      call(saveScores, { body: { sectionId: book.id, scores } }),
     {
       success: useTranslation().t('grades.book.saved'),
-      onDone: saved => {
+      onDone: ({ scores: saved }) => {
         // The boxes must not fall back to old scores while the book is read again.
         queryClient.setQueryData<GradeBook>(
           queryKeyOf(getGradeBook, { params: { id: book.id } }),
