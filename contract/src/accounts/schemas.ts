@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { email, id, instant, language, line, role } from '../core';
 
 export const SIGN_IN_CODE_MINUTES = 10;
+export const MIN_PASSWORD_LENGTH = 8;
 
 export const signInCode = z
   .string()
@@ -12,7 +13,7 @@ export const signInCode = z
 // NFKC, so a password typed on another keyboard is the same password.
 const password = z.string().normalize('NFKC').max(128);
 export const existingPassword = password.min(1);
-export const newPassword = password.min(8);
+export const newPassword = password.min(MIN_PASSWORD_LENGTH);
 
 export const fullName = line(120);
 

@@ -1,4 +1,6 @@
-import { defineFlow } from '../core';
+import { commonStates, defineFlow } from '../core';
+
+const { submitted, rejected, withdrawn } = commonStates.feminine;
 
 export const applicationFlow = defineFlow({
   subject: 'application',
@@ -9,7 +11,7 @@ export const applicationFlow = defineFlow({
   path: '/applications',
   registrarReadsLog: true,
   states: {
-    submitted: { en: 'Submitted', es: 'Enviada', tone: 'info', pending: true },
+    submitted,
     under_review: {
       en: 'Under review',
       es: 'En revisión',
@@ -18,8 +20,8 @@ export const applicationFlow = defineFlow({
     },
     admitted: { en: 'Admitted', es: 'Admitida', tone: 'good', pending: true },
     matriculated: { en: 'Matriculated', es: 'Con matrícula', tone: 'good' },
-    rejected: { en: 'Rejected', es: 'Rechazada', tone: 'bad' },
-    withdrawn: { en: 'Withdrawn', es: 'Retirada', tone: 'neutral' },
+    rejected,
+    withdrawn,
   },
   moves: {
     review: {

@@ -1,4 +1,6 @@
-import { defineFlow } from '../core';
+import { commonStates, defineFlow } from '../core';
+
+const { open, closed, withdrawn } = commonStates.feminine;
 
 export const teachingCallFlow = defineFlow({
   subject: 'teaching_call',
@@ -9,8 +11,8 @@ export const teachingCallFlow = defineFlow({
   path: '/teaching-calls',
   registrarReadsLog: true,
   states: {
-    open: { en: 'Open', es: 'Abierta', tone: 'info' },
-    closed: { en: 'Closed', es: 'Cerrada', tone: 'neutral' },
+    open,
+    closed,
   },
   moves: {
     close: {
@@ -56,7 +58,7 @@ export const callApplicationFlow = defineFlow({
     },
     selected: { en: 'Selected', es: 'Seleccionada', tone: 'good' },
     rejected: { en: 'Not selected', es: 'No seleccionada', tone: 'bad' },
-    withdrawn: { en: 'Withdrawn', es: 'Retirada', tone: 'neutral' },
+    withdrawn,
   },
   moves: {
     reject: {

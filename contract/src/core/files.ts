@@ -4,7 +4,8 @@ import type { Route } from './route';
 export const MEGABYTE = 1024 * 1024;
 
 /** Of a document's photo, and of an attachment. */
-export const MAX_DOCUMENT_BYTES = 10 * MEGABYTE;
+export const MAX_DOCUMENT_MEGABYTES = 10;
+export const MAX_DOCUMENT_BYTES = MAX_DOCUMENT_MEGABYTES * MEGABYTE;
 
 /** A reply that is a file, as clients hold it: in memory. */
 export const downloadedFile = z.object({

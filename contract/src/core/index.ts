@@ -1,4 +1,5 @@
 export * from './client';
+export * from './commonStates';
 export * from './fields';
 export * from './files';
 export * from './flow';

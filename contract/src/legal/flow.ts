@@ -1,4 +1,6 @@
-import { defineFlow } from '../core';
+import { commonStates, defineFlow } from '../core';
+
+const { open, closed } = commonStates.masculine;
 
 // Any officer makes any move. Each is silent because the usual notice would mail its comment.
 const byTheOffice = { by: ['owner'], silent: true } as const;
@@ -12,9 +14,9 @@ export const legalCaseFlow = defineFlow({
   path: '/legal-cases',
   ownerRole: 'legal_officer',
   states: {
-    open: { en: 'Open', es: 'Abierto', tone: 'info' },
+    open,
     in_progress: { en: 'In progress', es: 'En trámite', tone: 'waiting' },
-    closed: { en: 'Closed', es: 'Cerrado', tone: 'neutral' },
+    closed,
   },
   moves: {
     close: {

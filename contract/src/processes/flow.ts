@@ -1,4 +1,6 @@
-import { defineFlow } from '../core';
+import { commonStates, defineFlow } from '../core';
+
+const { draft } = commonStates.masculine;
 
 export const processFlow = defineFlow({
   subject: 'process',
@@ -10,7 +12,7 @@ export const processFlow = defineFlow({
   ownerRole: 'registrar',
   registrarReadsLog: true,
   states: {
-    draft: { en: 'Draft', es: 'Borrador', tone: 'neutral' },
+    draft,
     published: { en: 'Published', es: 'Publicado', tone: 'good' },
     revised: { en: 'Changed', es: 'Con cambios', tone: 'waiting' },
     retired: { en: 'Retired', es: 'Retirado', tone: 'neutral' },

@@ -1,4 +1,6 @@
-import { defineFlow } from '../core';
+import { commonStates, defineFlow } from '../core';
+
+const { draft, submitted, approved, closed } = commonStates.masculine;
 
 export const projectFlow = defineFlow({
   subject: 'project',
@@ -9,11 +11,11 @@ export const projectFlow = defineFlow({
   path: '/projects',
   ownerRole: 'teacher',
   states: {
-    draft: { en: 'Draft', es: 'Borrador', tone: 'neutral' },
-    submitted: { en: 'Submitted', es: 'Enviado', tone: 'info', pending: true },
-    approved: { en: 'Approved', es: 'Aprobado', tone: 'good' },
+    draft,
+    submitted,
+    approved,
     active: { en: 'Active', es: 'En ejecución', tone: 'waiting' },
-    closed: { en: 'Closed', es: 'Cerrado', tone: 'neutral' },
+    closed,
   },
   moves: {
     submit: {

@@ -1,4 +1,7 @@
-import { defineFlow } from '../core';
+import { commonStates, defineFlow } from '../core';
+
+const { draft, submitted, returned, approved, rejected, withdrawn } =
+  commonStates.feminine;
 
 export const requestFlow = defineFlow({
   subject: 'request',
@@ -8,12 +11,12 @@ export const requestFlow = defineFlow({
   },
   path: '/requests',
   states: {
-    draft: { en: 'Draft', es: 'Borrador', tone: 'neutral' },
-    submitted: { en: 'Submitted', es: 'Enviada', tone: 'info', pending: true },
-    returned: { en: 'Returned', es: 'Devuelta', tone: 'waiting' },
-    approved: { en: 'Approved', es: 'Aprobada', tone: 'good' },
-    rejected: { en: 'Rejected', es: 'Rechazada', tone: 'bad' },
-    withdrawn: { en: 'Withdrawn', es: 'Retirada', tone: 'neutral' },
+    draft,
+    submitted,
+    returned,
+    approved,
+    rejected,
+    withdrawn,
   },
   moves: {
     withdraw: {

@@ -1,4 +1,6 @@
-import { defineFlow } from '../core';
+import { commonStates, defineFlow } from '../core';
+
+const { draft, submitted, returned, approved } = commonStates.masculine;
 
 export const workPlanFlow = defineFlow({
   subject: 'work_plan',
@@ -10,10 +12,10 @@ export const workPlanFlow = defineFlow({
   ownerRole: 'teacher',
   registrarReadsLog: true,
   states: {
-    draft: { en: 'Draft', es: 'Borrador', tone: 'neutral' },
-    submitted: { en: 'Submitted', es: 'Enviado', tone: 'info', pending: true },
-    returned: { en: 'Returned', es: 'Devuelto', tone: 'waiting' },
-    approved: { en: 'Approved', es: 'Aprobado', tone: 'good' },
+    draft,
+    submitted,
+    returned,
+    approved,
   },
   moves: {
     submit: {

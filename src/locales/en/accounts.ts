@@ -1,3 +1,5 @@
+import { MIN_PASSWORD_LENGTH } from '@aulario/contract';
+
 export const accounts = {
   email: 'E-mail',
   sendCode: 'Send me a code',
@@ -38,7 +40,7 @@ export const accounts = {
     change: 'Change my password',
     current: 'Current password',
     new: 'New password',
-    hint: 'At least 8 characters. A short phrase works well.',
+    hint: `At least ${MIN_PASSWORD_LENGTH} characters. A short phrase works well.`,
     setHint: 'With a password you can sign in without waiting for a code.',
     changeHint:
       'Changing it signs out your other devices. If you forgot it, sign out and choose "I forgot my password".',

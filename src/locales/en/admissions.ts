@@ -1,3 +1,5 @@
+import { MAX_DOCUMENT_MEGABYTES } from '@aulario/contract';
+
 export const admissions = {
   apply: 'Apply to a program',
   application: 'Application',
@@ -51,7 +53,7 @@ export const admissions = {
     denied:
       "Aulario has no permission to use the camera or your photos. You can allow it in your phone's settings. Go on with the form meanwhile: you need the photo only to submit.",
     unavailable: 'No photo could be had that way. Try the other one.',
-    too_large: 'That photo is larger than 10 MB. Choose another.',
+    too_large: `That photo is larger than ${MAX_DOCUMENT_MEGABYTES} MB. Choose another.`,
     wrong_format: 'That photo is not a JPEG or PNG. Choose another.',
   },
   next: {

@@ -1,3 +1,5 @@
+import { MAX_DOCUMENT_MEGABYTES } from '@aulario/contract';
+
 export const processes = {
   title: 'Processes',
   one: 'Process',
@@ -46,7 +48,7 @@ export const processes = {
     number: 'An amount, with up to two decimals',
     date: 'A day on the calendar',
     choice: 'One of the options that you give',
-    attachment: 'PDF, JPEG or PNG, up to 10 MB',
+    attachment: `PDF, JPEG or PNG, up to ${MAX_DOCUMENT_MEGABYTES} MB`,
     section: 'One that the student is taking',
   },
   deciders: {

@@ -1,3 +1,5 @@
+import { MAX_DOCUMENT_MEGABYTES } from '@aulario/contract';
+
 export const requests = {
   title: 'Requests',
   one: 'Request',
@@ -47,7 +49,7 @@ export const requests = {
     denied:
       "Aulario has no permission to use the camera or your photos. Allow it in your phone's settings, or choose a file.",
     unavailable: 'No file could be had that way. Try another.',
-    too_large: 'That file is larger than 10 MB. Choose another.',
+    too_large: `That file is larger than ${MAX_DOCUMENT_MEGABYTES} MB. Choose another.`,
     wrong_format: 'That file is not a PDF, JPEG or PNG. Choose another.',
   },
 };

@@ -1,3 +1,4 @@
+import { MIN_PASSWORD_LENGTH } from '@aulario/contract';
 import type { accounts as en } from '../en/accounts';
 
 export const accounts: typeof en = {
@@ -40,7 +41,7 @@ export const accounts: typeof en = {
     change: 'Cambiar mi contraseña',
     current: 'Contraseña actual',
     new: 'Contraseña nueva',
-    hint: 'Al menos 8 caracteres. Una frase corta funciona bien.',
+    hint: `Al menos ${MIN_PASSWORD_LENGTH} caracteres. Una frase corta funciona bien.`,
     setHint: 'Con una contraseña puedes entrar sin esperar un código.',
     changeHint:
       'Al cambiarla se cierra la sesión en tus otros dispositivos. Si no la recuerdas, cierra sesión y elige «Olvidé mi contraseña».',

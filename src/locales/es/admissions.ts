@@ -1,3 +1,4 @@
+import { MAX_DOCUMENT_MEGABYTES } from '@aulario/contract';
 import type { admissions as en } from '../en/admissions';
 
 export const admissions: typeof en = {
@@ -54,7 +55,7 @@ export const admissions: typeof en = {
     denied:
       'Aulario no tiene permiso para usar la cámara o tus fotos. Puedes darlo en los ajustes del teléfono. Mientras tanto, sigue con el formulario: solo necesitas la foto para enviarlo.',
     unavailable: 'No se pudo obtener la foto. Prueba con la otra opción.',
-    too_large: 'Esa foto pesa más de 10 MB. Elige otra.',
+    too_large: `Esa foto pesa más de ${MAX_DOCUMENT_MEGABYTES} MB. Elige otra.`,
     wrong_format: 'Esa foto no es JPEG ni PNG. Elige otra.',
   },
   next: {

@@ -1,3 +1,4 @@
+import { MAX_DOCUMENT_MEGABYTES } from '@aulario/contract';
 import type { processes as en } from '../en/processes';
 
 export const processes: typeof en = {
@@ -49,7 +50,7 @@ export const processes: typeof en = {
     number: 'Una cantidad, con hasta dos decimales',
     date: 'Un día del calendario',
     choice: 'Una de las opciones que tú escribas',
-    attachment: 'PDF, JPEG o PNG, de hasta 10 MB',
+    attachment: `PDF, JPEG o PNG, de hasta ${MAX_DOCUMENT_MEGABYTES} MB`,
     section: 'Una de las que cursa el estudiante',
   },
   deciders: {

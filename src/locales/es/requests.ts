@@ -1,3 +1,4 @@
+import { MAX_DOCUMENT_MEGABYTES } from '@aulario/contract';
 import type { requests as en } from '../en/requests';
 
 export const requests: typeof en = {
@@ -49,7 +50,7 @@ export const requests: typeof en = {
     denied:
       'Aulario no tiene permiso para usar la cámara o tus fotos. Dalo en los ajustes del teléfono o elige un archivo.',
     unavailable: 'No se pudo obtener el archivo así. Prueba de otra forma.',
-    too_large: 'Ese archivo pesa más de 10 MB. Elige otro.',
+    too_large: `Ese archivo pesa más de ${MAX_DOCUMENT_MEGABYTES} MB. Elige otro.`,
     wrong_format: 'Ese archivo no es PDF, JPEG ni PNG. Elige otro.',
   },
 };
