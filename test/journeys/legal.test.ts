@@ -1,4 +1,5 @@
-import { campusDay, remindAt } from '../server/offices';
+import { daysFromToday } from '../server/given';
+import { remindAt } from '../server/offices';
 import { expect, test } from './support';
 
 /** The browser's stand-in for local alerts writes each schedule to the console. */
@@ -28,7 +29,7 @@ test('a case is registered, followed, handed over and closed', async ({
   await phone.tap('New case or contract');
   await phone.fill('Title', 'Dismissal claim');
   await phone.fill('Parties', 'Zúñiga v. the University');
-  await phone.pickDate('First due date', campusDay(-1));
+  await phone.pickDate('First due date', daysFromToday(-1));
   await phone.tap('Save');
   await phone.tap(/^Copy JUR-/);
   const reference = await phone.page.evaluate(() =>
@@ -38,7 +39,7 @@ test('a case is registered, followed, handed over and closed', async ({
 
   await phone.tap('Add a due date');
   await phone.fill('What is due', 'Hearing with Zúñiga');
-  await phone.pickDate('Due date', campusDay(20));
+  await phone.pickDate('Due date', daysFromToday(20));
   await phone.tap('Save');
   await expect
     .poll(async () => (await alerts())?.map(({ title }) => title))
@@ -71,7 +72,7 @@ test('a case is registered, followed, handed over and closed', async ({
   await phone.sees('Owner: Mauricio Pinzón');
   await expect.poll(alerts).toEqual([]);
 
-  await remindAt(world, `${campusDay(19)} 09:00 America/Bogota`);
+  await remindAt(world, `${daysFromToday(19)} 09:00 America/Bogota`);
   const other = await open(colleague, '/inbox');
   await other.tap(/Legal matter: deadline tomorrow/);
   await other.card('Notes').sees('Reply filed');

@@ -1,4 +1,5 @@
-import { campusDay, draftProject } from '../server/offices';
+import { daysFromToday } from '../server/given';
+import { draftProject } from '../server/offices';
 import { expect, test } from './support';
 
 test('a project is drafted, returned, approved, amended and closed', async ({
@@ -23,8 +24,8 @@ test('a project is drafted, returned, approved, amended and closed', async ({
   await phone.chip('Extension');
   await phone.fill('Title', 'Coding club');
   await phone.fill('Budget', '12.500.00');
-  await phone.pickDate('First day', campusDay(-30));
-  await phone.pickDate('Last day', campusDay(200));
+  await phone.pickDate('First day', daysFromToday(-30));
+  await phone.pickDate('Last day', daysFromToday(200));
   await phone.tap('Add a member');
   await phone.fill('Name and surname', 'pena');
   await phone.dialog().tap(/^Ana Peña/);
@@ -49,7 +50,7 @@ test('a project is drafted, returned, approved, amended and closed', async ({
   ]) {
     await phone.tap('Add a deliverable');
     await phone.fill('What is due', title);
-    await phone.pickDate('Due date', campusDay(days));
+    await phone.pickDate('Due date', daysFromToday(days));
     await phone.tap('Save');
   }
   await phone.decide('Submit for approval');

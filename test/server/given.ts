@@ -1,7 +1,9 @@
+import { addDays, campusTime } from '@aulario/contract';
 import type { Database } from '../../server/src/platform/database/connections';
 
+/** By the calendar of an institution that keeps the default zone, as the server counts days. */
 export const daysFromToday = days =>
-  new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10);
+  addDays(campusTime(new Date(), 'America/Bogota').date, days);
 
 export const tablesOf = (owner: Database) => ({
   insert: (table, values) =>

@@ -1,8 +1,4 @@
-import { addDays, campusTime } from '@aulario/contract';
 import { sql } from 'kysely';
-
-export const campusDay = (days = 0) =>
-  addDays(campusTime(new Date(), 'America/Bogota').date, days);
 
 /** The input of a call about one record. */
 export const on = ({ id }, body = {}) => ({ params: { id }, body });

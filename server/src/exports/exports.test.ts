@@ -1,16 +1,12 @@
 import { MAX_EXPORT_ROWS } from '@aulario/contract';
 import { strFromU8, unzipSync } from 'fflate';
 import { sql } from 'kysely';
-import { outcomeOf, sharedWorld } from '../../../test/server';
+import { daysFromToday, outcomeOf, sharedWorld } from '../../../test/server';
 import { apply, moveApplication } from '../../../test/server/admissions';
 import { bytesOf, cellsOf } from '../../../test/server/exports';
 import { givenClass } from '../../../test/server/givenClass';
 import { givenFinalist } from '../../../test/server/graduates';
-import {
-  approvedProject,
-  campusDay,
-  draftProject,
-} from '../../../test/server/offices';
+import { approvedProject, draftProject } from '../../../test/server/offices';
 import { readWhole } from './wholeList';
 
 const world = sharedWorld();
@@ -41,7 +37,7 @@ test("a grade sheet and a roster are in the reader's language, for those who rea
     query: {},
     headers: { 'accept-language': 'es' },
   });
-  expect(file.name).toBe(`Notas A-1 ${campusDay()}.xlsx`);
+  expect(file.name).toBe(`Notas A-1 ${daysFromToday(0)}.xlsx`);
   expect(await cellsOf(file)).toEqual([
     [
       'Código de estudiante',
@@ -128,7 +124,7 @@ test('students and graduates show each reader only what they may read', async ()
   expect((await cells(stranger, 'graduates')).filter(Boolean)).toEqual([
     'Zoe Ibáñez',
     program.code,
-    new Date(campusDay()),
+    new Date(daysFromToday(0)),
     program.name,
   ]);
 });
@@ -161,7 +157,7 @@ test('applications and projects follow their filters and their readers', async (
       program.name,
       term.name,
       'Liceo del Norte',
-      new Date(campusDay()),
+      new Date(daysFromToday(0)),
       'Admitted',
       'Welcome',
     ],

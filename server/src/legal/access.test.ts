@@ -1,13 +1,8 @@
 import { role } from '@aulario/contract';
 import { randomUUID } from 'node:crypto';
-import { refusalOf, sharedWorld } from '../../../test/server';
+import { daysFromToday, refusalOf, sharedWorld } from '../../../test/server';
 import { inboxOf } from '../../../test/server/feeds';
-import {
-  campusDay,
-  on,
-  openCase,
-  remindAt,
-} from '../../../test/server/offices';
+import { on, openCase, remindAt } from '../../../test/server/offices';
 
 const world = sharedWorld();
 const outsiders = {};
@@ -26,9 +21,9 @@ beforeAll(async () => {
 
   matter = await openCase(officer, {
     ownerId: former.id,
-    dueDate: campusDay(5),
+    dueDate: daysFromToday(5),
   });
-  await remindAt(world, `${campusDay()} 12:00 America/Bogota`);
+  await remindAt(world, `${daysFromToday(0)} 12:00 America/Bogota`);
   await former.api.legal.addNote(on(matter, { body: 'Served' }));
   await former.api.legal.startLegalCase({
     ...on(matter),

@@ -1,6 +1,11 @@
-import { eventually, outcomeOf, sharedWorld } from '../../../test/server';
+import {
+  daysFromToday,
+  eventually,
+  outcomeOf,
+  sharedWorld,
+} from '../../../test/server';
 import { historyOf, inboxOf } from '../../../test/server/feeds';
-import { campusDay, on, openCase } from '../../../test/server/offices';
+import { on, openCase } from '../../../test/server/offices';
 
 const world = sharedWorld();
 let officer, colleague, legal;
@@ -97,7 +102,7 @@ it('keeps notes in the order of their dates, unchanged', async () => {
   for (const note of [
     { body: 'Second' },
     { body: 'Third' },
-    { body: 'First', notedOn: campusDay(-3) },
+    { body: 'First', notedOn: daysFromToday(-3) },
   ]) {
     await legal.addNote(on(matter, note));
   }
@@ -108,13 +113,13 @@ it('keeps notes in the order of their dates, unchanged', async () => {
     query: { cursor: first.nextCursor },
   });
   expect(first.items).toMatchObject([
-    { body: 'Third', notedOn: campusDay(), authorName: officer.fullName },
+    { body: 'Third', notedOn: daysFromToday(0), authorName: officer.fullName },
   ]);
   expect(rest.items.map(({ body }) => body)).toEqual(['Second', 'First']);
 
   expect(
     await outcomeOf(
-      legal.addNote(on(matter, { body: 'Soon', notedOn: campusDay(2) })),
+      legal.addNote(on(matter, { body: 'Soon', notedOn: daysFromToday(2) })),
     ),
   ).toBe('note_in_future');
   await expect(officer.sql(`update legal_notes set body = ''`)).rejects.toThrow(

@@ -1,10 +1,9 @@
 import { weekdayOf } from '@aulario/contract';
 import { sql } from 'kysely';
-import { eventually, sharedWorld } from '../../../test/server';
+import { daysFromToday, eventually, sharedWorld } from '../../../test/server';
 import { inboxOf } from '../../../test/server/feeds';
 import {
   approvedProject,
-  campusDay,
   draftProject,
   on,
   openCase,
@@ -163,16 +162,16 @@ it('sends a reminder once when two servers run the job', async () => {
 
 it('gives a phone the reminders to come, with only the reference', async () => {
   const [officer, colleague] = [await newOfficer(), await newOfficer()];
-  const matter = await openCase(officer, { dueDate: campusDay(3) });
+  const matter = await openCase(officer, { dueDate: daysFromToday(3) });
   const { items } = await officer.api.reminders.listReminders();
   expect(items).toMatchObject([
     {
-      at: `${campusDay(2)}T13:00:00.000Z`,
+      at: `${daysFromToday(2)}T13:00:00.000Z`,
       title: 'Legal matter: deadline tomorrow',
       link: `/legal-cases/${matter.id}`,
     },
     {
-      at: `${campusDay(3)}T13:00:00.000Z`,
+      at: `${daysFromToday(3)}T13:00:00.000Z`,
       title: 'Legal matter: deadline today',
     },
   ]);
@@ -183,9 +182,9 @@ it('gives a phone the reminders to come, with only the reference', async () => {
 it('splits the agenda at today and at Sunday, and pages it', async () => {
   const officer = await newOfficer();
   const { listAgenda, countAgenda } = officer.api.reminders;
-  const toSunday = 7 - weekdayOf(campusDay());
+  const toSunday = 7 - weekdayOf(daysFromToday(0));
   for (const days of [toSunday + 1, toSunday, 0, -1]) {
-    await openCase(officer, { dueDate: campusDay(days) });
+    await openCase(officer, { dueDate: daysFromToday(days) });
   }
   const query = { subject: 'legal_case', mine: true };
   expect(await countAgenda({ query })).toEqual({

@@ -1,5 +1,5 @@
 import { REOPENING_DAYS } from '@aulario/contract';
-import { outcomeOf, sharedWorld } from '../../../test/server';
+import { daysFromToday, outcomeOf, sharedWorld } from '../../../test/server';
 import {
   change,
   drop,
@@ -10,7 +10,6 @@ import {
 } from '../../../test/server/enrollment';
 import { historyOf, inboxOf } from '../../../test/server/feeds';
 import { givenClass } from '../../../test/server/givenClass';
-import { campusDay } from '../../../test/server/offices';
 import {
   moveRequest,
   openProcesses,
@@ -92,13 +91,13 @@ it("reopens a section once its teacher and the registrar uphold a student's appe
   expect(await finish(appeal)).toBe('ok');
   expect(await group.read()).toMatchObject({
     state: 'reopened',
-    reopenedUntil: campusDay(REOPENING_DAYS),
+    reopenedUntil: daysFromToday(REOPENING_DAYS),
   });
   expect((await group.history())[0].reason).toBe(
     `Grade appeal ${appeal.reference}`,
   );
 
-  await group.reopen({ until: campusDay(20) });
+  await group.reopen({ until: daysFromToday(20) });
   expect(
     await finish(
       await moveRequest(
@@ -108,7 +107,7 @@ it("reopens a section once its teacher and the registrar uphold a student's appe
       ),
     ),
   ).toBe('ok');
-  expect((await group.read()).reopenedUntil).toBe(campusDay(20));
+  expect((await group.read()).reopenedUntil).toBe(daysFromToday(20));
 });
 
 it('drops a course late, unless the rules object', async () => {

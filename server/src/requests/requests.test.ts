@@ -1,7 +1,12 @@
-import { outcomeOf, refusalOf, sharedWorld } from '../../../test/server';
+import {
+  daysFromToday,
+  outcomeOf,
+  refusalOf,
+  sharedWorld,
+} from '../../../test/server';
 import { change } from '../../../test/server/enrollment';
 import { inboxOf, noticeTitles } from '../../../test/server/feeds';
-import { campusDay, on, remindAt } from '../../../test/server/offices';
+import { on, remindAt } from '../../../test/server/offices';
 import {
   draftRequest,
   givenRequester,
@@ -41,7 +46,7 @@ it('goes through each step to its approval', async () => {
   expect(request).toMatchObject({
     answers,
     step: 1,
-    due: campusDay(3),
+    due: daysFromToday(3),
     deciderName: director.fullName,
     moves: ['withdraw'],
   });
@@ -52,7 +57,7 @@ it('goes through each step to its approval', async () => {
   expect(await moveRequest(director, 'approve', request)).toMatchObject({
     status: 'submitted',
     step: 2,
-    due: campusDay(5),
+    due: daysFromToday(5),
     moves: [],
   });
   expect(await pendingFor(director)).toEqual([]);
@@ -214,13 +219,13 @@ it('reminds whoever decides an overdue step, and no one else', async () => {
         requests.some(({ id }) => link.endsWith(id)),
     ).length;
   const countsOn = async days => {
-    await remindAt(world, `${campusDay(days)} 09:00 America/Bogota`);
+    await remindAt(world, `${daysFromToday(days)} 09:00 America/Bogota`);
     return Promise.all([director, lawyer, registrar, student].map(remindersOf));
   };
-  await change(world, 'requests', requests[1], { due: campusDay() });
-  await change(world, 'requests', requests[0], { due: campusDay(-1) });
+  await change(world, 'requests', requests[1], { due: daysFromToday(0) });
+  await change(world, 'requests', requests[0], { due: daysFromToday(-1) });
   expect(await countsOn(0)).toEqual([1, 0, 0, 0]);
-  await change(world, 'requests', requests[1], { due: campusDay(-1) });
+  await change(world, 'requests', requests[1], { due: daysFromToday(-1) });
   expect(await countsOn(0)).toEqual([1, 1, 0, 0]);
   await moveRequest(lawyer, 'reject', requests[1], { comment: 'No funds' });
   expect(await countsOn(6)).toEqual([2, 1, 0, 0]);
