@@ -37,6 +37,10 @@ test('a case is registered, followed, handed over and closed', async ({
   );
   expect(reference).toMatch(/^JUR-\d{4}-00001$/);
 
+  await phone.tap('History');
+  await expect(phone.card(officer.fullName).area).toHaveCount(1);
+  await phone.tap('Back');
+
   await phone.tap('Add a due date');
   await phone.fill('What is due', 'Hearing with Zúñiga');
   await phone.pickDate('Due date', daysFromToday(20));

@@ -16,7 +16,7 @@ test('a registrar sets an empty university up from Home', async ({
     ['Time zone', 'Lima'],
     ['Currency', 'Peruvian Sol'],
   ]) {
-    await phone.tap(new RegExp(`^${field}`));
+    await phone.tap(new RegExp(`^${field}:`));
     await phone.dialog().fill('Search', 'peru');
     await phone.dialog().chip(new RegExp(`^${option}`));
   }

@@ -16,6 +16,7 @@ export const existingPassword = password.min(1);
 export const newPassword = password.min(MIN_PASSWORD_LENGTH);
 
 export const fullName = line(120);
+export const docNumber = line(30).nullish();
 
 export const codeRequest = z.object({ email });
 
@@ -56,7 +57,7 @@ export const me = user.extend({
 export type Me = z.infer<typeof me>;
 
 export const profileChange = z
-  .object({ fullName, language, mailNotices: z.boolean() })
+  .object({ fullName, docNumber, language, mailNotices: z.boolean() })
   .partial();
 
 /** Replacing a password takes the current one. */

@@ -5,6 +5,10 @@ export const requestReasons = {
     en: 'The request could not be read',
     es: 'No se pudo leer la solicitud',
   }),
+  not_writable: defineReason<{ field: string }>(400, {
+    en: ({ field }) => `“${field}” cannot be set with this request`,
+    es: ({ field }) => `«${field}» no se puede definir con esta solicitud`,
+  }),
   unauthenticated: defineReason(401, {
     en: 'Sign in to continue',
     es: 'Inicia sesión para continuar',

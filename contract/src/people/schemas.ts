@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { fullName, user } from '../accounts/schemas';
-import { email, line, personRef, role, searchQuery } from '../core';
+import { docNumber, fullName, user } from '../accounts/schemas';
+import { email, personRef, role, searchQuery } from '../core';
 
 export const person = user.extend({ disabled: z.boolean() });
 export type Person = z.infer<typeof person>;
@@ -18,8 +18,6 @@ const roles = z
   .array(role)
   .max(50)
   .overwrite(given => role.options.filter(each => given.includes(each)));
-
-const docNumber = line(30).nullish();
 
 export const newPerson = z.object({ email, fullName, docNumber, roles });
 export const personChange = z

@@ -20,7 +20,15 @@ describe('saving scores', () => {
       group.entry(0, 1, null, { lastSeen: 2.5 }),
       group.entry(1, 0, null),
     ];
-    expect(await group.save(scores)).toMatchObject({ changed: 2 });
+    expect(await group.save(scores)).toEqual({
+      sectionId: group.section.id,
+      changed: 2,
+      scores: expect.arrayContaining([
+        group.entry(0, 0, 0),
+        group.entry(0, 1, null),
+        group.entry(1, 0, null),
+      ]),
+    });
     expect(await group.save(scores)).toMatchObject({ changed: 0 });
 
     expect((await scoresIn(group))[0]).toEqual([0, null]);

@@ -1,4 +1,5 @@
 import { daysFromToday, sharedWorld } from '../../../test/server';
+import { inboxOf } from '../../../test/server/feeds';
 import { at, givenOffer } from '../../../test/server/offer';
 
 const world = sharedWorld();

@@ -31,6 +31,24 @@ it('keeps a registrar, even when two remove each other at once', async () => {
   await nameRegistrar(world.owner, 'first@university.example');
 });
 
+it('lets people give their document number until the registrar keeps it', async () => {
+  const give = (person, docNumber) =>
+    outcomeOf(person.api.accounts.updateMe({ body: { docNumber } }));
+  const applicant = await world.given.person(['applicant']);
+  const teacher = await world.given.person(['teacher']);
+  const student = await world.given.student(
+    await world.given.plan(await world.given.program(), { A: {} }),
+    await world.given.term(),
+  );
+  expect(await give(applicant, '1')).toBe('ok');
+  expect(await give(applicant, '2')).toBe('ok');
+  expect((await applicant.api.accounts.getMe()).docNumber).toBe('2');
+  expect(await give(teacher, '3')).toBe('ok');
+  expect(await give(teacher, '3')).toBe('ok');
+  expect(await give(teacher, '4')).toBe('document_on_record');
+  expect(await give(student, '5')).toBe('document_on_record');
+});
+
 it('applies a change of roles at the next request, logs it and tells the person', async () => {
   const person = await world.given.person(['director']);
   await setRoles(registrar, person, ['teacher', 'student', 'teacher']);

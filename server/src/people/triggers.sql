@@ -8,8 +8,25 @@ begin
   return new;
 end $$;
 
-create trigger registrar_fields before update of roles, disabled, doc_number on users
+create trigger registrar_fields before update of roles, disabled on users
   for each row execute function internal.guard_registrar_fields();
+
+-- Certificates print the number, so nobody with studies on record sets their own. Staff may fill in a blank one.
+create function internal.guard_document() returns trigger
+language plpgsql as $$
+begin
+  if row_security_active('public.users') and not app.has_role('registrar') and (
+    old.doc_number is not null and not old.roles <@ '{applicant}'
+    or exists (select from public.student_records where user_id = old.id)
+    or exists (select from public.graduates where user_id = old.id)
+  ) then
+    perform app.refuse('document_on_record');
+  end if;
+  return new;
+end $$;
+
+create trigger document before update of doc_number on users
+  for each row when (new.doc_number is distinct from old.doc_number) execute function internal.guard_document();
 
 create function internal.keep_a_registrar() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$

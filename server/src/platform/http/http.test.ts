@@ -96,6 +96,44 @@ describe('a write with an Idempotency-Key', () => {
   });
 });
 
+describe('a field that a write does not take', () => {
+  const updateMe = body => registrar.api.accounts.updateMe({ body });
+
+  it.each([{ email: 'new@example.edu' }, { roles: [] }, { fulName: 'Typo' }])(
+    'is refused by name, and the rest is undone: %j',
+    async extra => {
+      const refusal = await refusalOf(updateMe({ fullName: 'New', ...extra }));
+      expect(refusal.reasons).toMatchObject([
+        { code: 'not_writable', field: Object.keys(extra)[0] },
+      ]);
+      expect((await registrar.api.accounts.getMe()).fullName).not.toBe('New');
+    },
+  );
+
+  it('passes when it says what the record holds', async () => {
+    const changed = {
+      ...(await registrar.api.accounts.getMe()),
+      fullName: 'Whole',
+    };
+    expect(await updateMe(changed)).toEqual(changed);
+  });
+
+  it('is refused in a new record only if the record has such a field', async () => {
+    const create = (email, extra) =>
+      outcomeOf(
+        registrar.api.people.createPerson({
+          body: { email, fullName: 'Ana', roles: [], ...extra },
+        }),
+      );
+    expect(await create('a@example.edu', { disabled: true })).toBe(
+      'not_writable',
+    );
+    expect(await create('a@example.edu', { disabled: false, age: 3 })).toBe(
+      'ok',
+    );
+  });
+});
+
 describe('a list', () => {
   it('pages without gaps or repeats while rows are added', async () => {
     for (const name of ['Hall B', 'hall á', 'Hall D', 'Hall C']) {

@@ -12,6 +12,7 @@ import { Refusal } from '../refusal';
 import { sha256 } from '../secrets';
 import { receiveUpload, sendFile, type FileToSend } from './files';
 import type { Caller, PublicContext, SqlCall } from './handler';
+import { refuseIgnoredFields } from './ignoredFields';
 import { languageOf } from './language';
 import { describeRoute } from './openApi';
 import { applyOnce } from './receipts';
@@ -54,7 +55,7 @@ function nestsBeyond(value: unknown, levels: number): boolean {
   );
 }
 
-function inputOf(route: Route, request: FastifyRequest): object {
+function inputOf(route: Route, request: FastifyRequest): { body?: unknown } {
   if (nestsBeyond(request.body, MAX_NESTING)) {
     throw new Refusal({ code: 'malformed' });
   }
@@ -124,9 +125,15 @@ function procedureResponder(
         file,
         ...inputOf(route, request),
       };
-      return keepsReceipt(route)
+      const result = await (keepsReceipt(route)
         ? applyOnce(request, context, () => procedure(context))
-        : procedure(context);
+        : procedure(context));
+      refuseIgnoredFields(route, {
+        sent: request.body,
+        taken: context.body,
+        reply: result,
+      });
+      return result;
     });
   };
 }
