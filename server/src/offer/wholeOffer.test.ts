@@ -164,7 +164,7 @@ it.each([{ roles: ['student'] }, { disabled: true }])(
     expect(await inboxOf(director)).toMatchObject([
       {
         title: `${teacher.fullName} is no longer an active teacher`,
-        body: `Assign someone else in ${term.name} to A (group 1), and 1 more.`,
+        body: `Assign someone else in ${term.name} to A, group 1, and 1 more.`,
         link: `/offer?programId=${program.id}&termId=${term.id}&show=teacherless`,
       },
     ]);

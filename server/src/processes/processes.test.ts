@@ -60,7 +60,9 @@ it('lets a built-in process be retired, restored and given other days, and no mo
     );
   }
   const steps = seat.steps.map(step => ({ ...step, days: 2 }));
-  await processes.updateProcess(on(seat, { ...seat, steps }));
+  await processes.updateProcess(
+    on(seat, { name: seat.name, fields: seat.fields, steps }),
+  );
   await processes.publishProcess(on(seat));
   expect((await openProcesses(student))[0]).toEqual({
     ...seat,

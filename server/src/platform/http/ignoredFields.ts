@@ -6,7 +6,7 @@ const asJson = (value: unknown): unknown => JSON.parse(JSON.stringify(value));
 
 /**
  * Refuses a write that would seem to succeed although a field that was sent had no effect.
- * A record may be sent back whole: a field that the route does not take passes if the reply agrees with it.
+ * A field that the route does not take passes if the reply agrees with it.
  */
 export function refuseIgnoredFields(
   route: Route,
