@@ -145,6 +145,7 @@ describe('the registrar decides', () => {
     const program = await world.given.program();
     const record = await apply(program.director, program, term);
     expect(await queueOf(program.director)).toEqual([]);
+    expect(await queueOf(registrar)).toContain(record.id);
     expect(await outcomeOf(move(program.director, 'admit', record))).toBe(
       'self_approval',
     );
