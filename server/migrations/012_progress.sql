@@ -25,4 +25,16 @@ create table outside_courses (
   credits int not null
 );
 
+-- Where each current student stands, so that a question about all of them reads no results.
+create table record_standings (
+  record_id uuid primary key,
+  status student_status not null,
+  earned_credits int not null,
+  average numeric(3, 2),
+  complete boolean not null
+);
+
+-- The records whose row above is out of date. It has no key, so its writers never wait for each other.
+create table stale_standings (record_id uuid not null);
+
 create index passes_by_course on course_results (course_code, record_id) where passed;

@@ -2,6 +2,7 @@ import { clearExpired } from './accounts/clearExpired';
 import { clearImports } from './imports/clearImports';
 import { mailNotification } from './inbox/mailNotification';
 import { releaseAbandoned, type Job } from './platform/jobs';
+import { refreshStandings } from './progress/refreshStandings';
 import { sendReminders } from './reminders/sendReminders';
 import { refreshAverages } from './reports/refreshAverages';
 
@@ -10,6 +11,7 @@ export const jobs: Record<string, Job> = {
   clear_imports: clearImports,
   mail_notification: mailNotification,
   refresh_averages: refreshAverages,
+  refresh_standings: refreshStandings,
   release_abandoned: releaseAbandoned,
   send_reminders: sendReminders,
 };

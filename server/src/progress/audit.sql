@@ -60,27 +60,7 @@ begin
   return query select record_id from course_results where passed and course_code = any (v_codes);
 end $$;
 
--- The few current students worth auditing: nobody completes a plan without its last required course.
-create function internal.finishing_records() returns setof student_records
-language sql stable as $$
-  with plans as materialized (
-    select p.id, (
-      select code from courses where plan_id = p.id and elective_group_id is null
-      order by semester desc, min_credits desc, credits desc, code limit 1
-    ) as last_code
-    from study_plans p where p.status = 'published'
-  )
-  select * from (
-    select * from student_records where (id, plan_id) in (
-      select record_id, p.id from plans p, internal.records_passing(p.last_code) record_id
-    )
-    union all
-    select * from student_records where plan_id in (select id from plans where last_code is null)
-  ) finishing
-  where status in ('active', 'on_leave')
-$$;
-
--- Who has completed their plan and awaits the degree, by name. Only as many are audited as fill the page.
+-- Who has completed their plan and awaits the degree, by name.
 create function app.search_completed_records(
   p_search text, p_program_id uuid, p_after_key text, p_after_id uuid, p_limit int
 ) returns table (id uuid, sort_key text)
@@ -91,18 +71,14 @@ declare
 begin
   perform internal.require_role('registrar');
   return query
-    select candidate.id, candidate.search_text
-    from (
-      select r.id, r.plan_id, u.search_text
-      from internal.finishing_records() r join users u on u.id = r.user_id
-      where (u.search_text like all (v_patterns) or r.student_code ^@ upper(p_search))
-        and (p_program_id is null or r.program_id = p_program_id)
-        and (p_after_id is null or (u.search_text, r.id) > (p_after_key, p_after_id))
-      order by u.search_text, r.id
-      -- Keeps the audit from being pushed below the sort.
-      offset 0
-    ) candidate
-    where (select complete from internal.degree_audit(candidate.id, candidate.plan_id))
-    order by candidate.search_text, candidate.id
+    select r.id, u.search_text
+    -- OFFSET keeps these lookups. As joins, they could read every record and person.
+    from internal.standings() standing,
+      lateral (select * from student_records s where s.id = standing.record_id offset 0) r,
+      lateral (select search_text from users p where p.id = r.user_id offset 0) u
+    where standing.complete and (u.search_text like all (v_patterns) or r.student_code ^@ upper(p_search))
+      and (p_program_id is null or r.program_id = p_program_id)
+      and (p_after_id is null or (u.search_text, r.id) > (p_after_key, p_after_id))
+    order by u.search_text, r.id
     limit p_limit;
 end $$;

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { outcomeOf, sharedWorld } from '../../../test/server';
 import { change } from '../../../test/server/enrollment';
 import {
@@ -39,6 +40,46 @@ it('counts in one direction, and never a failed course', async () => {
     earnedCredits: 6,
     cumulativeAverage: 3,
   });
+});
+
+it('keeps a stored standing true through each thing that it rests on', async () => {
+  const read = async () => {
+    const { rows } = await sql`
+      select earned_credits, average, complete from internal.standings() where record_id = ${student.record.id}
+    `.execute(world.owner);
+    return rows.flatMap(Object.values);
+  };
+  const expectStanding = async (...standing) => {
+    expect(await read()).toEqual(standing);
+    await sql`select internal.refresh_standings()`.execute(world.owner);
+    expect(await read()).toEqual(standing);
+  };
+  await expectStanding(3, 3, false);
+  const equivalence = await registrar.equate('A', 'C');
+  await expectStanding(6, 3, false);
+  await registrar.unequate(equivalence);
+  await expectStanding(3, 3, false);
+
+  const result = await registrar.recognise(
+    student,
+    'B',
+    await world.given.term(),
+    { finalScore: 4.5 },
+  );
+  await expectStanding(6, 3.5, false);
+  await registrar.correct(result, { finalScore: 1.5 });
+  await expectStanding(3, 2.5, false);
+  await registrar.annul(result);
+  await expectStanding(3, 3, false);
+
+  const program = { id: student.record.programId };
+  await registrar.move(
+    student,
+    await world.given.plan(program, { A: {} }, { version: 2 }),
+  );
+  await expectStanding(3, 3, true);
+  await registrar.setStatus(student, 'withdrawn');
+  await expectStanding();
 });
 
 it('passes just what chains reach, through any cycles and removals', async () => {

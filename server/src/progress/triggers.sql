@@ -17,3 +17,41 @@ end $$;
 
 create trigger chains after insert or update or delete on equivalences
   for each statement execute function internal.derive_equivalence_chains();
+
+-- A standing rests on the record's plan and status, on its results, and on what they count as.
+create function internal.outdate_by_record() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  insert into stale_standings values (coalesce(new.id, old.id));
+  return null;
+end $$;
+
+create trigger standing after insert or update of plan_id, status or delete on student_records
+  for each row execute function internal.outdate_by_record();
+
+create function internal.outdate_by_results() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  insert into stale_standings select distinct record_id from changed;
+  return null;
+end $$;
+
+create trigger standing_added after insert on course_results referencing new table as changed
+  for each statement execute function internal.outdate_by_results();
+create trigger standing_changed after update on course_results referencing new table as changed
+  for each statement execute function internal.outdate_by_results();
+create trigger standing_removed after delete on course_results referencing old table as changed
+  for each statement execute function internal.outdate_by_results();
+
+create function internal.outdate_by_chain() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  -- Or a pass that arrives now could be refreshed without this chain, and never marked again.
+  lock table record_standings in row share mode;
+  insert into stale_standings
+  select record_id from course_results where passed and course_code = coalesce(new.from_code, old.from_code);
+  return null;
+end $$;
+
+create trigger standing after insert or delete on equivalence_chains
+  for each row execute function internal.outdate_by_chain();

@@ -5,10 +5,7 @@ begin
   if p_basis = 'credits' then
     return internal.earned_credits(p_record_id);
   end if;
-  return (
-    select coalesce(internal.average(sum(final_score * credits), sum(credits)), 0)
-    from course_results where record_id = p_record_id and final_score is not null
-  );
+  return coalesce(internal.cumulative_average(p_record_id), 0);
 end $$;
 
 -- When a student's turn begins. Null once it has; after the last turn, no result is read to know that.
