@@ -21,7 +21,7 @@ create table users (
   search_text text collate "C" not null generated always as (fold(btrim(full_name || ' ' || email))) stored
 );
 create index users_by_name on users (search_text, id);
-create index users_by_text on users using gin (search_text gin_trgm_ops);
+create index users_by_text on users using gin (search_text gin_trgm_ops, left(search_text, 2));
 create index users_by_document on users (document_key(doc_number));
 create index users_by_role on users using gin (roles);
 

@@ -128,6 +128,36 @@ describe('search', () => {
     ).toEqual(['Ángela Muñoz']);
   });
 
+  it('pages through a common name in order, missing nobody', async () => {
+    const names = [
+      'Ana Tomás',
+      'Luis Tomás',
+      ...Array.from({ length: 700 }, (_, n) => `Tomás ${100 + n}`),
+      'Zoe Tomás',
+    ];
+    await world.owner
+      .insertInto('users')
+      .values(
+        names
+          .map((fullName, n) => ({
+            fullName,
+            email: `${n}@university.example`,
+          }))
+          .reverse(),
+      )
+      .execute();
+    const found = [];
+    let cursor;
+    do {
+      const page = await registrar.api.people.listPeople({
+        query: { search: 'tomas', cursor, limit: 100 },
+      });
+      found.push(...page.items.map(person => person.fullName));
+      cursor = page.nextCursor;
+    } while (cursor);
+    expect(found).toEqual(names);
+  });
+
   it('finds a document however it is punctuated', async () => {
     expect(await namesFound(registrar, { search: '1020345' })).toEqual([
       'José Ángel Muñoz',
