@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { colors, fontFiles, mark } from '../brand';
+import { colors, mark } from '../brand';
 import type { Statement } from '../statement';
 import { wording } from '../wording';
 import { drawFooters, type Seal } from './drawFooters';
@@ -69,8 +69,9 @@ export async function renderPdf(
   statement: Statement,
   seal: Seal,
 ): Promise<Buffer> {
-  // It is slow to load, so a process waits until its first PDF.
+  // They are slow to load, so a process waits until its first PDF.
   const { default: PdfDocument } = await import('pdfkit');
+  const { parsedFonts } = await import('./parsedFonts');
   const { institution, title, holder } = statement;
   const caption = `${title} · ${holder}`;
   const pdf = new PdfDocument({
@@ -85,7 +86,7 @@ export async function renderPdf(
       Creator: 'Aulario',
     },
   });
-  fontFiles.forEach(({ name, content }) => pdf.registerFont(name, content));
+  parsedFonts.forEach(({ name, font }) => pdf.registerFont(name, font));
 
   pdf.on('pageAdded', () => {
     styled(pdf, 'small').text(caption, { width: WIDTH }).moveDown();
