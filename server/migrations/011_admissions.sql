@@ -33,7 +33,7 @@ create unique index already_applied on applications (user_id, program_id, term_i
   where status <> 'rejected' and withdrawn_at is null;
 create index applications_by_user on applications (user_id, created_at, id);
 create index applications_by_age on applications (created_at, id);
-create index applications_by_term on applications (term_id, program_id, state);
+create index applications_by_term on applications (term_id, program_id, state, status);
 create index applications_by_state on applications (state, program_id) include (user_id, moved_at, id);
 create index applications_by_text on applications using gin (search_text gin_trgm_ops);
 

@@ -75,11 +75,16 @@ create trigger credit_range after insert or update of credits on courses
 
 create function internal.total_plan_credits() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  v_plan_id uuid;
+  v_total int;
 begin
-  update study_plans p set total_credits =
-    (select coalesce(sum(credits), 0) from courses where plan_id = p.id and elective_group_id is null)
-    + (select coalesce(sum(required_credits), 0) from elective_groups where plan_id = p.id)
-  where p.id in (old.plan_id, new.plan_id);
+  for v_plan_id in select old.plan_id union select new.plan_id except select null loop
+    v_total :=
+      (select coalesce(sum(credits), 0) from courses where plan_id = v_plan_id and elective_group_id is null)
+      + (select coalesce(sum(required_credits), 0) from elective_groups where plan_id = v_plan_id);
+    update study_plans set total_credits = v_total where id = v_plan_id and total_credits <> v_total;
+  end loop;
   return null;
 end $$;
 

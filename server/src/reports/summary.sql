@@ -13,12 +13,16 @@ begin
     select json_build_object(
       'funnel', (
         select json_build_object(
-          'received', count(*),
-          'decided', count(*) filter (where status in ('admitted', 'rejected')),
-          'admitted', count(*) filter (where status = 'admitted'),
-          'matriculated', count(student_record_id)
+          'received', coalesce(sum(count), 0),
+          'decided', coalesce(sum(count) filter (where status in ('admitted', 'rejected')), 0),
+          'admitted', coalesce(sum(count) filter (where status = 'admitted'), 0),
+          'matriculated', coalesce(sum(count) filter (where state = 'matriculated'), 0)
         )
-        from applications where term_id = p_term_id and program_id = any (v_programs)
+        -- In the order of an index, which is all that it reads.
+        from (
+          select state, status, count(*) from applications where term_id = p_term_id
+          group by program_id, state, status having program_id = any (v_programs)
+        ) tallies
       ),
       'classes', (
         select json_build_object(
