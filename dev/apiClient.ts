@@ -25,7 +25,7 @@ export interface CallOptions {
   file?: File;
 }
 
-function encodeBody(
+export function encodeBody(
   { upload }: Route,
   { body, file }: AnyRouteInput & CallOptions,
 ): Blob | FormData | undefined {
