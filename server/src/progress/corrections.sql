@@ -51,7 +51,7 @@ declare
 begin
   perform app.refuse('result_repeated') from student_records
   where id = v_old.record_id and p_term_id <> v_old.term_id
-    and internal.took_in_term(user_id, id, p_term_id, v_old.course_code);
+    and exists (select from internal.attempts_in_term(user_id, id, p_term_id, v_old.course_code));
 
   update course_results
   set term_id = p_term_id, final_score = p_score, passed = coalesce(p_score >= 3.0, true)

@@ -12,40 +12,50 @@ begin
   return v_code;
 end $$;
 
-create function app.matriculate(
-  p_user_id uuid, p_plan_id uuid, p_term_id uuid, p_student_code text, p_status student_status default 'active'
-) returns uuid
+-- Makes a record for each of a JSON array of { userId, planId, termId, studentCode?, status }, or for none.
+create function app.matriculate_all(p_students jsonb) returns uuid[]
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
-  v_plan study_plans;
-  v_record student_records;
+  v_registrar_id uuid := internal.require_role('registrar');
+  v_records student_records[];
 begin
-  if internal.require_role('registrar') = p_user_id then
-    perform app.refuse('own_record');
-  end if;
-  select * into v_plan from study_plans where id = p_plan_id;
-  if not found or not exists (select from terms where id = p_term_id) then
-    perform app.refuse('broken_reference');
-  elsif v_plan.status <> 'published' then
-    perform app.refuse('plan_not_published');
-  elsif p_status = 'graduated' then
-    perform app.refuse('graduated_by_conferral');
-  end if;
-
-  insert into student_records (user_id, program_id, plan_id, entry_term_id, student_code, status)
-  values (
-    p_user_id, v_plan.program_id, p_plan_id, p_term_id,
-    coalesce(p_student_code, internal.new_student_code(p_term_id)), p_status
+  with checked as (
+    select given.*, plan.program_id, case
+      when "userId" = v_registrar_id then 'own_record'
+      when plan.id is null or term.id is null then 'broken_reference'
+      when plan.status <> 'published' then 'plan_not_published'
+      when given.status = 'graduated' then 'graduated_by_conferral'
+    end as fault
+    from jsonb_to_recordset(p_students)
+      given ("userId" uuid, "planId" uuid, "termId" uuid, "studentCode" text, status student_status)
+    left join study_plans plan on plan.id = "planId"
+    left join terms term on term.id = "termId"
+  ), made as (
+    insert into student_records as r (user_id, program_id, plan_id, entry_term_id, student_code, status)
+    select "userId", program_id, "planId", "termId",
+      coalesce("studentCode", internal.new_student_code("termId")), status
+    from checked
+    where (select app.refuse(fault) from checked where fault is not null limit 1) is null
+    returning r
   )
-  returning * into v_record;
+  select array_agg(r) into v_records from made;
 
-  perform internal.grant_role(p_user_id, 'student');
-  perform internal.notify(
-    array[p_user_id], 'matriculated',
-    jsonb_build_object('program', name, 'studentCode', v_record.student_code), p_by_mail => true
-  ) from programs where id = v_plan.program_id;
-  return v_record.id;
+  perform internal.grant_role(user_id, 'student') from unnest(v_records);
+  perform internal.notify_each(
+    array_agg(r.user_id), 'matriculated',
+    array_agg(jsonb_build_object('program', p.name, 'studentCode', r.student_code)), p_by_mail => true
+  ) from unnest(v_records) r join programs p on p.id = r.program_id;
+  return array(select id from unnest(v_records));
 end $$;
+
+create function app.matriculate(p_user_id uuid, p_plan_id uuid, p_term_id uuid, p_student_code text)
+returns uuid
+language sql as $$
+  select (app.matriculate_all(jsonb_build_array(jsonb_build_object(
+    'userId', p_user_id, 'planId', p_plan_id, 'termId', p_term_id,
+    'studentCode', p_student_code, 'status', 'active'
+  ))))[1]
+$$;
 
 -- The record that a student's request is about: the one named, or else their newest.
 create function internal.own_record(p_user_id uuid, p_record_id uuid) returns student_records

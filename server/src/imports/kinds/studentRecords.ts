@@ -117,11 +117,10 @@ export const studentRecords = defineKind({
     const added = writes.filter(write => 'planId' in write);
     await addPeople(db, added);
     await sql`
-      select count(app.matriculate(
-        (select id from users where email = given.email), "planId", "termId", "studentCode", status
-      ))
-      from ${given(added, 'email text, "planId" uuid, "termId" uuid, "studentCode" text, status student_status')}`.execute(
-      db,
-    );
+      select app.matriculate_all(jsonb_agg(student))
+      from (
+        select given.*, (select id from users where email = given.email) as "userId"
+        from ${given(added, 'email text, "planId" uuid, "termId" uuid, "studentCode" text, status text')}
+      ) student`.execute(db);
   },
 });
