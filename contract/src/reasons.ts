@@ -90,14 +90,19 @@ export function describeReason(reason: Reason, language: Language): string {
   return typeof text === 'string' ? text : text(reason);
 }
 
+/** The input that a reason is about, if any. */
+export function fieldOf(reason: Reason): string | undefined {
+  return (reason.field as string | undefined) ?? definitionOf(reason).field;
+}
+
 export function explainReason(
   reason: Reason,
   language: Language,
 ): ExplainedReason {
-  const { field } = definitionOf(reason);
+  const field = fieldOf(reason);
   return {
-    ...(field && { field }),
     ...reason,
+    ...(field && { field }),
     detail: describeReason(reason, language),
   };
 }

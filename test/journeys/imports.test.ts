@@ -25,7 +25,7 @@ test('a registrar matches a column, settles the dates and corrects a fault', asy
   await world.given.program({ code: 'SIS' });
   const phone = await open(registrar);
   const file = program =>
-    `Name;Address;Program;Date\nAna Díaz;ana@u.example;${program};01/02/2015`;
+    `Name;Address;Program;Date\nAna Díaz;ana@u.example;${program};01/02/2015\nLuz Ruiz;luz@u.example;${program};01/02/2015`;
 
   await phone.menu('Import data');
   await phone.tap(/^Graduates Degrees/);
@@ -36,19 +36,23 @@ test('a registrar matches a column, settles the dates and corrects a fault', asy
   await phone.pick('E-mail', 'B · Address');
   await phone.tap('Continue');
   await phone.tap('1 February');
-  await phone
-    .card('Row 2 · Program')
-    .sees('No single program has this code or name');
+  await phone.card('2 rows · Program').sees(/^No program has this code/);
+  await phone.sees('Rows 2–3');
+  await world.given.program({ code: 'SYS' });
+  await phone.tap('Check the same file again');
+  await phone.sees('Import 2 rows');
+  await phone.tap('Previous');
+  await phone.tap('Previous');
 
-  await choose(phone, 'Choose again', file('SIS'));
+  await choose(phone, 'Choose the file', file('SIS'));
   await phone.tap('Continue');
-  await phone.card('Ana Díaz').sees('Conferred on: 2015-02-01');
+  await phone.card('Ana Díaz').sees('Conferred on: 1 February 2015');
   expect(await registrar.sql('select from graduates')).toEqual([]);
-  await confirm(phone, 'Import 1 row');
+  await confirm(phone, 'Import 2 rows');
   await phone.card('data.csv').sees('Imported');
-  expect(await registrar.sql('select conferred_on from graduates')).toEqual([
-    { conferred_on: '2015-02-01' },
-  ]);
+  expect(
+    await registrar.sql('select distinct conferred_on from graduates'),
+  ).toEqual([{ conferred_on: '2015-02-01' }]);
 });
 
 test('a director fills a plan and its offer from files', async ({
@@ -94,7 +98,7 @@ test("a teacher fills in the roster's template", async ({ world, open }) => {
   const { teacher, section, read } = await givenClass(world);
   const phone = await open(teacher, '/imports/new/scores');
 
-  await phone.pick('Section', 'Group 1');
+  await phone.sees(/Group 1/);
   const download = phone.page.waitForEvent('download');
   await phone.tap('CSV');
   const template = await readFile(await (await download).path(), 'utf8');

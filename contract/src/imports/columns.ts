@@ -247,17 +247,28 @@ export const importColumns: Record<ImportKind, readonly SheetColumn[]> = {
 
 const surname = text('surname', 'Apellidos', 'Surname', 'apellido, last name');
 
-/** Other ways to say the same, which are read but never written. */
-export const alternativeColumns: Partial<typeof importColumns> = {
+/** What a file may add to a person's name. */
+const personal: Partial<typeof importColumns> = {
   people: [surname],
-  'student-records': [surname],
-  graduates: [surname],
-  slots: [
-    reference,
-    number('startMin', 'Minuto de inicio', 'Start minute'),
-    number('endMin', 'Minuto de fin', 'End minute'),
-  ],
+  'student-records': [surname, docNumber],
+  graduates: [surname, docNumber],
 };
+
+const slotAlternatives = [
+  reference,
+  number('startMin', 'Minuto de inicio', 'Start minute'),
+  number('endMin', 'Minuto de fin', 'End minute'),
+];
+
+/** A kind's columns, with those that are read but never written. */
+export function readableColumns(kind: ImportKind): SheetColumn[] {
+  return [
+    ...importColumns[kind].flatMap(column =>
+      column === fullName ? [column, ...(personal[kind] ?? [])] : column,
+    ),
+    ...(kind === 'slots' ? slotAlternatives : []),
+  ];
+}
 
 /** The column of an assessment's scores, whose key is the assessment's id. */
 export function assessmentColumn({

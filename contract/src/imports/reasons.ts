@@ -66,8 +66,8 @@ export const importsReasons = {
     es: 'Ninguna columna se llama como una evaluación del grupo. Asigna alguna o usa la plantilla',
   }),
   unknown_program: defineReason(409, {
-    en: 'No single program has this code or name',
-    es: 'No hay un único programa con este código o nombre',
+    en: 'No program has this code or name. Create it first, or use its code if several share the name',
+    es: 'Ningún programa tiene este código o nombre. Créalo primero, o usa su código si varios se llaman igual',
   }),
   unknown_term: defineReason(409, {
     en: 'No term has this name. Create it first',

@@ -1,7 +1,7 @@
 import {
-  alternativeColumns,
-  importColumns,
   importRules,
+  inBothLanguages,
+  readableColumns,
   type InBothLanguages,
 } from '@aulario/contract';
 import { setImmediate as nextTurn } from 'node:timers/promises';
@@ -85,15 +85,10 @@ export async function applyFile(
   const kind = kinds[order.kind];
   const context = {
     ...destinationOf(db, order.kind, order),
-    language,
     reason: `${IMPORTED_FROM[language]} ${file.name}`,
   };
   const ownColumns = await kind.ownColumns?.(context);
-  const columns = [
-    ...importColumns[order.kind],
-    ...(ownColumns ?? []),
-    ...(alternativeColumns[order.kind] ?? []),
-  ];
+  const columns = [...readableColumns(order.kind), ...(ownColumns ?? [])];
   const table = await readSheet(
     file.content,
     columns,
@@ -102,7 +97,7 @@ export async function applyFile(
   const sheet = new MatchedSheet(table, columns, kind, order);
 
   tally.counts.totalRows = table.lines.length;
-  tally.findings.layout = sheet.layout();
+  tally.findings.layout = inBothLanguages(each => sheet.layout(each));
   if (table.sheetName) {
     tally.note({ code: 'one_sheet_read', sheet: table.sheetName });
   }

@@ -16,6 +16,7 @@ export interface ImportOrder extends ImportQuery {
   userId: string;
   kind: ImportKind;
   file: ReceivedFile;
+  /** That of the grounds in the log. A report is in its reader's. */
   language: Language;
 }
 
@@ -27,7 +28,6 @@ export interface Destination extends Pick<ImportTarget, 'programId'> {
 }
 
 export interface ImportContext extends Destination {
-  language: Language;
   /** The grounds that the log keeps, where a change needs any. */
   reason: string;
 }

@@ -82,6 +82,31 @@ test('a preview saves nothing, an import saves all, and a second one changes not
   expect(items.map(item => item.added)).toEqual([0, 1]);
 });
 
+test("a report is in its reader's language, not its sender's", async () => {
+  const inSpanish = async (kind, lines) =>
+    registrar.api.imports.getImport({
+      params: {
+        id: (await runImport(registrar, kind, lines, { dryRun: true })).id,
+      },
+      headers: { 'accept-language': 'es' },
+    });
+  const { layout, preview } = await inSpanish('people', [
+    'email,name,roles',
+    'eva@u.example,Eva,teacher|director',
+  ]);
+  expect(layout.expected.map(({ name }) => name).slice(0, 3)).toEqual([
+    'Correo',
+    'Nombre completo',
+    'Apellidos',
+  ]);
+  expect(preview[0].values.at(-1)).toMatchObject({
+    new: 'Docente, Dirección de programa',
+  });
+  expect((await inSpanish('rooms', ['name', 'A'])).faults).toMatchObject([
+    { column: 'Capacidad', detail: expect.stringMatching(/^Ninguna columna/) },
+  ]);
+});
+
 test('every fault is listed by row and column, and no row is saved', async () => {
   expect(
     await rooms(['Sound,10', ',x', 'C,0', 'sound,11', 'D,3,5', 'Sound,10']),

@@ -1,9 +1,12 @@
 import {
   columnLetter,
+  fieldOf,
   fold,
+  inBothLanguages,
   readMatches,
   validate,
   type DateOrder,
+  type Language,
   type Reason,
   type SheetColumn,
   type SheetLayout,
@@ -14,6 +17,7 @@ import { cellReader, type CellReader } from '../platform/sheets/readCell';
 import { evidentOrder } from '../platform/sheets/readDate';
 import type { Line, Table } from '../platform/sheets/readSheet';
 import type { ImportOrder, KindDefinition } from './definition';
+import type { Remark } from './tally';
 
 const SAMPLED_LINES = 50;
 
@@ -38,10 +42,7 @@ export class MatchedSheet {
     private readonly table: Table,
     readonly columns: readonly SheetColumn[],
     private readonly kind: KindDefinition,
-    private readonly order: Pick<
-      ImportOrder,
-      'match' | 'dateOrder' | 'language'
-    >,
+    order: Pick<ImportOrder, 'match' | 'dateOrder'>,
   ) {
     this.positions = matchColumns(
       table.header.cells,
@@ -60,7 +61,7 @@ export class MatchedSheet {
     return this.positions.get(key)?.length === 1;
   }
 
-  layout(): SheetLayout {
+  layout(language: Language): SheetLayout {
     const { header, lines } = this.table;
     const sampled = lines.slice(0, SAMPLED_LINES);
     return {
@@ -76,7 +77,7 @@ export class MatchedSheet {
         .filter(column => column.header || column.sample),
       expected: this.columns.map(({ key, ...names }) => ({
         key,
-        name: names[this.order.language],
+        name: names[language],
         required: this.isRequired(key),
         letter: this.has(key) ? columnLetter(this.positionOf(key)) : null,
       })),
@@ -126,25 +127,25 @@ export class MatchedSheet {
   }
 
   /** The reason, with the row, the column and the cell that it is about. */
-  place(reason: Reason, line: Line): Reason {
+  place(reason: Reason, line: Line): Remark {
     const column = this.columnBehind(reason);
     const field = column?.key ?? '';
     return {
       ...reason,
       field,
       row: line.row,
-      column: excerpt(
-        this.cell(this.table.header, field) || column?.[this.order.language],
+      headers: inBothLanguages(language =>
+        excerpt(this.cell(this.table.header, field) || column?.[language]),
       ),
       value: excerpt(this.cell(line, field)),
     };
   }
 
-  private columnBehind({ code, field }: Reason): SheetColumn | undefined {
+  private columnBehind(reason: Reason): SheetColumn | undefined {
     const blame: Partial<Record<string, string>> = this.kind.blame ?? {};
     return [
-      blame[code],
-      String(field).split('.')[0],
+      blame[reason.code],
+      fieldOf(reason)?.split('.')[0],
       ...this.kind.identity.filter(key => this.has(key)),
     ]
       .map(key => this.columns.find(column => column.key === key))

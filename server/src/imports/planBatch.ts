@@ -1,11 +1,11 @@
-import type { PreviewedRow, SheetColumn } from '@aulario/contract';
+import { inBothLanguages, type SheetColumn } from '@aulario/contract';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal } from '../platform/refusal';
 import type { Line } from '../platform/sheets/readSheet';
-import { spell } from '../platform/sheets/spelling';
+import { inWords } from '../platform/sheets/spelling';
 import type { ImportContext, KindDefinition, Step } from './definition';
 import { reasonsIn, type MatchedSheet } from './matchedSheet';
-import type { Tally } from './tally';
+import type { DescribedRow, Tally } from './tally';
 
 /** An import under way. */
 export interface Run {
@@ -78,10 +78,7 @@ async function readRows(
 }
 
 /** Counts a step, and says whether it has anything to write. */
-function weigh(
-  step: PlacedStep,
-  { sheet, tally, context: { language } }: Run,
-): boolean {
+function weigh(step: PlacedStep, { sheet, tally }: Run): boolean {
   const { line, label, before, after, write, notes = [] } = step;
   const differing = sheet.columns.filter(column => {
     const value = valueIn(after, column);
@@ -94,14 +91,16 @@ function weigh(
     return false;
   }
 
-  const describe = (): Omit<PreviewedRow, 'outcome'> => ({
+  const describe = (): DescribedRow => ({
     row: line.row,
     label,
-    values: differing.map(column => ({
-      column: column[language],
-      old: spell(valueIn(before, column), column, language)?.toString() ?? null,
-      new: String(spell(valueIn(after, column), column, language)),
-    })),
+    values: inBothLanguages(language =>
+      differing.map(column => ({
+        column: column[language],
+        old: inWords(valueIn(before, column), column, language),
+        new: inWords(valueIn(after, column), column, language) ?? '',
+      })),
+    ),
   });
   tally.count(before ? 'changed' : 'added', write ? describe : undefined);
   notes.forEach(note => note && tally.note(sheet.place({ ...note }, line)));

@@ -4,11 +4,10 @@ import {
   type ImportReport,
   type ImportSummary,
   type Language,
-  type Reason,
 } from '@aulario/contract';
 import type { Database } from '../platform/database/connections';
 import { readRecord } from '../platform/database/records';
-import { noFindings, type Findings } from './tally';
+import { noFindings, type Findings, type Remark } from './tally';
 
 export type StoredImport = ImportSummary & {
   userId: string;
@@ -30,12 +29,20 @@ export async function readImport(
     ...summary
   } = await readRecord<StoredImport>(db, 'importDetails', id);
   const { layout, preview, notes, faults } = { ...noFindings(), ...findings };
-  const explain = (reasons: Reason[]): ImportRemark[] =>
-    byRow<ImportRemark>(reasons.map(reason => explainReason(reason, language)));
+  const explain = (remarks: Remark[]): ImportRemark[] =>
+    byRow<ImportRemark>(
+      remarks.map(({ headers, ...reason }) => ({
+        ...explainReason(reason, language),
+        column: headers?.[language],
+      })),
+    );
   return {
     ...summary,
-    layout,
-    preview: byRow(preview),
+    layout: layout?.[language] ?? null,
+    preview: byRow(preview).map(row => ({
+      ...row,
+      values: row.values[language],
+    })),
     notes: explain(notes),
     faults: explain(faults),
   };

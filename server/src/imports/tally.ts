@@ -1,15 +1,24 @@
 import {
   MAX_LISTED,
+  type InBothLanguages,
   type PreviewedRow,
   type Reason,
   type SheetLayout,
 } from '@aulario/contract';
 
+/** A reason, with the header of the column that it is about. */
+export type Remark = Reason & { headers?: InBothLanguages<string> };
+
+export type DescribedRow = Pick<PreviewedRow, 'row' | 'label'> & {
+  values: InBothLanguages<PreviewedRow['values']>;
+};
+
+/** As they are stored, for a reader in either language. */
 export interface Findings {
-  layout: SheetLayout | null;
-  preview: PreviewedRow[];
-  notes: Reason[];
-  faults: Reason[];
+  layout: InBothLanguages<SheetLayout> | null;
+  preview: (DescribedRow & Pick<PreviewedRow, 'outcome'>)[];
+  notes: Remark[];
+  faults: Remark[];
 }
 
 export function noFindings(): Findings {
@@ -46,10 +55,7 @@ export class Tally {
     }
   }
 
-  count(
-    outcome: PreviewedRow['outcome'],
-    describe?: () => Omit<PreviewedRow, 'outcome'>,
-  ): void {
+  count(outcome: PreviewedRow['outcome'], describe?: () => DescribedRow): void {
     if (this.counts[outcome]++ < MAX_LISTED[outcome] && describe) {
       this.findings.preview.push({ outcome, ...describe() });
     }

@@ -1,4 +1,3 @@
-import { explainReason } from '@aulario/contract';
 import { sql } from 'kysely';
 import { reasonsOf } from '../platform/http/errors';
 import type { PlacedStep, Run } from './planBatch';
@@ -32,11 +31,7 @@ export async function writeSteps(steps: PlacedStep[], run: Run): Promise<void> {
       await writeSteps(steps.slice(0, middle), run);
       await writeSteps(steps.slice(middle), run);
     } else {
-      tally.fault(
-        reasons.map(reason =>
-          sheet.place(explainReason(reason, context.language), first.line),
-        ),
-      );
+      tally.fault(reasons.map(reason => sheet.place(reason, first.line)));
     }
   }
 }

@@ -63,7 +63,7 @@ export function FileStep({
         </Card>
       )}
       <Note tone="info">{t(`imports.kinds.${kind}.rule`)}</Note>
-      <TemplateCard kind={kind} target={target} disabled={lacksTarget} />
+      <TemplateCard kind={kind} target={target} />
     </Screen>
   );
 }

@@ -1,17 +1,22 @@
-import type { ImportRemark, PreviewedRow } from '@aulario/contract';
+import type { PreviewedRow } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconRow, Stack, Text } from '..';
+import { rowRanges, type RemarkGroup } from '../../hooks/imports/groupRemarks';
 
 export function RemarkCard({
-  remark: { row, column, value, detail },
+  remark: { rows, column, value, detail },
   isFault,
 }: {
-  remark: ImportRemark;
+  remark: RemarkGroup;
   isFault: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const place = [row && t('imports.row', { row }), column]
+  const count = rows.length;
+  const place = [
+    count > 0 && t('imports.rows', { count, row: rows[0] }),
+    column,
+  ]
     .filter(Boolean)
     .join(' · ');
   return (
@@ -25,6 +30,11 @@ export function RemarkCard({
       >
         {detail}
       </IconRow>
+      {count > 1 && (
+        <Text variant="caption">
+          {t('imports.inRows', { rows: rowRanges(rows) })}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -39,7 +49,7 @@ export function PreviewedRowCard({
     <Card
       title={label}
       badge={{
-        label: t('imports.row', { row }),
+        label: t('imports.rows', { count: 1, row }),
         tone: outcome === 'added' ? 'good' : 'info',
       }}
     >

@@ -17,7 +17,7 @@ export function ReportScreen({
 }: ScreenProps & { report: ImportReport }): ReactElement {
   const { t } = useTranslation();
   const { number } = useFormat();
-  const { groups, shown, show, items, isCut } = useFindings(report);
+  const { groups, shown, show, items, cutAt } = useFindings(report);
   const waiting = report.dryRun ? 'checking' : 'importing';
   const state = report.status === 'running' ? waiting : 'upToDate';
 
@@ -53,9 +53,9 @@ export function ReportScreen({
           onChange={show}
         />
       )}
-      {isCut && (
+      {cutAt !== undefined && (
         <Text variant="caption">
-          {t('imports.cut', { listed: number(items.length) })}
+          {t('imports.cut', { listed: number(cutAt) })}
         </Text>
       )}
     </ListScreen>

@@ -68,6 +68,16 @@ export function ReviewStep({ steps, report, context }: Props): ReactElement {
           ))}
         />
       )}
+      {report.status === 'failed' && report.layout && (
+        // What a file lacked, such as a term, may have been created meanwhile.
+        <Button
+          variant="plain"
+          icon="replay"
+          label={t('imports.checkAgain')}
+          write={steps.upload}
+          onPress={() => steps.readAgain({})}
+        />
+      )}
     </ReportScreen>
   );
 }

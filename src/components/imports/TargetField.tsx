@@ -1,8 +1,11 @@
 import type { ImportRules, ImportTarget } from '@aulario/contract';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceBox, FieldFrame, SearchSheet, type PickerProps } from '..';
-import { useTargetOptions } from '../../hooks/imports/useTargetOptions';
+import {
+  useSoleTarget,
+  useTargetOptions,
+} from '../../hooks/imports/useTargetOptions';
 import { useTargetName } from '../../hooks/imports/useTargetName';
 import { useSearch } from '../../hooks/useSearch';
 
@@ -33,6 +36,13 @@ export function TargetField({ name, target, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const label = t(`imports.targets.${name}.label`);
+  const soleId = useSoleTarget(name);
+  useEffect(() => {
+    if (soleId && !target[name]) {
+      onChange({ ...target, [name]: soleId });
+    }
+  }, [soleId, name, target, onChange]);
+
   return (
     <FieldFrame label={label}>
       <ChoiceBox

@@ -18,20 +18,20 @@ import { useLanguage } from '../../hooks/useLanguage';
 interface Props {
   kind: ImportKind;
   target: ImportTarget;
-  disabled: boolean;
 }
 
-export function TemplateCard({ kind, target, disabled }: Props): ReactElement {
+export function TemplateCard({ kind, target }: Props): ReactElement {
   const { t } = useTranslation();
   const { number } = useFormat();
   const language = useLanguage();
   const download = useDownload(routes.imports.getImportTemplate);
+  const isRoster = kind === 'scores';
 
   return (
     <Card
       title={t('imports.template.title')}
       subtitle={t(
-        kind === 'scores' ? 'imports.template.roster' : 'imports.template.hint',
+        isRoster ? 'imports.template.roster' : 'imports.template.hint',
       )}
       actions={sheetFormat.options.map(format => (
         <Button
@@ -40,7 +40,7 @@ export function TemplateCard({ kind, target, disabled }: Props): ReactElement {
           variant="outline"
           icon="download"
           label={t(`imports.template.${format}`)}
-          disabled={disabled}
+          disabled={isRoster && !target.sectionId}
           write={{
             isPending:
               download.isPending && download.variables.query.format === format,

@@ -1,16 +1,16 @@
 import {
   MAX_LISTED,
-  type ImportRemark,
   type ImportReport,
   type PreviewedRow,
 } from '@aulario/contract';
 import { useState } from 'react';
+import { groupRemarks, type RemarkGroup } from './groupRemarks';
 
 const GROUPS = ['faults', 'notes', 'changed', 'added'] as const;
 type FindingGroup = (typeof GROUPS)[number];
 
 export type Finding = { id: string } & (
-  { remark: ImportRemark } | { row: PreviewedRow }
+  { remark: RemarkGroup } | { row: PreviewedRow }
 );
 
 export interface Findings {
@@ -19,8 +19,8 @@ export interface Findings {
   shown: FindingGroup | undefined;
   show(group: FindingGroup): void;
   items: Finding[];
-  /** Whether the group has more than the report lists. */
-  isCut: boolean;
+  /** How many the report lists, when the group may have more. */
+  cutAt: number | undefined;
 }
 
 export function useFindings(report: ImportReport): Findings {
@@ -36,7 +36,7 @@ export function useFindings(report: ImportReport): Findings {
     ?.group;
   const items =
     shown === 'faults' || shown === 'notes'
-      ? report[shown].map(remark => ({ remark }))
+      ? groupRemarks(report[shown]).map(remark => ({ remark }))
       : report.preview
           .filter(row => row.outcome === shown)
           .map(row => ({ row }));
@@ -46,6 +46,9 @@ export function useFindings(report: ImportReport): Findings {
     shown,
     show,
     items: items.map((item, place) => ({ ...item, id: `${shown} ${place}` })),
-    isCut: shown !== undefined && countOf(shown) >= MAX_LISTED[shown],
+    cutAt:
+      shown && countOf(shown) >= MAX_LISTED[shown]
+        ? MAX_LISTED[shown]
+        : undefined,
   };
 }

@@ -5,12 +5,10 @@ import {
   type ImportRules,
 } from '@aulario/contract';
 import type { PagedList } from '../../types/loadable';
-import { useAccount } from '../accounts/useAccount';
 import { isGradable } from '../grades/scoreEdits';
 import { useGradeWording } from '../grades/useGradeWording';
-import { following, loaded } from '../loadable';
 import { usePlans } from '../plans/usePlans';
-import { useTermChoice } from '../registry/useTerms';
+import { useTerms } from '../registry/useTerms';
 import { useApiList } from '../useApiQuery';
 import { usePlanName } from './useTargetName';
 
@@ -20,8 +18,6 @@ interface TargetOption {
   detail?: string;
   disabled?: boolean;
 }
-
-const { listGradeBooks, listMyGradeBooks } = routes.grades;
 
 function optionsOf<Item>(
   list: PagedList<Item>,
@@ -43,21 +39,13 @@ export function useTargetOptions(
 ): PagedList<TargetOption> {
   const planName = usePlanName();
   const words = useGradeWording();
-  const teaches = useAccount().activeRole === 'teacher';
-  const { terms, term } = useTermChoice(undefined, each => each.gradesOpen);
-  const wantsBooks = target === 'sectionId';
+  const terms = useTerms();
   const plans = usePlans(
     target === 'planId' ? { mine: true, status: 'draft', search } : undefined,
   );
-  const own = useApiList(
-    listMyGradeBooks,
-    wantsBooks && teaches ? { query: {} } : undefined,
-  );
-  const all = useApiList(
-    listGradeBooks,
-    wantsBooks && !teaches && term
-      ? { query: { termId: term.id, submitted: false, search } }
-      : undefined,
+  const books = useApiList(
+    routes.grades.listMyGradeBooks,
+    target === 'sectionId' ? { query: {} } : undefined,
   );
   const describeBook = (book: GradeBookSummary): TargetOption => ({
     id: book.id,
@@ -72,8 +60,15 @@ export function useTargetOptions(
     case 'termId':
       return optionsOf(terms, ({ id, name }) => ({ id, label: name }), search);
     default:
-      return teaches
-        ? optionsOf(own, describeBook, search)
-        : optionsOf(following(terms, term ? all : loaded([])), describeBook);
+      return optionsOf(books, describeBook, search);
   }
+}
+
+/** The only place that a file can go into, when there is no choice to make. */
+export function useSoleTarget(
+  target: ImportRules['target'],
+): string | undefined {
+  const { data = [], hasNextPage } = useTargetOptions(target, undefined);
+  const [first, second] = data.filter(option => !option.disabled);
+  return second || hasNextPage ? undefined : first?.id;
 }

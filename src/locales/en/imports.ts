@@ -82,6 +82,7 @@ export const imports = {
   limits: 'Up to {{rows}} rows and {{megabytes}} MB.',
   pick: 'Choose the file',
   pickAgain: 'Choose again',
+  checkAgain: 'Check the same file again',
   pickFaults: {
     unavailable: 'The file could not be opened. Download it to the phone first',
     wrong_format: 'Choose an .xlsx or .csv file',
@@ -134,7 +135,9 @@ export const imports = {
     unchanged: 'Unchanged',
   },
   cut: 'Only the first {{listed}} are listed.',
-  row: 'Row {{row}}',
+  rows_one: 'Row {{row}}',
+  rows_other: '{{count}} rows',
+  inRows: 'Rows {{rows}}',
   says: 'It says "{{value}}"',
   confirm: {
     label_one: 'Import {{rows}} row',

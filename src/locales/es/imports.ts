@@ -84,6 +84,7 @@ export const imports: typeof en = {
   limits: 'Hasta {{rows}} filas y {{megabytes}} MB.',
   pick: 'Elegir el archivo',
   pickAgain: 'Elegir de nuevo',
+  checkAgain: 'Revisar el mismo archivo otra vez',
   pickFaults: {
     unavailable: 'No se pudo abrir el archivo. Descárgalo primero al teléfono',
     wrong_format: 'Elige un archivo .xlsx o .csv',
@@ -136,7 +137,9 @@ export const imports: typeof en = {
     unchanged: 'Sin cambios',
   },
   cut: 'Aquí solo se muestran {{listed}}.',
-  row: 'Fila {{row}}',
+  rows_one: 'Fila {{row}}',
+  rows_other: '{{count}} filas',
+  inRows: 'Filas {{rows}}',
   says: 'Dice «{{value}}»',
   confirm: {
     label_one: 'Importar {{rows}} fila',

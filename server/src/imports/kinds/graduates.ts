@@ -29,23 +29,17 @@ export const graduates = defineKind({
   async plan(rows, { db }) {
     const findProgram = await programFinder(db);
     const findPerson = await personFinder(db, rows);
+    const areNamed = isAmong(
+      'userId',
+      rows.map(row => findPerson(row.email)?.id),
+    );
     const degrees = await selectView<Graduate>(db, 'graduateDetails')
-      .where(
-        isAmong(
-          'userId',
-          rows.map(row => findPerson(row.email)?.id),
-        ),
-      )
+      .where(areNamed)
       .execute();
     const students = await db
       .selectFrom('studentRecords')
       .select('userId')
-      .where(
-        isAmong(
-          'userId',
-          rows.map(row => findPerson(row.email)?.id),
-        ),
-      )
+      .where(areNamed)
       .execute();
     const findDegree = finder(
       degrees,
@@ -57,13 +51,15 @@ export const graduates = defineKind({
       email,
       fullName,
       surname,
+      docNumber,
       program: named,
       conferredOn,
       ...details
     }) => {
       const program = findProgram(named);
       const person =
-        findPerson(email) ?? newcomer({ email, fullName, surname }, 'graduate');
+        findPerson(email) ??
+        newcomer({ email, fullName, surname, docNumber }, 'graduate');
       const degree = findDegree(`${program.id} ${person.id}`);
       const isNewlyEmployed = details.employer && !degree?.occupation;
       const profile = {

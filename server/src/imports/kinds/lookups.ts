@@ -23,6 +23,16 @@ export function finder<Item>(
   return name => exact.get(name) ?? folded.get(fold(name));
 }
 
+/** Finds nothing by a name that several items share. */
+export function soleFinder<Item>(
+  items: readonly Item[],
+  nameOf: (item: Item) => string,
+): (name: string) => Item | undefined {
+  const last = finder(items, nameOf);
+  const first = finder(items.toReversed(), nameOf);
+  return name => (first(name) === last(name) ? first(name) : undefined);
+}
+
 export function isAmong(
   column: string,
   values: readonly (string | undefined)[],
@@ -66,10 +76,9 @@ export async function programFinder(
     .select(['id', 'code', 'name'])
     .execute();
   const byCode = finder(programs, program => program.code);
-  const last = finder(programs, program => program.name);
-  const first = finder(programs.toReversed(), program => program.name);
+  const byName = soleFinder(programs, program => program.name);
   return text =>
     byCode(text) ??
-    (first(text) === last(text) ? first(text) : undefined) ??
+    byName(text) ??
     refuse({ code: 'unknown_program', field: 'program' });
 }

@@ -1,4 +1,4 @@
-import { email, fullName, type Role } from '@aulario/contract';
+import { email, fullName, newPerson, type Role } from '@aulario/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connections';
 import { finder, given, isAmong, refuse } from './lookups';
@@ -16,6 +16,7 @@ interface Naming {
   email?: string;
   fullName?: string;
   surname?: string;
+  docNumber?: string | null;
 }
 
 /** The columns with which a row names a person, who need not be known yet. */
@@ -23,6 +24,7 @@ export const naming = {
   email,
   fullName: fullName.optional(),
   surname: fullName.optional(),
+  docNumber: newPerson.shape.docNumber,
 };
 
 export function wholeName(row: Naming): string {
@@ -53,6 +55,7 @@ export function newcomer(row: Naming, role: Role): NamedPerson {
   return {
     email: row.email ?? refuse({ code: 'required', field: 'email' }),
     fullName: wholeName(row),
+    docNumber: row.docNumber,
     roles: [role],
   };
 }

@@ -103,6 +103,22 @@ test('students arrive without mail, and a first sign-in finds the record', async
   ]);
 });
 
+test('a new student brings their document, and a known one keeps theirs', async () => {
+  const known = await world.given.person([], { docNumber: '0043' });
+  expect(
+    await load('student-records', [
+      'Nombres;Apellidos;Cédula;Correo;Programa;Cohorte',
+      'Flor;Mejía;1000200;flor@u.example;SIS;2020-1',
+      `Otro;Nombre;999;${known.email};SIS;2020-1`,
+    ]),
+  ).toEqual([2, 0, 0]);
+  expect((await userWith('flor@u.example')).doc_number).toBe('1000200');
+  expect(await userWith(known.email)).toMatchObject({
+    doc_number: '0043',
+    roles: ['student'],
+  });
+});
+
 test('past results are recognised, corrected, and left alone by a blank', async () => {
   const student = await world.given.student(plan, term);
   const own = await world.given.record(registrar, plan, term);

@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { readGradeBook, savingArguments } from '../../grades/gradeBooks';
 import { callFunction } from '../../platform/database/functions';
 import { defineKind, type Destination } from '../definition';
-import { finder, refuse } from './lookups';
+import { finder, refuse, soleFinder } from './lookups';
 
 function save(
   { db, targetId }: Destination,
@@ -42,13 +42,19 @@ export const scores = defineKind({
 
   async plan(_rows, { db, targetId }) {
     const { roster, assessments } = await readGradeBook(db, targetId);
-    const find = finder(roster, student => student.studentCode);
+    const byCode = finder(roster, student => student.studentCode);
+    // A spreadsheet that opens the roster as CSV drops its codes' leading zeros.
+    const byNumber = soleFinder(roster, student =>
+      student.studentCode.replace(/^0+/, ''),
+    );
     return row => {
       const {
         fullName,
         enrollmentId,
         scores: before,
-      } = find(row.studentCode) ?? refuse({ code: 'not_on_roster' });
+      } = byCode(row.studentCode) ??
+      byNumber(row.studentCode) ??
+      refuse({ code: 'not_on_roster' });
       const entries = assessments.flatMap(({ id }) => {
         const given = row[id];
         return given === undefined || given === before[id]

@@ -93,6 +93,7 @@ export const studentRecords = defineKind({
         after: {
           ...fields,
           email: person.email,
+          docNumber: person.id ? undefined : person.docNumber,
           program: program.name,
           planVersion: plan.version,
           term: term.name,

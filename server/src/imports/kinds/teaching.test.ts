@@ -228,6 +228,13 @@ test('the template of scores holds the roster, and a blank leaves the old score'
     [0, undefined],
   ]);
 
+  await world.owner
+    .updateTable('studentRecords')
+    .set({ studentCode: '0070' })
+    .where('studentCode', '=', beto)
+    .execute();
+  expect(await load([header, '70;0;'])).toEqual([0, 0, 1]);
+
   const stranger = await world.given.person(['teacher']);
   expect(await outcomeOf(template('csv', stranger))).toBe('not_found');
   expect(await outcomeOf(startImport(stranger, 'scores', 'x', target))).toBe(

@@ -1,8 +1,8 @@
 import {
+  inBothLanguages,
   parseClockTime,
   parseNumber,
   type DateOrder,
-  type Language,
   type SheetColumn,
 } from '@aulario/contract';
 import { Refusal } from '../refusal';
@@ -37,17 +37,15 @@ function wordReader(words: NonNullable<SheetColumn['words']>): CellReader {
       namesOf(value, spelling).map(name => [gistOf(name), value]),
     ),
   );
-  const listedIn = (language: Language): string =>
+  const listed = inBothLanguages(language =>
     Object.values(words)
       .map(spelling => spelling[language])
-      .join(', ');
+      .join(', '),
+  );
   return text => {
     const value = values.get(gistOf(String(readNumber(text) || text)));
     if (!value) {
-      throw new Refusal({
-        code: 'unknown_word',
-        words: { es: listedIn('es'), en: listedIn('en') },
-      });
+      throw new Refusal({ code: 'unknown_word', words: listed });
     }
     return value;
   };

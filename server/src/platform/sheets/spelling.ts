@@ -2,6 +2,7 @@ import {
   clockTime,
   fold,
   LIST_SEPARATOR,
+  longDate,
   type Language,
   type SheetColumn,
   type Spelling,
@@ -36,6 +37,24 @@ export function spell(
     return column.type === 'time' ? clockTime(value) : value;
   }
   return column.words?.[String(value)]?.[language] ?? String(value);
+}
+
+/** A value of the API as a person reads it: `3,5` in Spanish, and a date with its month's name. */
+export function inWords(
+  value: unknown,
+  column: SheetColumn,
+  language: Language,
+): string | null {
+  if (Array.isArray(value)) {
+    return value.map(each => inWords(each, column, language)).join(', ');
+  }
+  const written = spell(value, column, language);
+  if (typeof written === 'number') {
+    return written.toLocaleString(language);
+  }
+  return written && column.type === 'date'
+    ? longDate(written, language)
+    : written;
 }
 
 /** What is left of a name without case, accents, spacing, Spanish articles or a closing `(30%)`. */
