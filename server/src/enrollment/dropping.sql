@@ -5,13 +5,17 @@ language sql stable as $$
   select e.id, e.course_code, needing.name
   from enrollments e
   cross join lateral (
-    select c.name
-    from courses c
-    join requisites q on q.course_id = c.id and q.kind = 'co'
-    join courses required on required.id = q.required_course_id
-    where c.plan_id = (select plan_id from student_records where id = e.record_id) and c.code = e.course_code
-      and required.code in (select code from internal.counted_as(array[p_course_code]))
-      and not exists (select from internal.passed_codes(e.record_id) p where p.code = required.code)
+    select name from (
+      select c.name, required.code
+      from courses c
+      join requisites q on q.course_id = c.id and q.kind = 'co'
+      join courses required on required.id = q.required_course_id
+      where c.plan_id = (select plan_id from student_records where id = e.record_id) and c.code = e.course_code
+        and required.code in (select code from internal.counted_as(array[p_course_code]))
+      -- The student's results are read only for a match.
+      offset 0
+    ) needed
+    where not exists (select from internal.passed_codes(e.record_id) p where p.code = needed.code)
     limit 1
   ) needing
   where e.student_id = p_student_id and e.term_id = p_term_id and e.status = 'active'

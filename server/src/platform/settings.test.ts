@@ -1,4 +1,4 @@
-import { readSettings } from './settings';
+import { defaultProcesses, readSettings } from './settings';
 
 const complete = {
   DATABASE_URL: 'postgresql://owner:secret@db.university.example/aulario',
@@ -40,4 +40,15 @@ it('takes an empty optional setting as unset', () => {
     PORT: 4000,
     PUBLIC_URL: 'https://aulario.university.example',
   });
+});
+
+it.each([
+  ['localhost', [1, 2, 2, 4, 8]],
+  ['db.university.example', [1, 2, 4, 8, 8]],
+])('leaves cores to a database only if it is local: %s', (host, expected) => {
+  expect(
+    [1, 2, 4, 8, 32].map(cores =>
+      defaultProcesses(cores, `postgresql://${host}/aulario`),
+    ),
+  ).toEqual(expected);
 });

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 const count = z.coerce.number().int().min(1);
 
+const MAX_DEFAULT_PROCESSES = 8;
+
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 export function isLoopback(url: string): boolean {
@@ -61,14 +63,22 @@ const settingsSchema = z.object({
     )
     .optional(),
   DATABASE_REQUEST_ROLE: z.string().max(63).optional(),
-  PROCESSES: count.default(Math.min(availableParallelism(), 8)),
+  PROCESSES: count.optional(),
   // The processes share these two between them.
   DATABASE_POOL_SIZE: count.default(24),
   MAX_WAITING_REQUESTS: count.default(2000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+export type Settings = z.infer<typeof settingsSchema> & { PROCESSES: number };
+
+/** A database on the same machine needs most of its cores, and a busy process wastes less than an idle one. */
+export function defaultProcesses(cores: number, databaseUrl: string): number {
+  const spare = isLoopback(databaseUrl)
+    ? Math.max(2, Math.floor(cores / 2))
+    : cores;
+  return Math.min(cores, spare, MAX_DEFAULT_PROCESSES);
+}
 
 export function readSettings(
   environment: Record<string, string | undefined>,
@@ -81,5 +91,10 @@ export function readSettings(
     );
     throw new Error(lines.join('\n'));
   }
-  return result.data;
+  const { DATABASE_URL, PROCESSES } = result.data;
+  return {
+    ...result.data,
+    PROCESSES:
+      PROCESSES ?? defaultProcesses(availableParallelism(), DATABASE_URL),
+  };
 }
