@@ -1,5 +1,6 @@
 import {
   courseChoices,
+  coursesUnderWay,
   DEFAULT_PREFERENCES,
   findTimetables,
   suggestCourses,
@@ -44,9 +45,10 @@ export async function addTimetablePlans(
   const progress = await api.progress.getProgress({
     params: { id: record.id },
   });
-  const courseCodes = suggestCourses(offer, progress, null);
+  const underWay = coursesUnderWay(progress, nextTerm);
+  const courseCodes = suggestCourses(offer, progress, null, underWay);
   const { timetables } = findTimetables(
-    courseChoices(offer, courseCodes).filter(({ code }) =>
+    courseChoices(offer, courseCodes, underWay).filter(({ code }) =>
       courseCodes.includes(code),
     ),
     DEFAULT_PREFERENCES,

@@ -1,3 +1,4 @@
+import { daysFromToday } from '../server';
 import { change, enroll, givenOffer, seatsOf } from '../server/enrollment';
 import { planOf, savePlan } from '../server/planner';
 import { expect, test } from './support';
@@ -27,6 +28,7 @@ test('a student plans before enrollment, loses a seat on the day and takes the n
     world,
     {
       ALG: { name: 'Algebra' },
+      ART: { name: 'Art', semester: 3 },
       LAB: { name: 'Laboratory', co: ['PHY'] },
       PHY: { name: 'Physics' },
       TOP: { name: 'Topology', pre: ['ALG'], semester: 2 },
@@ -43,6 +45,7 @@ test('a student plans before enrollment, loses a seat on the day and takes the n
   await algebra(3, 8, { groupLabel: 'C' });
   const twin = await algebra(3, 8, { groupLabel: 'D' });
   await change(world, 'terms', term, { enrollOpen: false });
+  await change(world, 'sections', sections.ART, { status: 'closed' });
 
   const phone = await open(student, '/enrollment', { hasTouch: true });
   await phone.tap('Plan my timetable');
@@ -94,6 +97,21 @@ test('a student plans before enrollment, loses a seat on the day and takes the n
     sections.LAB.id,
     sections.PHY.id,
   ]);
+
+  const next = await given.term({
+    start: daysFromToday(100),
+    end: daysFromToday(200),
+  });
+  await given.section(plan.courses.TOP, next, at(2, 8));
+  const art = await given.section(plan.courses.ART, next, at(2, 10));
+  const ahead = await open(student, `/planner?termId=${next.id}`);
+  await ahead.sees('If you pass Algebra');
+  await ahead.tap('See timetables');
+  await ahead.sees(/^Topology depends on what you are taking now/);
+  await ahead.tap('Enroll in 1 course');
+  await ahead.sees('My schedule');
+  expect(await seatsOf(student)).toContain(art.id);
+  expect((await planOf(student, next)).courseCodes).toEqual(['ART', 'TOP']);
 });
 
 test('the planner names the courses that collide, and says when it stops short', async ({

@@ -4,8 +4,11 @@ interface AboutCourse {
   course: string;
 }
 
+/** Two courses may share a name, so the planner goes by the code. */
+type MissingRequisite = AboutCourse & { courseCode?: string };
+
 /** A course's minimum of earned credits counts as one of its prerequisites. */
-type MissingPrerequisite = AboutCourse & {
+type MissingPrerequisite = MissingRequisite & {
   minCredits?: number;
   earnedCredits?: number;
 };
@@ -50,7 +53,7 @@ export const enrollmentReasons = {
         ? `Falta el prerrequisito: ${minCredits} créditos aprobados para ${course} (tienes ${earnedCredits})`
         : `Falta el prerrequisito: ${course}`,
   }),
-  missing_coreq: defineReason<AboutCourse>(409, {
+  missing_coreq: defineReason<MissingRequisite>(409, {
     en: ({ course }) => `Missing corequisite: ${course}`,
     es: ({ course }) => `Falta el correquisito: ${course}`,
   }),

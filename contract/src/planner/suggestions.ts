@@ -20,11 +20,13 @@ export function suggestCourses(
   offer: readonly OfferedSection[],
   progress: DegreeProgress,
   creditLimit: number | null,
+  underWay: readonly MappedCourse[],
 ): string[] {
   const takeable = (courses: MappedCourse[]): MappedCourse[] => {
     const choices = courseChoices(
       offer,
       courses.map(({ code }) => code),
+      underWay,
     );
     return courses.filter(({ code }) =>
       choices.some(
@@ -38,16 +40,18 @@ export function suggestCourses(
   );
   const isNeeded = ({ electiveGroupId: group }: MappedCourse): boolean => {
     const part = progress.parts.find(each => each.electiveGroupId === group);
-    const underWay = progress.courses.filter(
+    const counted = progress.courses.filter(
       each =>
         each.electiveGroupId === group &&
         (each.state === 'in_progress' || taken.includes(each)),
     );
-    return !group || creditsOf(underWay) < (part?.remainingCredits ?? 0);
+    return !group || creditsOf(counted) < (part?.remainingCredits ?? 0);
   };
 
-  const open = progress.courses.filter(({ state }) => state === 'open');
-  for (const course of takeable(open)) {
+  const ahead = progress.courses.filter(({ state }) =>
+    ['open', 'locked'].includes(state),
+  );
+  for (const course of takeable(ahead)) {
     if (isNeeded(course) && creditsOf(taken) + course.credits <= load) {
       taken.push(course);
     }

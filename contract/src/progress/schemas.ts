@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { comment, id, reason, shortCode } from '../core';
+import { comment, id, plainDate, reason, shortCode } from '../core';
 import { score } from '../grades/scores';
 import { course, courseFields } from '../plans/schemas';
 import { studentStatus } from '../registry/schemas';
@@ -40,6 +40,8 @@ export type RecognisedResult = z.infer<typeof recognisedResult>;
 
 const mappedCourse = course.extend({
   state: courseState,
+  /** While it is in progress, the start of the first term in which it is. */
+  takenSince: plainDate.nullable(),
   /** What locks it, as enrolling would say. */
   reasons: z.array(reason),
   /** What passed it, which is another course's result when an equivalence did. */

@@ -50,9 +50,9 @@ language sql stable as $$
       )::text end
     || array(
       select format(
-        case q.kind
-          when 'pre' then internal.course_reason('missing_prereq') else internal.course_reason('missing_coreq')
-        end, to_json(required.name)
+        '{"code":"%s","course":%s,"courseCode":%s}',
+        case q.kind when 'pre' then 'missing_prereq' else 'missing_coreq' end,
+        to_json(required.name), to_json(required.code)
       )
       from requisites q join courses required on required.id = q.required_course_id
       where q.course_id = p_course_id and required.code <> all (p_passed)

@@ -2,6 +2,7 @@
 import {
   canBePicked,
   courseChoices,
+  coursesUnderWay,
   DEFAULT_PREFERENCES,
   findTimetables,
   suggestCourses,
@@ -19,8 +20,8 @@ import {
 
 const world = sharedWorld();
 
-const takeable = (offer, picked) =>
-  courseChoices(offer, [...picked])
+const takeable = (offer, picked, underWay?) =>
+  courseChoices(offer, [...picked], underWay)
     .filter(({ sections }) => sections.length > 0)
     .map(({ code }) => code)
     .join('');
@@ -63,6 +64,50 @@ it('meets a corequisite with a picked course that can itself be taken', async ()
 
   await change(world, 'sections', sections.A, { capacity: 0 });
   expect(takeable(await offerFor(student, term), 'ABC')).toBe('');
+});
+
+it('does not take a namesake for the corequisite', async () => {
+  const { student, term } = await givenOffer(world, {
+    A: { name: 'Laboratory' },
+    B: { name: 'Laboratory' },
+    C: { co: ['B'] },
+  });
+  const offer = await offerFor(student, term);
+  expect(takeable(offer, 'AC')).toBe('AB');
+  expect(takeable(offer, 'BC')).toBe('ABC');
+});
+
+it('counts on passing what is under way in an earlier term', async () => {
+  const { student, plan, term, sections } = await givenOffer(world, {
+    A: { credits: 3 },
+    B: { pre: ['A'] },
+    C: { co: ['B'] },
+    D: { minCredits: 3 },
+    E: { minCredits: 4 },
+    F: { pre: ['B'] },
+  });
+  const next = await world.given.term({
+    start: daysFromToday(100),
+    end: daysFromToday(200),
+  });
+  for (const course of Object.values(plan.courses)) {
+    await world.given.section(course, next);
+  }
+  await enroll(student, sections.A);
+  const progress = await student.api.progress.getProgress({
+    params: { id: student.record.id },
+  });
+  const offer = await offerFor(student, next);
+  const underWay = coursesUnderWay(progress, next);
+
+  expect(coursesUnderWay(progress, term)).toEqual([]);
+  expect(suggestCourses(offer, progress, null, underWay).join('')).toBe('BCD');
+  expect(courseChoices(offer, [], underWay)[1].awaited).toMatchObject([
+    { code: 'A' },
+  ]);
+  expect(takeable(offer, 'BCDEF', underWay)).toBe('ABCD');
+  expect(takeable(offer, 'ABCD', underWay)).toBe('A');
+  expect(takeable(offer, 'BCD')).toBe('A');
 });
 
 it('builds around a seat held, and the server takes the result', async () => {
@@ -115,6 +160,7 @@ it('suggests the earliest courses still needed, up to a full load', async () => 
         }),
       ),
       limit,
+      [],
     ).join('');
   expect(await suggested(null)).toBe('ABC');
   expect(await suggested(7)).toBe('AB');

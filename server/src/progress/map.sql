@@ -59,15 +59,23 @@ begin
       cross join internal.counted_as(array[r.course_code]) counted
       where r.record_id = v_record.id and r.passed
       order by counted.code, counted.code <> r.course_code, t.start desc
+    ), seats as (
+      select counted.code, min(t.start) as since
+      from internal.ungraded_seats(v_record) e
+      join terms t on t.id = e.term_id
+      cross join internal.counted_as(array[e.course_code]) counted
+      group by counted.code
     )
     select jsonb_build_object(
       'id', c.id, 'planId', c.plan_id, 'code', c.code, 'name', c.name, 'credits', c.credits,
       'semester', c.semester, 'electiveGroupId', c.elective_group_id, 'minCredits', c.min_credits,
-      'requisites', c.requisites, 'state', s.state, 'reasons', s.reasons, 'result', passes.result
+      'requisites', c.requisites, 'state', s.state, 'reasons', s.reasons, 'result', passes.result,
+      'takenSince', case when s.state = 'in_progress' then seats.since end
     )
     from course_details c
     join internal.course_states(v_record) s on s.course_id = c.id
     left join passes on passes.code = c.code
+    left join seats on seats.code = c.code
     where c.plan_id = v_record.plan_id
     order by c.semester, fold(c.name), c.code
   ));

@@ -19,7 +19,7 @@ import type { PickableCourse, PlanForm } from '../../hooks/planner/usePlanForm';
 function CourseDetail({ course }: { course: PickableCourse }): ReactElement {
   const { t } = useTranslation();
   const obstacles = useObstacleWording()(course);
-  const { semester, credits, remark } = course;
+  const { semester, credits, remark, awaited } = course;
   return (
     <>
       <Row wrap>
@@ -33,6 +33,13 @@ function CourseDetail({ course }: { course: PickableCourse }): ReactElement {
           />
         )}
       </Row>
+      {awaited.length > 0 && (
+        <Text variant="caption" tone="info">
+          {t('planner.courses.awaited', {
+            courses: awaited.map(({ name }) => name).join(', '),
+          })}
+        </Text>
+      )}
       {!!obstacles && (
         <Text variant="caption" tone="waiting">
           {obstacles}

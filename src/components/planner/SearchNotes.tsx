@@ -37,6 +37,14 @@ export function SearchNotes({ found, justFilled }: Props): ReactElement {
           {warning}
         </Note>
       ))}
+      {found.waiting.length > 0 && found.shown && (
+        <Note tone="info" icon="hourglass-top">
+          {t('planner.waiting', {
+            count: found.waiting.length,
+            courses: found.waiting.map(({ name }) => name).join(', '),
+          })}
+        </Note>
+      )}
       {found.stopped && found.shown && (
         <Note tone="info">{t('planner.stopped')}</Note>
       )}

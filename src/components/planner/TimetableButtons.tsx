@@ -1,4 +1,4 @@
-import type { OfferedSection } from '@aulario/contract';
+import type { CourseChoice, OfferedSection } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FailureNote, Note, Row, Stack } from '..';
@@ -8,6 +8,7 @@ interface Props {
   actions: TimetableActions;
   /** The sections shown that the student does not hold yet. */
   wanted: OfferedSection[];
+  waiting: CourseChoice[];
   isSaved: boolean;
 }
 
@@ -40,10 +41,14 @@ function FilledNote({
 export function TimetableButtons({
   actions: { save, enroll, bars, filled, error },
   wanted,
+  waiting,
   isSaved,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const canEnroll = bars.length === 0;
+  const ready = wanted.filter(({ courseCode }) =>
+    waiting.every(({ code }) => code !== courseCode),
+  );
+  const canEnroll = bars.length === 0 && ready.length > 0;
   return (
     <>
       {filled.length > 0 && <FilledNote filled={filled} wanted={wanted} />}
@@ -66,9 +71,9 @@ export function TimetableButtons({
           {canEnroll && (
             <Button
               fill
-              label={t('planner.enroll', { count: wanted.length })}
+              label={t('planner.enroll', { count: ready.length })}
               write={enroll}
-              onPress={() => enroll.run(wanted)}
+              onPress={() => enroll.run(ready)}
             />
           )}
         </Row>

@@ -8,7 +8,6 @@ import type { CourseFocus } from '../../hooks/progress/useCourseFocus';
 import { LINK_COLORS, STATE_LOOKS } from './courseLooks';
 
 const LETTERS_PER_LINE = 14;
-const CAPITALS_PER_LINE = 12;
 
 export function CourseTile({
   course: { id, name, credits, state },
@@ -38,10 +37,7 @@ export function CourseTile({
       style={[styles.tile, { backgroundColor: background }]}
     >
       <Text variant="label" color={color} style={styles.name}>
-        {shortName(
-          name,
-          name === name.toUpperCase() ? CAPITALS_PER_LINE : LETTERS_PER_LINE,
-        )}
+        {shortName(name, LETTERS_PER_LINE)}
       </Text>
       <Row gap="xs">
         <View role="img" aria-label={t(`progress.states.${state}`)}>

@@ -60,10 +60,12 @@ export interface Offer extends OfferChoice {
 }
 
 /** Which of their programs, and which term, a director is looking at. */
-export function useOfferChoice(initial: Partial<OfferScope>): OfferChoice {
+export function useOfferChoice(
+  termChoice: TermChoice,
+  initialProgramId?: string,
+): OfferChoice {
   const directed = usePrograms({ mine: true });
-  const termChoice = useOfferTerm(initial.termId);
-  const [programId, chooseProgram] = useState(initial.programId);
+  const [programId, chooseProgram] = useState(initialProgramId);
 
   const programs = directed.data ?? [];
   const program = programs.find(({ id }) => id === programId) ?? programs[0];
@@ -86,7 +88,10 @@ export function useOfferChoice(initial: Partial<OfferScope>): OfferChoice {
 }
 
 export function useOffer(initial: OfferView): Offer {
-  const choice = useOfferChoice(initial);
+  const choice = useOfferChoice(
+    useOfferTerm(initial.termId),
+    initial.programId,
+  );
   const { scope } = choice;
   const [show, setShow] = useState(initial.show);
   const search = useSearch();

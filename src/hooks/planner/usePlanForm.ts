@@ -1,13 +1,13 @@
 import {
   canBePicked,
   courseChoices,
+  coursesUnderWay,
   creditsOf,
   DEFAULT_PREFERENCES,
   routes,
   suggestCourses,
   timetablePlan,
   type CourseChoice,
-  type DegreeProgress,
 } from '@aulario/contract';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -37,15 +37,18 @@ export interface PlanForm extends ApiForm<PlanValues> {
 }
 
 export function usePlanForm(
-  { term, recordId, offer, plan }: Planning,
-  progress: DegreeProgress,
+  { term, recordId, offer, plan, progress }: Planning,
   onSaved: () => void,
 ): PlanForm {
   const { queryClient } = useServices();
   const { creditLimit } = useRestrictions(term.id, recordId);
+  const underWay = useMemo(
+    () => coursesUnderWay(progress, term),
+    [progress, term],
+  );
   const suggested = useMemo(
-    () => suggestCourses(offer, progress, creditLimit),
-    [offer, progress, creditLimit],
+    () => suggestCourses(offer, progress, creditLimit, underWay),
+    [offer, progress, creditLimit, underWay],
   );
   const params = { id: term.id };
 
@@ -82,7 +85,10 @@ export function usePlanForm(
   });
 
   const codes = useWatch({ control: form.control, name: 'courseCodes' });
-  const choices = useMemo(() => courseChoices(offer, codes), [offer, codes]);
+  const choices = useMemo(
+    () => courseChoices(offer, codes, underWay),
+    [offer, codes, underWay],
+  );
   const states = new Map(progress.courses.map(each => [each.code, each.state]));
   const remarkOn = ({ code }: CourseChoice): PickableCourse['remark'] => {
     if (states.get(code) === 'in_progress') {

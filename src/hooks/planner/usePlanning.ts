@@ -1,18 +1,21 @@
 import {
   routes,
+  type DegreeProgress,
   type OfferedSection,
   type Term,
   type TimetablePlan,
 } from '@aulario/contract';
 import type { Loadable } from '../../types/loadable';
 import type { OfferParams } from '../enrollment/useMyOffer';
-import { following, loaded, mapLoadable } from '../loadable';
+import { following, loaded, mapLoadable, together } from '../loadable';
+import { useMyProgress } from '../progress/useProgress';
 import { useCampusClock } from '../registry/useCampusClock';
+import { useComingTerm } from '../registry/useComingTerm';
 import {
   useRecordChoice,
   type RecordChoice,
 } from '../registry/useRecordChoice';
-import { useTermChoice, useTerms, type TermChoice } from '../registry/useTerms';
+import type { TermChoice } from '../registry/useTerms';
 import { useApiQuery } from '../useApiQuery';
 
 /** What one student record has to plan with in one term. */
@@ -21,6 +24,7 @@ export interface Planning {
   recordId: string;
   offer: OfferedSection[];
   plan: TimetablePlan | null;
+  progress: DegreeProgress;
 }
 
 export interface PlanningChoice {
@@ -28,18 +32,14 @@ export interface PlanningChoice {
   recordChoice: RecordChoice;
 }
 
-/** Among the terms not yet over: one whose enrollment is open, or else the next to start. */
+/** It offers only the terms not yet over. */
 function usePlanningTerm(termId?: string): TermChoice {
   const { date } = useCampusClock();
-  const terms = mapLoadable(useTerms(), all =>
+  const choice = useComingTerm(termId);
+  const terms = mapLoadable(choice.terms, all =>
     all.filter(
       ({ id, end, enrollOpen }) => end >= date || enrollOpen || id === termId,
     ),
-  );
-  const open = terms.data?.filter(term => term.enrollOpen) ?? [];
-  const next = terms.data?.filter(term => term.start > date).at(-1);
-  const choice = useTermChoice(termId, term =>
-    open.length > 0 ? term.enrollOpen : term === next,
   );
   return { ...choice, terms };
 }
@@ -66,13 +66,15 @@ export function usePlanning(
     },
     { offline: true },
   );
+  const progress = useMyProgress(recordChoice);
   const planning: Loadable<Planning | null> = scope
     ? following(
         saved,
-        mapLoadable(offer, ({ items }) => ({
+        mapLoadable(together(progress, offer), ([degree, { items }]) => ({
           ...scope,
           offer: items,
           plan: saved.data?.plan ?? null,
+          progress: degree,
         })),
       )
     : loaded(null);

@@ -1,5 +1,6 @@
 import {
   courseChoices,
+  coursesUnderWay,
   findTimetables,
   sectionStanding,
   timesKey,
@@ -8,6 +9,7 @@ import {
   type TimetablePlan,
 } from '@aulario/contract';
 import { useMemo, useState } from 'react';
+import type { Planning } from './usePlanning';
 
 interface Found {
   courses: CourseChoice[];
@@ -15,6 +17,8 @@ interface Found {
   leftOut: CourseChoice[];
   /** Picked, but no longer in the offer. */
   withdrawnCodes: string[];
+  /** In the timetables, but enrolling refuses them until a result is in. */
+  waiting: CourseChoice[];
   colliding: CourseChoice[];
   stopped: boolean;
   timetables: OfferedSection[][];
@@ -39,13 +43,15 @@ const shapeOf = (timetable: OfferedSection[]): string =>
   timetable.map(timesKey).join('|');
 
 function search(
-  offer: OfferedSection[],
+  { offer, progress, term }: Pick<Planning, 'offer' | 'progress' | 'term'>,
   { courseCodes, sectionIds, preferences }: TimetablePlan,
 ): Found {
-  const wanted = courseChoices(offer, courseCodes).filter(
+  const underWay = coursesUnderWay(progress, term);
+  const wanted = courseChoices(offer, courseCodes, underWay).filter(
     ({ isHeld, code }) => isHeld || courseCodes.includes(code),
   );
   const courses = wanted.filter(course => course.sections.length > 0);
+  const today = courseChoices(offer, courseCodes);
   const { timetables, ...outcome } = findTimetables(courses, preferences);
   const asSaved = courses.map(({ isHeld, sections }) => ({
     sections: sections.filter(({ id }) => isHeld || sectionIds.includes(id)),
@@ -57,6 +63,9 @@ function search(
   return {
     ...outcome,
     courses,
+    waiting: courses.filter(({ code }) =>
+      today.some(each => each.code === code && each.sections.length === 0),
+    ),
     saved,
     savedButFull: offer.filter(
       each =>
@@ -73,11 +82,14 @@ function search(
 }
 
 export function useTimetables(
-  offer: OfferedSection[],
+  { offer, progress, term }: Planning,
   plan: TimetablePlan,
   { startsAtSaved, onTurn }: { startsAtSaved: boolean; onTurn(): void },
 ): Timetables {
-  const found = useMemo(() => search(offer, plan), [offer, plan]);
+  const found = useMemo(
+    () => search({ offer, progress, term }, plan),
+    [offer, progress, term, plan],
+  );
   const { courses, timetables, saved } = found;
   const [turnedTo, turnTo] = useState<OfferedSection[]>();
   const [favoured, setFavoured] = useState<string[]>([]);

@@ -17,6 +17,7 @@ export const planner = {
     held: '{{course}} (enrolled)',
     suggested: 'Suggested',
     inProgress: 'In progress',
+    awaited: 'If you pass {{courses}}',
     barred_one: '{{count}} course not available',
     barred_other: '{{count}} courses not available',
   },
@@ -44,6 +45,10 @@ export const planner = {
   sections: 'Sections',
   favour: 'Use this group',
   leftOut: '{{course}} is left out. {{why}}',
+  waiting_one:
+    '{{courses}} depends on what you are taking now. You can enroll in it once you pass.',
+  waiting_other:
+    '{{courses}} depend on what you are taking now. You can enroll in them once you pass.',
   noSeats: 'No seats left: its waitlist is in Enrollment',
   withdrawn: 'It has no open sections any more',
   stopped:

@@ -18,6 +18,7 @@ export const planner: typeof en = {
     held: '{{course}} (matriculada)',
     suggested: 'Sugerida',
     inProgress: 'En curso',
+    awaited: 'Si apruebas {{courses}}',
     barred_one: '{{count}} asignatura no disponible',
     barred_other: '{{count}} asignaturas no disponibles',
   },
@@ -45,6 +46,10 @@ export const planner: typeof en = {
   sections: 'Grupos',
   favour: 'Usar este grupo',
   leftOut: '{{course}} queda por fuera. {{why}}',
+  waiting_one:
+    '{{courses}} depende de lo que cursas ahora. Podrás matricularla cuando lo apruebes.',
+  waiting_other:
+    '{{courses}} dependen de lo que cursas ahora. Podrás matricularlas cuando lo apruebes.',
   noSeats: 'Sin cupos: su lista de espera está en Matrícula',
   withdrawn: 'Ya no tiene grupos abiertos',
   stopped:

@@ -5,13 +5,17 @@ import { DemandCard } from '../../components/demand/DemandCard';
 import { OfferChips } from '../../components/offer/OfferFilters';
 import { useDemand } from '../../hooks/demand/useDemand';
 import { useOfferChoice, type OfferScope } from '../../hooks/offer/useOffer';
+import { useComingTerm } from '../../hooks/registry/useComingTerm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSearch } from '../../hooks/useSearch';
 
 export function DemandScreen(initial: Partial<OfferScope>): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const choice = useOfferChoice(initial);
+  const choice = useOfferChoice(
+    useComingTerm(initial.termId),
+    initial.programId,
+  );
   const search = useSearch();
   const { scope, missing } = choice;
 

@@ -1,4 +1,4 @@
-import { MAX_PLANNED_COURSES, type DegreeProgress } from '@aulario/contract';
+import { MAX_PLANNED_COURSES } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -15,30 +15,25 @@ import { CoursesCard } from '../../components/planner/CoursesCard';
 import { PlanningChips } from '../../components/planner/PlanningChips';
 import { PreferencesCard } from '../../components/planner/PreferencesCard';
 import type { OfferParams } from '../../hooks/enrollment/useMyOffer';
-import { following } from '../../hooks/loadable';
 import { usePlanForm } from '../../hooks/planner/usePlanForm';
 import {
   usePlanning,
   type Planning,
   type PlanningChoice,
 } from '../../hooks/planner/usePlanning';
-import { useMyProgress } from '../../hooks/progress/useProgress';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 interface Props {
   choice: PlanningChoice;
   planning: Planning;
-  progress: DegreeProgress;
 }
 
-function PlanEditor({ choice, planning, progress }: Props): ReactElement {
+function PlanEditor({ choice, planning }: Props): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const { term, recordId, plan } = planning;
   const scope = { termId: term.id, recordId };
-  const form = usePlanForm(planning, progress, () =>
-    navigate('Timetables', scope),
-  );
+  const form = usePlanForm(planning, () => navigate('Timetables', scope));
   const { credits, creditLimit: limit } = form;
 
   return (
@@ -78,21 +73,19 @@ function PlanEditor({ choice, planning, progress }: Props): ReactElement {
 export function PlannerScreen(params: OfferParams): ReactElement {
   const { t } = useTranslation();
   const { planning: query, ...choice } = usePlanning(params);
-  const progress = useMyProgress(choice.recordChoice);
   const planning = shownData(query);
   const { record } = choice.recordChoice;
 
-  return planning?.offer.length && progress.data ? (
+  return planning?.offer.length ? (
     <PlanEditor
       key={planning.term.id + planning.recordId}
       choice={choice}
       planning={planning}
-      progress={progress.data}
     />
   ) : (
     <Screen>
       <PlanningChips {...choice} />
-      <QueryView query={record ? following(progress, query) : query}>
+      <QueryView query={query}>
         {() => (
           <EmptyState
             icon="edit-calendar"

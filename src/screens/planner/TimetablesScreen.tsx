@@ -35,10 +35,10 @@ function TimetableBrowser({
 }: Pick<Params, 'start'> & { planning: Planning }): ReactElement {
   const { t } = useTranslation();
   const { popTo } = useAppNavigation();
-  const { term, recordId, offer } = planning;
+  const { term, recordId } = planning;
   const plan = planning.plan ?? NO_PLAN;
   const actions = useTimetableActions(planning, plan);
-  const found = useTimetables(offer, plan, {
+  const found = useTimetables(planning, plan, {
     startsAtSaved: start === 'saved',
     onTurn: actions.dismiss,
   });
@@ -58,6 +58,7 @@ function TimetableBrowser({
           <TimetableButtons
             actions={actions}
             wanted={wanted}
+            waiting={found.waiting}
             isSaved={isSaved}
           />
         )
