@@ -16,7 +16,7 @@ export interface Actor {
   refreshToken: string;
 }
 
-interface Sample {
+export interface Sample {
   params: Record<string, string>;
   as?: Role;
 }

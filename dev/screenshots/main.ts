@@ -2,17 +2,9 @@ import { language } from '@aulario/contract';
 import { chromium } from '@playwright/test';
 import { rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { prepareDatabase } from '../../server/src/platform/database/prepare';
-import type { Settings } from '../../server/src/platform/settings';
-import { startServer } from '../../server/src/startServer';
 import { chromiumOptions } from '../browser/chromium';
-import {
-  createScratch,
-  dropScratch,
-  scratchSettings,
-} from '../database/scratch';
-import { loadDemo } from '../demo/loadDemo';
-import { startMailbox } from '../mailbox/mailbox';
+import type { Demo } from '../demo/demo';
+import { withScratchDemo } from '../demo/scratchDemo';
 import { buildPreview, serveBuiltPreview } from '../preview/builtPreview';
 import { tourScreens } from './tour';
 
@@ -22,11 +14,8 @@ const { values } = parseArgs({
 const locale = language.parse(values.language);
 const folder = `build/screenshots/${locale}`;
 
-async function drawScreens(settings: Settings, apiUrl: string): Promise<void> {
-  const [demo] = await Promise.all([
-    loadDemo(settings, apiUrl),
-    buildPreview(),
-  ]);
+async function drawScreens(demo: Demo, apiUrl: string): Promise<void> {
+  await buildPreview();
   const preview = await serveBuiltPreview(apiUrl);
   const browser = await chromium.launch(chromiumOptions());
   rmSync(folder, { recursive: true, force: true });
@@ -42,21 +31,7 @@ async function drawScreens(settings: Settings, apiUrl: string): Promise<void> {
   } finally {
     await Promise.all([browser.close(), preview.stop()]);
   }
+  console.log(`Every screen is in ${folder}`);
 }
 
-async function main(): Promise<void> {
-  const scratch = await createScratch('screenshots');
-  const mailbox = await startMailbox();
-  try {
-    const settings = scratchSettings(scratch, { SMTP_URL: mailbox.url });
-    await prepareDatabase(settings);
-    const api = await startServer(settings);
-    await drawScreens(settings, api.url).finally(api.stop);
-    console.log(`Every screen is in ${folder}`);
-  } finally {
-    await mailbox.stop();
-    await dropScratch(scratch);
-  }
-}
-
-void main();
+void withScratchDemo('screenshots', drawScreens);

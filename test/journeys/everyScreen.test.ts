@@ -1,15 +1,8 @@
 import { source as axeSource } from 'axe-core';
+import { failuresOn } from '../../dev/browser/screenWatch';
 import { loadDemo } from '../../dev/demo/loadDemo';
 import { tourScreens } from '../../dev/screenshots/tour';
-import { es } from '../../src/locales/es';
 import { expect, test } from './support';
-
-const FAILURE_TEXTS = [
-  es.common.loadFailed,
-  es.common.notAvailable,
-  es.home.crashed,
-  es.home.noAccess,
-];
 
 async function seriousViolations(page) {
   await page.evaluate(`if (!window.axe) { ${axeSource} }`);
@@ -66,11 +59,8 @@ test('every screen loads, is accessible, and fits 360 wide in Spanish', async ({
     demo,
     { locale: 'es' },
   )) {
-    const lines = (await page.locator('#root').innerText()).split('\n');
     const found = [
-      ...FAILURE_TEXTS.filter(
-        text => name !== 'NotAvailable' && lines.includes(text),
-      ),
+      ...(await failuresOn(page, name)),
       ...(await seriousViolations(page)),
       ...(await page.evaluate(layoutFaults)),
     ];
