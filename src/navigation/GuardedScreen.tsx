@@ -1,5 +1,11 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { useMemo, type ComponentType, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useMemo,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { useAccount } from '../hooks/accounts/useAccount';
 import { ScreenEntryContext, ScreenFocusContext } from '../hooks/useShell';
@@ -8,6 +14,15 @@ import { NotAvailableScreen } from '../screens/home/NotAvailableScreen';
 import type { ScreenEntry } from '../types/screens';
 import { isOpenTo } from './links';
 import { isMenuRoute } from './menuRoutes';
+
+/** A change redraws whatever reads data, so it waits until the screen on top has been drawn. */
+function FocusProvider({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScreenFocusContext value={useDeferredValue(useIsFocused())}>
+      {children}
+    </ScreenFocusContext>
+  );
+}
 
 /** Draws a screen of the table for those whose roles it lists, and for nobody else. */
 export function GuardedScreen({ entry }: { entry: ScreenEntry }): ReactElement {
@@ -20,11 +35,11 @@ export function GuardedScreen({ entry }: { entry: ScreenEntry }): ReactElement {
 
   return (
     <ScreenEntryContext value={placed}>
-      <ScreenFocusContext value={useIsFocused()}>
+      <FocusProvider>
         <CrashBoundary Fallback={CrashedScreen}>
           <Content {...route.params} />
         </CrashBoundary>
-      </ScreenFocusContext>
+      </FocusProvider>
     </ScreenEntryContext>
   );
 }

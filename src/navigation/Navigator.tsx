@@ -4,20 +4,18 @@ import {
   StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { screenEntries } from '../config/screens';
 import { colors } from '../config/theme';
 import { useAccount } from '../hooks/accounts/useAccount';
 import { ShellContext } from '../hooks/useShell';
 import type { ScreenName, ScreenParams } from '../types/screens';
-import { GuardedScreen } from './GuardedScreen';
 import { isOpenTo, resolveLink } from './links';
 import { menuRoute } from './menuRoutes';
+import { ScreenStack } from './ScreenStack';
 import { SideMenu } from './SideMenu';
 import type { IncomingLink } from './useIncomingLink';
 
-const Stack = createNativeStackNavigator<ScreenParams>();
 const theme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: colors.page },
@@ -86,16 +84,7 @@ export function Navigator({
         documentTitle={{ enabled: false }}
         onReady={() => setReady(true)}
       >
-        <Stack.Navigator
-          initialRouteName="Home"
-          screenOptions={{ headerShown: false }}
-        >
-          {screenEntries.map(entry => (
-            <Stack.Screen key={entry.name} name={entry.name}>
-              {() => <GuardedScreen entry={entry} />}
-            </Stack.Screen>
-          ))}
-        </Stack.Navigator>
+        <ScreenStack />
       </NavigationContainer>
       {isMenuOpen && (
         <SideMenu
