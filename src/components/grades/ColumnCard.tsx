@@ -12,7 +12,7 @@ import {
 import { isGradable, studentsWithBlanks } from '../../hooks/grades/scoreEdits';
 import { useReleaseToggle } from '../../hooks/grades/useGradeBooks';
 import { useGradeWording } from '../../hooks/grades/useGradeWording';
-import type { ScoreSheet } from '../../hooks/grades/useScoreSheet';
+import { useOpenSheet } from '../../hooks/grades/useScoreSheet';
 import { useFormat } from '../../hooks/useFormat';
 import { isToday } from '../../services/format';
 
@@ -65,12 +65,12 @@ function ReleaseButton({
 
 interface Props {
   book: GradeBook;
-  sheet: ScoreSheet;
   assessment: Assessment | undefined;
 }
 
 /** How far one assessment, or the final scores, have come, and who sees them. */
-export function ColumnCard({ book, sheet, assessment }: Props): ReactElement {
+export function ColumnCard({ book, assessment }: Props): ReactElement {
+  const sheet = useOpenSheet();
   const { t } = useTranslation();
   const words = useGradeWording();
   const badge = useSaveBadge(book, sheet.unsavedCount);

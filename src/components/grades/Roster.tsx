@@ -1,33 +1,59 @@
 import type { Assessment, GradeBook } from '@aulario/contract';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState, layout, PullToRefresh, Stack } from '..';
 import { space } from '../../config/theme';
 import { isGradable, scoresOf } from '../../hooks/grades/scoreEdits';
-import { useColumnFocus } from '../../hooks/grades/useColumnFocus';
-import type { ScoreSheet } from '../../hooks/grades/useScoreSheet';
+import {
+  useColumnFocus,
+  type ColumnFocus,
+} from '../../hooks/grades/useColumnFocus';
+import { useOpenSheet } from '../../hooks/grades/useScoreSheet';
 import { useOnline } from '../../hooks/useOnline';
+import { ColumnCard } from './ColumnCard';
 import { FinalRow } from './FinalRow';
+import { AssessmentsNote, WindowNote } from './GradingNotes';
+import type { RosterPlace } from './RosterRow';
 import { ScoreRow } from './ScoreRow';
 
 interface Props {
   book: GradeBook;
-  sheet: ScoreSheet;
   /** The final scores show when there is none. */
   assessment: Assessment | undefined;
-  /** What stands above the students. */
-  children: ReactNode;
 }
 
-export function Roster({
+/** All that a keystroke runs for another student's row, whose box is memoised. */
+function StudentRow({
   book,
-  sheet,
   assessment,
-  children,
-}: Props): ReactElement {
+  editable,
+  focus,
+  ...place
+}: Props &
+  RosterPlace & { editable: boolean; focus: ColumnFocus }): ReactElement {
+  const sheet = useOpenSheet();
+  const { assessments } = book;
+  const edits = sheet.edits[place.student.enrollmentId];
+  return assessment ? (
+    <ScoreRow
+      {...place}
+      assessments={assessments}
+      assessmentId={assessment.id}
+      edits={edits}
+      editable={editable}
+      onType={sheet.type}
+      focus={focus}
+    />
+  ) : (
+    <FinalRow {...place} scores={scoresOf(place.student, assessments, edits)} />
+  );
+}
+
+function RosterList(column: Props): ReactElement {
   const { t } = useTranslation();
-  const { roster, assessments } = book;
+  const { book } = column;
+  const { roster } = book;
   const focus = useColumnFocus(roster);
   const editable = useOnline() && book.teaches && isGradable(book);
 
@@ -37,24 +63,25 @@ export function Roster({
       tabIndex={0}
       data={roster}
       keyExtractor={student => student.enrollmentId}
-      renderItem={({ item: student, index }) => {
-        const place = { student, index, isLast: index === roster.length - 1 };
-        const edits = sheet.edits[student.enrollmentId];
-        return assessment ? (
-          <ScoreRow
-            {...place}
-            assessments={assessments}
-            assessmentId={assessment.id}
-            edits={edits}
-            editable={editable}
-            onType={sheet.type}
-            focus={focus}
-          />
-        ) : (
-          <FinalRow {...place} scores={scoresOf(student, assessments, edits)} />
-        );
-      }}
-      ListHeaderComponent={<Stack style={styles.header}>{children}</Stack>}
+      renderItem={({ item: student, index }) => (
+        <StudentRow
+          {...column}
+          student={student}
+          index={index}
+          isLast={index === roster.length - 1}
+          editable={editable}
+          focus={focus}
+        />
+      )}
+      ListHeaderComponent={
+        <Stack style={styles.header}>
+          <WindowNote book={book} />
+          <AssessmentsNote book={book} />
+          {book.assessments.length > 0 && book.enrolled > 0 && (
+            <ColumnCard {...column} />
+          )}
+        </Stack>
+      }
       ListEmptyComponent={
         <EmptyState
           icon="groups"
@@ -73,10 +100,12 @@ export function Roster({
       keyboardShouldPersistTaps="handled"
       // On Android a clipped box cannot take the cursor.
       removeClippedSubviews={false}
-      windowSize={7}
+      windowSize={5}
     />
   );
 }
+
+export const Roster = memo(RosterList);
 
 const styles = StyleSheet.create({
   header: { paddingBottom: space.md },

@@ -9,6 +9,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refusalIn } from '../../services/apiError';
 import type { WriteState } from '../../types/loadable';
+import { requiredContext } from '../requiredContext';
 import { queryKeyOf } from '../useApiQuery';
 import { useServices } from '../useServices';
 import { useWrite } from '../useWrite';
@@ -37,6 +38,10 @@ export interface ScoreSheet extends WriteState, Unsaved {
   resolve(kept: NewerScore[]): void;
   putOff(): void;
 }
+
+/** Reaches the roster's rows without redrawing the list around them. */
+export const [ScoreSheetContext, useOpenSheet] =
+  requiredContext<ScoreSheet>('ScoreSheet');
 
 function withScores(book: GradeBook, saved: ScoreEntry[]): GradeBook {
   const roster = book.roster.map(student => {

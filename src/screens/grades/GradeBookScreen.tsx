@@ -11,12 +11,7 @@ import {
   RecordScreen,
   ScreenFrame,
 } from '../../components';
-import { ColumnCard } from '../../components/grades/ColumnCard';
 import { GradeBookMenu } from '../../components/grades/GradeBookMenu';
-import {
-  AssessmentsNote,
-  WindowNote,
-} from '../../components/grades/GradingNotes';
 import { Roster } from '../../components/grades/Roster';
 import { SheetButtons } from '../../components/grades/SheetButtons';
 import { space } from '../../config/theme';
@@ -25,7 +20,10 @@ import { isGradable } from '../../hooks/grades/scoreEdits';
 import { useColumnChoice } from '../../hooks/grades/useColumnChoice';
 import { useGradeBook } from '../../hooks/grades/useGradeBooks';
 import { useGradeWording } from '../../hooks/grades/useGradeWording';
-import { useScoreSheet } from '../../hooks/grades/useScoreSheet';
+import {
+  ScoreSheetContext,
+  useScoreSheet,
+} from '../../hooks/grades/useScoreSheet';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 function OpenGradeBook({ book }: { book: GradeBook }): ReactElement {
@@ -35,7 +33,6 @@ function OpenGradeBook({ book }: { book: GradeBook }): ReactElement {
   const { roles } = useAccount();
   const sheet = useScoreSheet(book);
   const { assessment, chips, showFinals } = useColumnChoice(book);
-  const column = { book, sheet, assessment };
   const hasAssessments = book.assessments.length > 0;
 
   function footer(): ReactNode {
@@ -73,11 +70,9 @@ function OpenGradeBook({ book }: { book: GradeBook }): ReactElement {
           <Chips label={t('grades.assessments.title')} {...chips} />
         </View>
       )}
-      <Roster {...column}>
-        <WindowNote book={book} />
-        <AssessmentsNote book={book} />
-        {hasAssessments && book.enrolled > 0 && <ColumnCard {...column} />}
-      </Roster>
+      <ScoreSheetContext value={sheet}>
+        <Roster book={book} assessment={assessment} />
+      </ScoreSheetContext>
       <LeaveGuard isDirty={sheet.unsavedCount > 0} />
     </ScreenFrame>
   );
