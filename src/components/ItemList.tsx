@@ -1,6 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  startTransition,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type FlatListProps } from 'react-native';
+import {
+  FlatList,
+  useWindowDimensions,
+  type FlatListProps,
+} from 'react-native';
 import type { Search } from '../hooks/useSearch';
 import type { PagedList } from '../types/loadable';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
@@ -15,6 +24,8 @@ export interface ItemListProps<Item> extends Pick<
 > {
   list: PagedList<Item>;
   renderItem(item: Item): ReactElement;
+  /** About how tall the shorter items are, when that is more than a card of two lines. */
+  itemHeight?: number;
   empty: EmptyStateProps;
   search?: Search & { label: string };
   /** A control for the whole list, beside its search box. */
@@ -28,25 +39,31 @@ export function SearchBox({
   setText,
 }: Search & { label: string }): ReactElement {
   const { t } = useTranslation();
+  // The box shows each letter at once, and the list follows when there is time.
+  const [typed, setTyped] = useState(text);
+  const change = (next: string): void => {
+    setTyped(next);
+    startTransition(() => setText(next));
+  };
   return (
     <Input
       role="searchbox"
       icon="search"
       aria-label={label}
       placeholder={label}
-      value={text}
-      onChangeText={setText}
+      value={typed}
+      onChangeText={change}
       maxLength={100}
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"
       trailing={
-        !!text && (
+        !!typed && (
           <IconButton
             plain
             icon="close"
             label={t('common.clearSearch')}
-            onPress={() => setText('')}
+            onPress={() => change('')}
           />
         )
       }
@@ -54,10 +71,14 @@ export function SearchBox({
   );
 }
 
+const SHORT_CARD_HEIGHT = 100;
+const HEADER_HEIGHT = 70;
+
 /** Draws only what shows, and asks for the next page as it scrolls. */
 export function ItemList<Item extends { id: string | number }>({
   list,
   renderItem,
+  itemHeight = SHORT_CARD_HEIGHT,
   empty,
   search,
   tool,
@@ -67,6 +88,9 @@ export function ItemList<Item extends { id: string | number }>({
 }: ItemListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const items = shownData(list);
+  const screenful = Math.ceil(
+    (useWindowDimensions().height - HEADER_HEIGHT) / itemHeight,
+  );
   const noMatches = {
     icon: 'search-off',
     title: t('common.noMatches'),
@@ -88,6 +112,8 @@ export function ItemList<Item extends { id: string | number }>({
       refreshControl={refreshControl}
       contentContainerStyle={[layout.column, contentContainerStyle]}
       keyboardShouldPersistTaps="handled"
+      initialNumToRender={screenful}
+      maxToRenderPerBatch={screenful}
       windowSize={7}
       ListHeaderComponent={
         search || children ? (

@@ -21,26 +21,38 @@ export function Stack({
   style,
   ...rest
 }: StackProps): ReactElement {
-  const spacing = {
-    gap: gap === 'none' ? undefined : space[gap],
-    alignItems: align,
-  };
-  return <View {...rest} style={[spacing, fill && layout.fill, style]} />;
+  return (
+    <View
+      {...rest}
+      style={[
+        gaps[gap],
+        align && alignments[align],
+        fill && layout.fill,
+        style,
+      ]}
+    />
+  );
 }
 
 export function Row({
   gap = 'sm',
+  fill,
   align = 'center',
   wrap,
   style,
   ...rest
 }: StackProps & { wrap?: boolean }): ReactElement {
   return (
-    <Stack
+    <View
       {...rest}
-      gap={gap}
-      align={align}
-      style={[layout.row, wrap && layout.wrap, style]}
+      style={[
+        gaps[gap],
+        alignments[align],
+        fill && layout.fill,
+        layout.row,
+        wrap && layout.wrap,
+        style,
+      ]}
     />
   );
 }
@@ -48,6 +60,23 @@ export function Row({
 export function Divider(): ReactElement {
   return <View style={layout.divider} />;
 }
+
+const gaps = StyleSheet.create({
+  none: {},
+  xs: { gap: space.xs },
+  sm: { gap: space.sm },
+  md: { gap: space.md },
+  lg: { gap: space.lg },
+  xl: { gap: space.xl },
+});
+
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
 
 export const layout = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },

@@ -6,7 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card, Icon, Row, Stack, Text } from '..';
+import { BelowFold, Card, Icon, Row, Stack, Text } from '..';
 import { sizes, tones } from '../../config/theme';
 import type { CourseFocus } from '../../hooks/progress/useCourseFocus';
 import { STATE_LOOKS } from './courseLooks';
@@ -15,6 +15,7 @@ import { PlanOverview } from './PlanOverview';
 
 const MIN_CELL_WIDTH = 118;
 const CELL_PADDING = 3;
+const SEMESTERS_IN_SIGHT = 2;
 
 interface BandProps {
   title: string;
@@ -82,6 +83,21 @@ export function PlanMap({
 }): ReactElement {
   const { t } = useTranslation();
   const required = focus.courses.filter(course => !course.electiveGroupId);
+  const semesters = [...new Set(required.map(course => course.semester))].map(
+    semester => {
+      const courses = required.filter(course => course.semester === semester);
+      const passed = courses.filter(({ state }) => state === 'passed').length;
+      return (
+        <Band
+          key={semester}
+          title={t('plans.semester', { semester })}
+          figure={t('progress.map.passed', { passed, total: courses.length })}
+          courses={courses}
+          focus={focus}
+        />
+      );
+    },
+  );
   return (
     <>
       <Card>
@@ -89,36 +105,27 @@ export function PlanMap({
         <Legend courses={focus.courses} />
         <Text variant="caption">{t('progress.map.hint')}</Text>
       </Card>
-      {[...new Set(required.map(course => course.semester))].map(semester => {
-        const courses = required.filter(course => course.semester === semester);
-        const passed = courses.filter(({ state }) => state === 'passed').length;
-        return (
-          <Band
-            key={semester}
-            title={t('plans.semester', { semester })}
-            figure={t('progress.map.passed', { passed, total: courses.length })}
-            courses={courses}
-            focus={focus}
-          />
-        );
-      })}
-      {parts.map(
-        ({ electiveGroupId, name, earnedCredits, requiredCredits }) =>
-          name !== null && (
-            <Band
-              key={electiveGroupId}
-              title={name}
-              figure={t('progress.earned', {
-                earnedCredits,
-                totalCredits: requiredCredits,
-              })}
-              courses={focus.courses.filter(
-                course => course.electiveGroupId === electiveGroupId,
-              )}
-              focus={focus}
-            />
-          ),
-      )}
+      {semesters.slice(0, SEMESTERS_IN_SIGHT)}
+      <BelowFold>
+        {semesters.slice(SEMESTERS_IN_SIGHT)}
+        {parts.map(
+          ({ electiveGroupId, name, earnedCredits, requiredCredits }) =>
+            name !== null && (
+              <Band
+                key={electiveGroupId}
+                title={name}
+                figure={t('progress.earned', {
+                  earnedCredits,
+                  totalCredits: requiredCredits,
+                })}
+                courses={focus.courses.filter(
+                  course => course.electiveGroupId === electiveGroupId,
+                )}
+                focus={focus}
+              />
+            ),
+        )}
+      </BelowFold>
     </>
   );
 }

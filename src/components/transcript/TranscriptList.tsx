@@ -32,6 +32,7 @@ export function TranscriptList({
   return (
     <ListScreen
       list={mapLoadable(transcript, ({ terms }) => [...terms].reverse())}
+      itemHeight={300}
       renderItem={term => <TermResultsCard term={term} />}
       empty={{ icon: 'description', ...empty }}
       footer={

@@ -60,6 +60,7 @@ export function AdmissionsScreen(initial: {
           <ExportButton kinds={['applications']} input={{ query }} />
         )
       }
+      itemHeight={180}
       renderItem={application => (
         <ReviewCard application={application} bulk={bulk} />
       )}

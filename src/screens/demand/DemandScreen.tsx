@@ -24,6 +24,7 @@ export function DemandScreen(initial: Partial<OfferScope>): ReactElement {
       context={choice.termChoice.title}
       list={useDemand(choice, search.term)}
       search={scope && { ...search, label: t('demand.search') }}
+      itemHeight={300}
       renderItem={course => (
         <DemandCard
           course={course}

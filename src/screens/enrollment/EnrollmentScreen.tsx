@@ -54,6 +54,7 @@ export function EnrollmentScreen(params: OfferParams): ReactElement {
       }
       list={shown}
       search={{ ...search, label: t('enrollment.search') }}
+      itemHeight={240}
       renderItem={section => (
         <OfferedSectionCard
           section={section}

@@ -28,6 +28,7 @@ export function OfferScreen(view: OfferView): ReactElement {
           <ExportButton kinds={['sections', 'slots']} input={offer.input} />
         )
       }
+      itemHeight={200}
       renderItem={section => (
         <ManagedSectionCard
           section={section}

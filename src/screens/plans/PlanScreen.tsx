@@ -63,6 +63,7 @@ function PlanEditor({ plan }: { plan: StudyPlan }): ReactElement {
         action={<HistoryAction id={plan.id} />}
         footer={plan.mine && actions}
         list={loaded(outline.parts)}
+        itemHeight={400}
         renderItem={part => (
           <PlanPartCard
             plan={plan}

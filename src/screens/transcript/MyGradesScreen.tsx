@@ -14,6 +14,7 @@ export function MyGradesScreen({ termId }: { termId?: string }): ReactElement {
     <ListScreen
       context={choice.title}
       list={courses}
+      itemHeight={300}
       renderItem={course => <CourseGradesCard course={course} />}
       empty={{
         icon: 'grading',
