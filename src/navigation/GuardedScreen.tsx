@@ -7,11 +7,12 @@ import {
   type ReactNode,
 } from 'react';
 import { CrashBoundary } from '../components/CrashBoundary';
+import { screenTable } from '../config/screens';
 import { useAccount } from '../hooks/accounts/useAccount';
 import { ScreenEntryContext, ScreenFocusContext } from '../hooks/useShell';
 import { CrashedScreen } from '../screens/home/CrashedScreen';
 import { NotAvailableScreen } from '../screens/home/NotAvailableScreen';
-import type { ScreenEntry } from '../types/screens';
+import type { ScreenEntry, ScreenName } from '../types/screens';
 import { isOpenTo } from './links';
 import { isMenuRoute } from './menuRoutes';
 
@@ -25,8 +26,9 @@ function FocusProvider({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** Draws a screen of the table for those whose roles it lists, and for nobody else. */
-export function GuardedScreen({ entry }: { entry: ScreenEntry }): ReactElement {
+export function GuardedScreen(): ReactElement {
   const route = useRoute();
+  const entry: ScreenEntry = screenTable[route.name as ScreenName];
   const isTopLevel = route.name === 'Home' || isMenuRoute(route);
   const placed = useMemo(() => ({ ...entry, isTopLevel }), [entry, isTopLevel]);
   const Content = isOpenTo(entry, useAccount().roles)

@@ -6,15 +6,6 @@ import { GuardedScreen } from './GuardedScreen';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 
-// Given as `component`, a screen is not redrawn whenever the stack changes.
-const screens = screenEntries.map(entry => (
-  <Stack.Screen
-    key={entry.name}
-    name={entry.name}
-    component={() => <GuardedScreen entry={entry} />}
-  />
-));
-
 /** Memoised, so that opening the menu or receiving a link redraws no screen. */
 export const ScreenStack = memo(function Screens(): ReactElement {
   return (
@@ -22,7 +13,10 @@ export const ScreenStack = memo(function Screens(): ReactElement {
       initialRouteName="Home"
       screenOptions={{ headerShown: false }}
     >
-      {screens}
+      {/* A render callback in place of `component` would redraw every screen whenever the stack changes. */}
+      {screenEntries.map(({ name }) => (
+        <Stack.Screen key={name} name={name} component={GuardedScreen} />
+      ))}
     </Stack.Navigator>
   );
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { screenEntries } from '../../src/config/screens';
+import { screenTable } from '../../src/config/screens';
 import { fakeWorld } from '../fake/fakeWorld';
 import { givenTerm } from '../fake/givenTerm';
 import { button, menu, phoneOf, tap, type } from './startApp';
@@ -103,14 +103,9 @@ it('registers a push channel for as long as the sign-in lasts, and opens its lin
 
 it('shows a way back from a screen that throws', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest
-    .spyOn(
-      screenEntries.find(entry => entry.name === 'Devices'),
-      'component',
-    )
-    .mockImplementation(() => {
-      throw new Error('Broken');
-    });
+  jest.spyOn(screenTable.Devices, 'component').mockImplementation(() => {
+    throw new Error('Broken');
+  });
   const world = fakeWorld();
   const phone = await phoneOf(world, await world.given.person(['student']));
   await phone.start('aulario://profile/devices');
