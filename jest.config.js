@@ -1,4 +1,8 @@
+const { availableParallelism } = require('node:os');
+
 module.exports = {
+  // Jest would leave one core idle, which is half of a small machine. Many more would use up PostgreSQL's connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 30_000,
   projects: [
     {
