@@ -13,6 +13,7 @@ import { projectsNotices } from './projects/notices';
 import { registrationNotices } from './registration/notices';
 import { registryNotices } from './registry/notices';
 import { remindersNotices } from './reminders/notices';
+import { requestsNotices } from './requests/notices';
 import { waitlistsNotices } from './waitlists/notices';
 
 export const notices = {
@@ -30,6 +31,7 @@ export const notices = {
   ...registrationNotices,
   ...registryNotices,
   ...remindersNotices,
+  ...requestsNotices,
   ...waitlistsNotices,
 };
 

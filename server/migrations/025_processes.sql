@@ -47,6 +47,9 @@ create table requests (
   -- Whose director and whose teacher decide. Both are fixed at each submission.
   program_id uuid references programs,
   section_id uuid references sections,
+  -- An appeal's final score before the review, and once the grades came back.
+  appealed_score numeric(2, 1),
+  reviewed_score numeric(2, 1),
   step int,
   approver_role text,
   due date,

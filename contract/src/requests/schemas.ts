@@ -87,6 +87,18 @@ export const processRequest = requestSummary.extend({
   /** Differs from `approverRole` while the registrar stands in. */
   deciderRole: approverRole.nullable(),
   deciderName: z.string().nullable(),
+  /** An appeal's final score before the review, and once the grades came back. */
+  appealedScore: z.number().nullable(),
+  reviewedScore: z.number().nullable(),
+  /** The section as it is now, while an extra seat waits for a decision. */
+  seats: z
+    .object({
+      enrolled: z.int(),
+      capacity: z.int(),
+      waiting: z.int(),
+      roomCapacity: z.int().nullable(),
+    })
+    .nullable(),
   ...flowFields(requestFlow),
 });
 export type ProcessRequest = z.infer<typeof processRequest>;

@@ -63,6 +63,7 @@ begin
   );
   perform internal.notify(v_first_timers, 'result_submitted',
     jsonb_build_object('course', v_section.course_name), p_by_mail => true);
+  perform internal.settle_appeals(v_section);
 end $$;
 
 -- The courses that a student took, or is taking, on the strength of a result that is no longer a pass.

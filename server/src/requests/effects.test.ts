@@ -8,7 +8,7 @@ import {
   monday,
   seatsOf,
 } from '../../../test/server/enrollment';
-import { historyOf, inboxOf } from '../../../test/server/feeds';
+import { historyOf, inboxOf, noticeTitles } from '../../../test/server/feeds';
 import { givenClass } from '../../../test/server/givenClass';
 import {
   moveRequest,
@@ -110,6 +110,40 @@ it("reopens a section once its teacher and the registrar uphold a student's appe
   expect((await group.read()).reopenedUntil).toBe(daysFromToday(20));
 });
 
+it('tells a student how their approved appeal ended, once', async () => {
+  const group = await givenClass(world, { names: ['Ana', 'Beto', 'Cata'] });
+  const { teacher, section, students } = group;
+  await group.fill(students.map(() => [2, 3]));
+  await group.submit();
+  const appeals = [];
+  for (const student of students.slice(0, 2)) {
+    const appeal = await ask(student, 'grade_appeal', section);
+    await finish(await moveRequest(teacher, 'approve', appeal));
+    appeals.push(appeal);
+  }
+  const scoresOf = async place => {
+    const read = await readRequest(students[place], appeals[place]);
+    return [read.appealedScore, read.reviewedScore];
+  };
+  expect(await scoresOf(0)).toEqual([2.6, null]);
+
+  await group.save([group.entry(1, 0, 3)]);
+  await group.submit();
+  await group.reopen();
+  await group.submit();
+  expect([await scoresOf(0), await scoresOf(1)]).toEqual([
+    [2.6, 2.6],
+    [2.6, 3],
+  ]);
+  const verdicts = async student =>
+    (await noticeTitles(student)).filter(title => /stands|corr/.test(title));
+  expect(await Promise.all(students.map(verdicts))).toEqual([
+    ['Your final score in A stands'],
+    ['Your final score in A was corrected'],
+    [],
+  ]);
+});
+
 it('drops a course late, unless the rules object', async () => {
   const offer = await givenOffer(world, { A: {}, B: { co: ['A'] }, C: {} });
   const { student, term, sections } = offer;
@@ -155,6 +189,11 @@ it("adds a seat to a full section, within the room's and the student's rules", a
     'room_too_small',
   );
   const request = await atLastStep(offer, 'extra_seat', sections.A);
+  expect((await readRequest(registrar, request)).seats).toMatchObject({
+    enrolled: 0,
+    capacity: 0,
+    waiting: 0,
+  });
   await expectRefusal(student, request, 'clash');
   expect(await seatCountOf(sections.A)).toEqual({ enrolled: 0, capacity: 0 });
 

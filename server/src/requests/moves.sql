@@ -48,6 +48,8 @@ begin
   update requests
   set program_id = v_program_id, section_id = v_section_id,
     record_id = case when v_record.program_id = v_program_id then v_record.id end,
+    appealed_score = case when p_request.effect = 'grade_appeal'
+      then internal.final_score_in(v_section_id, p_request.requester_id) end,
     search_text = fold(concat_ws(' ', reference, app.person_name(requester_id), v.name, v.names ->> 'en'))
   from internal.version_of(p_request) v
   where id = p_request.id;

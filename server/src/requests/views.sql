@@ -30,7 +30,15 @@ select s.*, to_jsonb(v) - 'open_to' || jsonb_build_object('openTo', v.open_to) a
     )
     from request_attachments a where a.request_id = r.id order by a.key
   )) as attachments,
-  r.record_id, p.name as program_name, parties.*,
+  r.record_id, p.name as program_name, parties.*, r.appealed_score, r.reviewed_score,
+  (
+    select jsonb_build_object(
+      'enrolled', wanted.enrolled, 'capacity', wanted.capacity, 'waiting', wanted.waiting,
+      'roomCapacity', (select capacity from rooms where id = wanted.room_id)
+    )
+    from sections wanted
+    where wanted.id = r.section_id and r.effect = 'extra_seat' and r.status = 'submitted'
+  ) as seats,
   r.status as state, app.open_moves('request', r.id, r.status) as moves
 from request_summaries s
 join requests r using (id)

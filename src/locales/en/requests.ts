@@ -35,6 +35,17 @@ export const requests = {
     extra_seat: 'No section that you could enroll in now is full.',
     taken: 'You are not taking any course now.',
   },
+  appeal: {
+    score: 'Score before the review: {{score}}',
+    pending: 'The teacher has yet to review it and submit the grades again.',
+    stands: 'After the review, the score stays at {{score}}.',
+    changed: 'After the review, the score is {{score}}.',
+  },
+  seats: {
+    taken: '{{enrolled}} of {{capacity}} seats taken · {{waiting}} waiting',
+    room_one: 'Its room holds {{count}}',
+    room_other: 'Its room holds {{count}}',
+  },
   effects: {
     grade_appeal:
       "The section's grades reopen, so that its teacher can correct them.",

@@ -35,6 +35,18 @@ export const requests: typeof en = {
     extra_seat: 'Ningún grupo que puedas matricular ahora está lleno.',
     taken: 'No estás cursando ninguna asignatura.',
   },
+  appeal: {
+    score: 'Nota antes de la revisión: {{score}}',
+    pending: 'Falta que el docente la revise y entregue las notas de nuevo.',
+    stands: 'Tras la revisión, la nota se mantiene en {{score}}.',
+    changed: 'Tras la revisión, la nota quedó en {{score}}.',
+  },
+  seats: {
+    taken:
+      '{{enrolled}} de {{capacity}} cupos ocupados · {{waiting}} en espera',
+    room_one: 'Su aula tiene {{count}} puesto',
+    room_other: 'Su aula tiene {{count}} puestos',
+  },
   effects: {
     grade_appeal:
       'Se reabrirán las notas del grupo para que su docente las corrija.',

@@ -12,6 +12,7 @@ import {
 import { FlowScreen } from '../../components/flows/FlowScreen';
 import { RouteCard } from '../../components/processes/RouteCard';
 import { AnswersCard } from '../../components/requests/AnswersCard';
+import { RequestFacts } from '../../components/requests/RequestFacts';
 import { useStateBadge } from '../../hooks/flows/useStateBadge';
 import { useRequest } from '../../hooks/requests/useRequests';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -72,6 +73,7 @@ function RequestFile({ request }: { request: ProcessRequest }): ReactElement {
             .join(' · ')}
         </IconRow>
         {!!programName && <IconRow icon="school">{programName}</IconRow>}
+        <RequestFacts request={request} />
         {!!comment && (
           <Note tone={badge.tone} icon="notes">
             {comment}
