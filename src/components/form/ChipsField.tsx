@@ -4,7 +4,7 @@ import { Chips } from '../Chips';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import type { Option } from './PickerSheet';
 
-function toggled<Value>(values: Value[], value: Value): Value[] {
+export function toggled<Value>(values: Value[], value: Value): Value[] {
   return values.includes(value)
     ? values.filter(each => each !== value)
     : [...values, value];

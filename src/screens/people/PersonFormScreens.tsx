@@ -2,23 +2,21 @@ import type { Person } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  ChipsField,
   EmailField,
   FormScreen,
   RecordScreen,
   TextField,
 } from '../../components';
+import { RolesField } from '../../components/people/RolesField';
 import {
   usePerson,
   usePersonForm,
   useRolesForm,
 } from '../../hooks/people/usePeople';
-import { useRoleOptions } from '../../hooks/people/useRoleOptions';
 
 function PersonForm({ person }: { person?: Person }): ReactElement {
   const { t } = useTranslation();
   const form = usePersonForm(person);
-  const roleOptions = useRoleOptions();
   return (
     <FormScreen form={form} context={person?.email}>
       {!person && (
@@ -43,11 +41,10 @@ function PersonForm({ person }: { person?: Person }): ReactElement {
         autoCorrect={false}
       />
       {!person && (
-        <ChipsField
+        <RolesField
           control={form.control}
           name="roles"
           label={t('people.roles')}
-          options={roleOptions}
         />
       )}
     </FormScreen>
@@ -59,12 +56,11 @@ function RolesForm({ person }: { person: Person }): ReactElement {
   const form = useRolesForm(person);
   return (
     <FormScreen form={form} context={person.fullName || person.email}>
-      <ChipsField
+      <RolesField
         control={form.control}
         name="roles"
         label={t('people.roles')}
         hint={t('people.rolesHint')}
-        options={useRoleOptions()}
       />
     </FormScreen>
   );
