@@ -12,7 +12,7 @@ export const deadlineChange = deadlineFields
 export const deadline = deadlineChange.required().extend({ id });
 export type Deadline = z.infer<typeof deadline>;
 
-/** `week` runs from today to Sunday. */
+/** `week` runs from today to Sunday and, on a weekend, to the Sunday after. */
 export const agendaPeriod = z.enum(['overdue', 'week', 'later']);
 export type AgendaPeriod = z.infer<typeof agendaPeriod>;
 

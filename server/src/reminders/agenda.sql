@@ -1,7 +1,8 @@
+-- On a weekend, the week runs to the next Sunday, so that Monday's deadlines are not left for `later`.
 create function internal.agenda_periods() returns table (period text, first_day date, last_day date)
 language sql stable as $$
   select p.*
-  from app.today() today, lateral (select today + 7 - extract(isodow from today)::int as sunday) week,
+  from app.today() today, lateral (select today + 9 - extract(isodow from today + 2)::int as sunday) week,
     lateral (
       values ('overdue', date '-infinity', today - 1), ('week', today, sunday),
         ('later', sunday + 1, 'infinity')

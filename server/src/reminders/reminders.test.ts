@@ -182,7 +182,8 @@ it('gives a phone the reminders to come, with only the reference', async () => {
 it('splits the agenda at today and at Sunday, and pages it', async () => {
   const officer = await newOfficer();
   const { listAgenda, countAgenda } = officer.api.reminders;
-  const toSunday = 7 - weekdayOf(daysFromToday(0));
+  // From Monday to Sunday. A weekend looks ahead to the coming week.
+  const toSunday = [6, 5, 4, 3, 2, 8, 7][weekdayOf(daysFromToday(0)) - 1];
   for (const days of [toSunday + 1, toSunday, 0, -1]) {
     await openCase(officer, { dueDate: daysFromToday(days) });
   }
