@@ -74,6 +74,7 @@ export const registry = {
     saved: 'Room saved',
   },
   students: {
+    noneInStatus: 'No student has this status. Choose another.',
     title: 'Students',
     record: 'Student record',
     add: 'New student record',

@@ -79,6 +79,7 @@ export const registry: typeof en = {
     saved: 'Aula guardada',
   },
   students: {
+    noneInStatus: 'Ningún estudiante tiene este estado. Elige otro.',
     title: 'Estudiantes',
     record: 'Registro de estudiante',
     add: 'Nuevo registro de estudiante',
