@@ -96,7 +96,7 @@ it('answers everyone who still waits when it closes', async () => {
     const { items } = await teacher.api.inbox.listNotifications({ query: {} });
     expect(items[0]).toMatchObject({
       title: 'Teaching application: not selected',
-      body: expect.stringContaining('Thank you'),
+      body: `${chosen.callTitle}\nThank you`,
       link: `/call-applications/${id}`,
     });
   }

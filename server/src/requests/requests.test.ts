@@ -70,6 +70,7 @@ it('goes through each step to its approval', async () => {
     'Request: approved',
     'Request: on to the next step',
   ]);
+  expect((await inboxOf(student))[0].body).not.toContain(student.fullName);
 
   const found = async search =>
     (await director.api.requests.listDecidedRequests({ query: { search } }))

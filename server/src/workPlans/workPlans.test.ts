@@ -1,7 +1,7 @@
 import { addDays, hourKinds, totalHours } from '@aulario/contract';
 import fc from 'fast-check';
 import { outcomeOf, refusalOf, sharedWorld } from '../../../test/server';
-import { noticeTitles } from '../../../test/server/feeds';
+import { lastNotice, noticeTitles } from '../../../test/server/feeds';
 import { filePlan, HOURS, setRoles } from '../../../test/server/teaching';
 
 const world = sharedWorld();
@@ -105,6 +105,7 @@ it('is returned with a comment, revised, sent again and approved', async () => {
     'Work plan: approved',
     'Work plan: returned',
   ]);
+  expect((await lastNotice(teacher)).body).toBe(plan.termName);
   const { items } = await director.api.history.listHistory({
     query: { subjectId: plan.id },
   });

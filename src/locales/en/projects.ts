@@ -11,7 +11,7 @@ export const projects = {
   reasonHint: 'The change goes in the history, and the leader is told.',
   progress_one: '{{done}} of {{count}} deliverable',
   progress_other: '{{done}} of {{count}} deliverables',
-  next: 'Still open:',
+  next: 'Next deliverable ·',
   empty: {
     teacher:
       'Draft a research or extension project, and submit it when it is ready.',

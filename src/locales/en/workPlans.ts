@@ -39,9 +39,9 @@ export const workPlans = {
   home: {
     none: 'No home program',
     missing_one:
-      '{{count}} teacher has no home program, so no director sees their plan. The registrar sets it under People.',
+      '{{count}} teacher has no home program, so the registrar reviews their plan.',
     missing_other:
-      '{{count}} teachers have no home program, so no director sees their plans. The registrar sets it under People.',
+      '{{count}} teachers have no home program, so the registrar reviews their plans.',
     set: 'Set a program',
     clear: 'Remove from the program',
     toDirector: "Its director reviews this teacher's work plans.",

@@ -13,7 +13,7 @@ export const projects: typeof en = {
   reasonHint: 'El cambio quedará en el historial y se le avisará al líder.',
   progress_one: '{{done}} de {{count}} entregable',
   progress_other: '{{done}} de {{count}} entregables',
-  next: 'Pendiente:',
+  next: 'Próximo entregable ·',
   empty: {
     teacher:
       'Crea el borrador de un proyecto de investigación o extensión y envíalo cuando esté listo.',

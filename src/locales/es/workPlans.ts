@@ -41,9 +41,9 @@ export const workPlans: typeof en = {
   home: {
     none: 'Sin programa de adscripción',
     missing_one:
-      '{{count}} docente no tiene programa de adscripción, así que ninguna dirección ve su plan. Registro Académico lo asigna en Personas.',
+      '{{count}} docente no tiene programa de adscripción, así que Registro Académico revisa su plan.',
     missing_other:
-      '{{count}} docentes no tienen programa de adscripción, así que ninguna dirección ve sus planes. Registro Académico lo asigna en Personas.',
+      '{{count}} docentes no tienen programa de adscripción, así que Registro Académico revisa sus planes.',
     set: 'Asignar programa',
     clear: 'Quitar del programa',
     toDirector: 'Su dirección revisa los planes de trabajo de este docente.',
