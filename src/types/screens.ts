@@ -16,6 +16,7 @@ export const MENU_GROUPS = [
   'projects',
   'legal',
   'graduates',
+  'data',
   'registry',
   'account',
 ] as const;

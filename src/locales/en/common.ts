@@ -66,6 +66,7 @@ export const common = {
     teaching: 'Teaching',
     students: 'Student affairs',
     program: 'Academic affairs',
+    data: 'Reports and data',
     registry: 'Administration',
     projects: 'Research and extension',
     legal: 'Legal office',

@@ -68,6 +68,7 @@ export const common: typeof en = {
     teaching: 'Docencia',
     students: 'Ingreso y permanencia',
     program: 'Gestión académica',
+    data: 'Informes y datos',
     registry: 'Administración',
     projects: 'Investigación y extensión',
     legal: 'Oficina jurídica',

@@ -9,7 +9,7 @@ export const historyScreens = {
     icon: 'history',
     roles: ['registrar'],
     link: '/history',
-    menu: 'registry',
+    menu: 'data',
   },
   RecordHistory: {
     component: RecordHistoryScreen,

@@ -14,7 +14,7 @@ export const importsScreens = {
     icon,
     roles,
     link: '/imports',
-    menu: 'registry',
+    menu: 'data',
   },
   NewImport: {
     component: NewImportScreen,

@@ -16,7 +16,7 @@ export const reportsScreens = {
     component: ReportsScreen,
     title: 'reports.title',
     link: '/reports',
-    menu: 'program',
+    menu: 'data',
     shortcut: ['director'],
   },
   SeatsReport: {
