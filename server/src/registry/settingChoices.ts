@@ -1,4 +1,8 @@
-import type { Language, SettingChoice } from '@aulario/contract';
+import type {
+  InBothLanguages,
+  Language,
+  SettingChoice,
+} from '@aulario/contract';
 
 // The server names these, since the phone's engine can neither list nor name them.
 
@@ -16,19 +20,24 @@ function byLabel(
 }
 
 /** Undefined for a zone that is newer than Node's data, which the calendar feed could not use. */
-function clockIn(
-  timeZone: string,
-  language: Language,
-): Intl.DateTimeFormat | undefined {
+function nameZone(timeZone: string, language: Language): string | undefined {
   try {
     return new Intl.DateTimeFormat(language, {
       timeZone,
       timeZoneName: 'longGeneric',
-    });
+    })
+      .formatToParts()
+      .find(({ type }) => type === 'timeZoneName')?.value;
   } catch {
     return undefined;
   }
 }
+
+// Kept, because making a formatter for every zone holds up all other requests.
+const zoneNames: InBothLanguages<Record<string, string | undefined>> = {
+  en: {},
+  es: {},
+};
 
 /** Each zone under its city, with its name in words: `Bogota`, `Colombia Standard Time`. */
 export function timeZoneChoices(
@@ -39,9 +48,7 @@ export function timeZoneChoices(
   const byCity = new Map<string, SettingChoice>();
   for (const { name, offset } of zones) {
     const label = name.replace(/.*\//, '').replaceAll('_', ' ');
-    const inWords = clockIn(name, language)
-      ?.formatToParts()
-      .find(({ type }) => type === 'timeZoneName')?.value;
+    const inWords = (zoneNames[language][name] ??= nameZone(name, language));
     if (inWords && !byCity.has(label + offset)) {
       byCity.set(label + offset, {
         value: name,
