@@ -13,6 +13,7 @@ import {
   type Pdf,
   type Style,
 } from './paper';
+import { parsedFonts } from './parsedFonts';
 
 const MARK_SIDE = 40;
 /** The totals, notes and closing line stay on one page. */
@@ -71,7 +72,7 @@ export async function renderPdf(
 ): Promise<Buffer> {
   // They are slow to load, so a process waits until its first PDF.
   const { default: PdfDocument } = await import('pdfkit');
-  const { parsedFonts } = await import('./parsedFonts');
+  const fonts = await parsedFonts();
   const { institution, title, holder } = statement;
   const caption = `${title} · ${holder}`;
   const pdf = new PdfDocument({
@@ -86,7 +87,7 @@ export async function renderPdf(
       Creator: 'Aulario',
     },
   });
-  parsedFonts.forEach(({ name, font }) => pdf.registerFont(name, font));
+  fonts.forEach(({ name, font }) => pdf.registerFont(name, font));
 
   pdf.on('pageAdded', () => {
     styled(pdf, 'small').text(caption, { width: WIDTH }).moveDown();
