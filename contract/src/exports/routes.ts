@@ -12,6 +12,7 @@ import { graduatesRoutes } from '../graduates/routes';
 import { offerRoutes } from '../offer/routes';
 import { projectsRoutes } from '../projects/routes';
 import { registryRoutes } from '../registry/routes';
+import { reportsRoutes } from '../reports/routes';
 
 export const MAX_EXPORT_ROWS = 50_000;
 
@@ -55,6 +56,7 @@ function exportOf<List extends Route>(
 
 const { getGradeBook } = gradesRoutes;
 const { listProgramSections } = offerRoutes;
+const { listCourseReports, listRoomReports, listLowAverages } = reportsRoutes;
 
 export const exportsRoutes = {
   roster: exportOf(getGradeBook, '/sections/:id/roster/export'),
@@ -71,6 +73,9 @@ export const exportsRoutes = {
   ),
   graduates: exportOf(graduatesRoutes.listGraduates, '/graduates/export'),
   projects: exportOf(projectsRoutes.listProjects, '/projects/export'),
+  courseReport: exportOf(listCourseReports, '/reports/courses/export'),
+  roomReport: exportOf(listRoomReports, '/reports/rooms/export'),
+  lowAverages: exportOf(listLowAverages, '/reports/low-averages/export'),
 } satisfies Routes;
 
 export type ExportKind = keyof typeof exportsRoutes;

@@ -62,6 +62,42 @@ test("a grade sheet and a roster are in the reader's language, for those who rea
   }
 });
 
+test("a report's file holds its figures, for the programs that its reader oversees", async () => {
+  const { program, plan, term, students, fill, submit } =
+    await givenClass(world);
+  await fill([
+    [4, 2.5],
+    [1, 2],
+  ]);
+  await submit();
+  const room = await world.given.room({ name: 'Hall', capacity: 50 });
+  const [, beto] = students;
+  const later = await world.given.term();
+  await world.given.enrollment(
+    beto,
+    await world.given.section(plan.courses.A, later, {
+      roomId: room.id,
+      slots: [{ weekday: 1, startMin: 480, endMin: 570 }],
+    }),
+  );
+  const query = { termId: term.id };
+
+  expect(await rowsOf(program.director, 'courseReport', query)).toEqual([
+    ['A', 'A', 1, 400, 2, 0.5, 2, 1, 50],
+  ]);
+  expect(await rowsOf(program.director, 'lowAverages', query)).toEqual([
+    [beto.record.studentCode, 'Beto', program.name, 1.6],
+  ]);
+  expect(
+    await rowsOf(program.director, 'roomReport', {
+      termId: later.id,
+      search: 'Hall',
+    }),
+  ).toEqual([['Hall', 1, 1.5, 2]]);
+  const { director } = await world.given.program();
+  expect(await rowsOf(director, 'lowAverages', query)).toEqual([]);
+});
+
 test('a cell that starts with = stays text', async () => {
   const formula = '=HYPERLINK("x")';
   const { teacher, section } = await givenClass(world, { names: [formula] });

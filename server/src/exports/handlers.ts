@@ -9,6 +9,7 @@ import { roster, scores } from './kinds/gradeBook';
 import { sections, slots } from './kinds/offer';
 import { graduates, students } from './kinds/people';
 import { projects } from './kinds/projects';
+import { courseReport, lowAverages, roomReport } from './kinds/reports';
 
 function asFile<
   Request extends CallerContext & { query: { format: SheetFormat } },
@@ -37,4 +38,7 @@ export const exportsHandlers: Handlers<typeof exportsRoutes> = {
   students: asFile(students),
   graduates: asFile(graduates),
   projects: asFile(projects),
+  courseReport: asFile(courseReport),
+  roomReport: asFile(roomReport),
+  lowAverages: asFile(lowAverages),
 };

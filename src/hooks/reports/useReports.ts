@@ -44,7 +44,8 @@ export function useReportView(initial: Partial<ReportScope>): ReportView {
   };
 }
 
-function inputOf<Filters>(
+/** What a report's list and its export ask for. */
+export function inputOf<Filters>(
   { scope }: ReportView,
   filters: Filters,
 ): { query: ReportScope & Filters } | undefined {

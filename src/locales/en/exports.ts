@@ -20,5 +20,8 @@ export const exportTexts = {
     students: 'Students',
     graduates: 'Graduates',
     projects: 'Projects',
+    courseReport: 'Seats and pass rates',
+    roomReport: 'Room use',
+    lowAverages: 'Low averages',
   },
 };

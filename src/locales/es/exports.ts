@@ -21,5 +21,8 @@ export const exportTexts: typeof en = {
     students: 'Estudiantes',
     graduates: 'Egresados',
     projects: 'Proyectos',
+    courseReport: 'Cupos y aprobación',
+    roomReport: 'Uso de aulas',
+    lowAverages: 'Promedios bajos',
   },
 };

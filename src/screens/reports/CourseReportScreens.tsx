@@ -2,10 +2,12 @@ import type { CourseOrder, ReportScope } from '@aulario/contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips, ListScreen } from '../../components';
+import { ExportButton } from '../../components/exports/ExportSheet';
 import { BarCard } from '../../components/reports/ReportCard';
 import { ReportFilters } from '../../components/reports/ReportFilters';
 import { useReportBars } from '../../hooks/reports/useReportBars';
 import {
+  inputOf,
   useCourseReports,
   useReportView,
 } from '../../hooks/reports/useReports';
@@ -24,11 +26,14 @@ function CourseRanking({
   const view = useReportView(initial);
   const bars = useReportBars(view.scope);
   const search = useSearch();
+  const filters = { order, search: search.term };
+  const input = inputOf(view, filters);
   const measure = order === 'hardest' ? 'passes' : 'seats';
   return (
     <ListScreen
       context={view.context}
-      list={useCourseReports(view, { order, search: search.term })}
+      list={useCourseReports(view, filters)}
+      tool={input && <ExportButton kinds={['courseReport']} input={input} />}
       search={{ ...search, label: t('reports.searchCourses') }}
       renderItem={course => <BarCard bar={bars.course(measure, course)} />}
       empty={{ icon: 'insights', message: t(`reports.${measure}.empty`) }}

@@ -2,10 +2,15 @@ import type { AverageBasis, ReportScope } from '@aulario/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconRow, ListScreen } from '../../components';
+import { ExportButton } from '../../components/exports/ExportSheet';
 import { ProgramFilter } from '../../components/registry/ProgramFilter';
 import { TermChips } from '../../components/registry/TermChips';
 import { BasisChips } from '../../components/reports/ReportFilters';
-import { useLowAverages, useReportView } from '../../hooks/reports/useReports';
+import {
+  inputOf,
+  useLowAverages,
+  useReportView,
+} from '../../hooks/reports/useReports';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useSearch } from '../../hooks/useSearch';
@@ -20,10 +25,13 @@ export function LowAveragesScreen(
   const search = useSearch();
   const [basis, setBasis] = useState(initial.basis ?? 'cumulative');
   const isOfTerm = basis === 'term';
+  const filters = { basis, search: search.term };
+  const input = inputOf(view, filters);
   return (
     <ListScreen
       context={isOfTerm ? view.context : undefined}
-      list={useLowAverages(view, { basis, search: search.term })}
+      list={useLowAverages(view, filters)}
+      tool={input && <ExportButton kinds={['lowAverages']} input={input} />}
       search={{ ...search, label: t('registry.nameOrCode') }}
       renderItem={({ id, fullName, studentCode, programName, average }) => (
         <Card
