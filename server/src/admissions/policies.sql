@@ -5,7 +5,7 @@ create policy read on applications for select using (
   or (select app.has_role('registrar'))
 );
 create policy read on application_photos for select
-  using (exists (select from applications where id = application_id));
+  using ((select true from applications where id = application_id));
 
 grant select, insert, update, delete on application_drafts to :requests;
 create policy own on application_drafts using (user_id = (select app.caller_id()));

@@ -31,7 +31,9 @@ export function findCalls(
       query.where('id', applied ? 'in' : 'not in', appliedTo),
     )
     .$if(!!mine, query =>
-      query.where(sql<SqlBool>`program_id in (select app.directed_programs())`),
+      query.where(
+        sql<SqlBool>`program_id = any (array(select app.directed_programs()))`,
+      ),
     );
   return readPage(calls, page, { by: sql`created_at`, direction: 'desc' });
 }

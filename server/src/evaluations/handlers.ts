@@ -75,7 +75,7 @@ export const evaluationsHandlers: Handlers<typeof evaluationsRoutes> = {
       .where('termId', '=', query.termId)
       .where(matching(query.search, 'courseCode', 'courseName', 'teacherName'))
       .$if(!!query.mine, all =>
-        all.where(sql<SqlBool>`id in (select app.taught_sections())`),
+        all.where(sql<SqlBool>`id = any (array(select app.taught_sections()))`),
       );
     const found = await readPage(sections, query, {
       by: sql`fold(course_name || ' ' || group_label)`,
