@@ -14,6 +14,9 @@ create table student_records (
   unique (user_id, id),
   foreign key (plan_id, program_id) references study_plans (id, program_id)
 );
-create index student_records_by_program on student_records (program_id);
+create index student_records_by_program on student_records (program_id, plan_id);
+-- For questions about today's students, which then pass over nobody who has left.
+create index current_records on student_records (id) include (user_id, program_id, status)
+  where status in ('active', 'on_leave');
 create unique index already_in_program on student_records (user_id, program_id)
   where status in ('active', 'on_leave');

@@ -27,7 +27,7 @@ create unique index one_copy_per_term on sections (source_id, term_id) where sou
 create index sections_by_course on sections (course_id);
 create index sections_by_program on sections (program_id, term_id);
 create index sections_by_teacher on sections (teacher_id, term_id);
-create index sections_by_room on sections (room_id);
+create index sections_by_room on sections (room_id, term_id);
 
 create table section_co_teachers (
   section_id uuid references sections on delete cascade,

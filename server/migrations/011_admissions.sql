@@ -33,6 +33,7 @@ create unique index already_applied on applications (user_id, program_id, term_i
   where status <> 'rejected' and withdrawn_at is null;
 create index applications_by_user on applications (user_id, created_at, id);
 create index applications_by_age on applications (created_at, id);
+create index applications_by_term_and_age on applications (term_id, created_at, id);
 create index applications_by_term on applications (term_id, program_id, state, status);
 create index applications_by_state on applications (state, program_id) include (user_id, moved_at, id);
 create index applications_by_text on applications using gin (search_text gin_trgm_ops);
@@ -42,6 +43,8 @@ create table application_photos (
   media_type text not null check (media_type in ('image/jpeg', 'image/png')),
   bytes bytea not null
 );
+-- Already compressed.
+alter table application_photos alter bytes set storage external;
 
 create table application_drafts (
   user_id uuid primary key references users,

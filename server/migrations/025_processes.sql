@@ -78,6 +78,8 @@ create table request_attachments (
   content bytea not null,
   unique (request_id, key)
 );
+-- Already compressed.
+alter table request_attachments alter content set storage external;
 
 -- Each person's latest decision on a request. The change log holds what they decided.
 create table request_decisions (

@@ -19,7 +19,9 @@ begin
 end $$;
 
 -- The caller, with the above if they are a registrar.
-create function internal.queue_reader(out id uuid, out roles text[], out offices text[], out director_ids uuid[])
+create function internal.queue_reader(
+  out id uuid, out roles text[], out offices text[], out director_ids uuid[]
+)
 language plpgsql stable as $$
 begin
   select c.id, c.roles into id, roles from internal.caller() c;

@@ -24,7 +24,7 @@ export const listHandlers = {
             ? sql<SqlBool>`term_id = ${query.termId}`
             : sql<SqlBool>`(term_id = (select app.current_term_id()) or state in ('open', 'reopened'))`,
         )
-        .where('id', 'in', sql<string>`(select app.taught_sections())`)
+        .where(sql<SqlBool>`id = any (array(select app.taught_sections()))`)
         .orderBy(BY_COURSE)
         .execute(),
     ),
@@ -34,7 +34,7 @@ export const listHandlers = {
       selectDue(db, query.termId)
         .$if(Boolean(query.search), books =>
           books.where(
-            sql<SqlBool>`id in (select app.sections_matching(${query.termId}, ${query.search}))`,
+            sql<SqlBool>`id = any (array(select app.sections_matching(${query.termId}, ${query.search})))`,
           ),
         )
         .$if(query.submitted !== undefined, books =>

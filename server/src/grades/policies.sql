@@ -11,7 +11,8 @@ create policy read on grades for select using (
   or (select app.reads_grade_book(section_id) from assessments where id = assessment_id)
 );
 
-create policy read on grade_reopenings for select using (app.reads_grade_book(section_id));
+create policy read on grade_reopenings for select
+  using ((select app.has_role('registrar')) or app.reads_grade_book(section_id));
 
 create policy read on course_results for select using (
   record_id in (select id from student_records where user_id = (select app.caller_id()))

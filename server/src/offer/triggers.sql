@@ -134,7 +134,10 @@ begin
     select * from terms where "end" >= app.today() or enroll_open or id = app.current_term_id() order by id
   loop
     perform internal.lock_timetable(v_term.id);
-    v_section_ids := internal.sections_in_room(new.id);
+    v_section_ids := array(
+      select id from sections where room_id = new.id and term_id = v_term.id
+      union all select section_id from slots where room_id = new.id
+    );
     perform app.refuse(
       'room_seats_needed', internal.group_facts(largest) || jsonb_build_object('capacity', (largest).capacity)
     )
@@ -157,9 +160,10 @@ language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform internal.lock_timetable(new.id);
   perform app.refuse('term_dates_needed', internal.group_facts(s))
-  from sections s join slots t on t.section_id = s.id
+  from sections s
   where s.term_id = new.id and s.status <> 'draft' and s.cancelled_at is null
-    and internal.outside_term(t, new);
+    -- Not a join, which would read the slots of every term.
+    and (select bool_or(internal.outside_term(t, new)) from slots t where t.section_id = s.id);
   return null;
 end $$;
 

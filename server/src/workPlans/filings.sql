@@ -10,7 +10,8 @@ language sql stable as $$
     select app.directed_teachers()
     union select unnest(internal.holders_of('teacher')) where app.has_role('registrar')
   ) known (id)
-  join users u on u.id = known.id
+  -- As a join, it could read everyone who ever had an account.
+  cross join lateral (select * from users where id = known.id offset 0) u
   left join home_programs h on h.teacher_id = u.id
   left join programs p on p.id = h.program_id
   left join work_plans w on w.teacher_id = u.id and w.term_id = p_term_id and w.status <> 'draft'
