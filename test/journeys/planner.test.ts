@@ -107,7 +107,7 @@ test('a student plans before enrollment, loses a seat on the day and takes the n
   const ahead = await open(student, `/planner?termId=${next.id}`);
   await ahead.sees('If you pass Algebra');
   await ahead.tap('See timetables');
-  await ahead.sees(/^Topology depends on what you are taking now/);
+  await ahead.sees(/^You can enroll in Topology once you pass/);
   await ahead.tap('Enroll in 1 course');
   await ahead.sees('My schedule');
   expect(await seatsOf(student)).toContain(art.id);

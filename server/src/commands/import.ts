@@ -10,7 +10,6 @@ import { readFile } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createImporter } from '../imports/importer';
-import { findNamed } from '../imports/namedTargets';
 import { readImport } from '../imports/readImport';
 import {
   openPool,
@@ -18,6 +17,7 @@ import {
   queryBuilder,
 } from '../platform/database/connections';
 import { prepareDatabase } from '../platform/database/prepare';
+import { findNamed } from './namedTargets';
 import { runCommand } from './runCommand';
 
 const USAGE = `npm run import -w server -- KIND FILE --as EMAIL [options]

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { outcomeOf, sharedWorld } from '../../../test/server';
 import { enroll, givenOffer } from '../../../test/server/enrollment';
 import { lastNotice } from '../../../test/server/feeds';
@@ -137,10 +138,9 @@ it('names each faulty row of many, and records none', async () => {
     score_too_precise: row(student, 'B', { finalScore: 3.55 }),
   };
   const rows = [row(student, 'B'), row(student, 'B'), ...Object.values(faults)];
-  const checked = await registrar.sql(
-    'select fault from app.check_recognised_results($1) order by place',
-    [JSON.stringify(rows)],
-  );
+  const { rows: checked } = await sql`
+    select fault from internal.check_recognised_results(${JSON.stringify(rows)}, ${registrar.id})
+    order by place`.execute(world.owner);
 
   expect(checked.map(({ fault }) => fault)).toEqual([
     null,

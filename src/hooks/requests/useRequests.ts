@@ -23,7 +23,7 @@ const {
 
 const SHOWN_ON_HOME = 3;
 
-export type RequestsTab = 'start' | 'mine' | 'decided';
+type RequestsTab = 'start' | 'mine' | 'decided';
 
 /** The lists of the Requests screen. Only the one in view is read. */
 export function useRequestLists(

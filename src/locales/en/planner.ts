@@ -46,9 +46,9 @@ export const planner = {
   favour: 'Use this group',
   leftOut: '{{course}} is left out. {{why}}',
   waiting_one:
-    '{{courses}} depends on what you are taking now. You can enroll in it once you pass.',
+    'You can enroll in {{courses}} once you pass what you are taking now.',
   waiting_other:
-    '{{courses}} depend on what you are taking now. You can enroll in them once you pass.',
+    'You can enroll in these once you pass what you are taking now: {{courses}}.',
   noSeats: 'No seats left: its waitlist is in Enrollment',
   withdrawn: 'It has no open sections any more',
   stopped:

@@ -47,9 +47,9 @@ export const planner: typeof en = {
   favour: 'Usar este grupo',
   leftOut: '{{course}} queda por fuera. {{why}}',
   waiting_one:
-    '{{courses}} depende de lo que cursas ahora. Podrás matricularla cuando lo apruebes.',
+    'Podrás matricular {{courses}} cuando apruebes lo que cursas ahora.',
   waiting_other:
-    '{{courses}} dependen de lo que cursas ahora. Podrás matricularlas cuando lo apruebes.',
+    'Podrás matricular estas asignaturas cuando apruebes lo que cursas ahora: {{courses}}.',
   noSeats: 'Sin cupos: su lista de espera está en Matrícula',
   withdrawn: 'Ya no tiene grupos abiertos',
   stopped:
