@@ -25,8 +25,8 @@ export function watchRequests(
   return async () => {
     let before;
     do {
-      before = events;
       await page.waitForFunction(isAtRest);
+      before = events;
       await page.waitForTimeout(quietMs);
       // What is left to draw may yet ask for more.
       await page.evaluate(

@@ -113,3 +113,15 @@ it('shows a way back from a screen that throws', async () => {
   await tap('Back');
   expect(heading('Home')).toBeOnTheScreen();
 });
+
+it('redraws no screen when the side menu opens', async () => {
+  const drawHome = jest.spyOn(screenTable.Home, 'component');
+  const world = fakeWorld();
+  const phone = await phoneOf(world, await world.given.person(['student']));
+  await phone.start();
+  expect(drawHome).toHaveBeenCalled();
+
+  drawHome.mockClear();
+  await tap('Menu');
+  expect(drawHome).not.toHaveBeenCalled();
+});
