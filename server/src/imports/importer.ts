@@ -50,7 +50,9 @@ export function createImporter(
     { userId, id, tally }: Started,
     status: ImportStatus,
   ): Promise<boolean> {
-    const findings = status === 'running' ? {} : tally.findings;
+    // The columns can be matched while a long file is still being checked.
+    const { layout } = tally.findings;
+    const findings = status === 'running' ? { layout } : tally.findings;
     return callAsServer(
       { db, settings },
       'report_import',

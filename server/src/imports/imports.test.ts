@@ -40,7 +40,11 @@ async function whileImporting(person, name, meanwhile) {
     await eventually(async () =>
       expect(
         await person.api.imports.getImport({ params: { id } }),
-      ).toMatchObject({ status: 'running', totalRows: 1 }),
+      ).toMatchObject({
+        status: 'running',
+        totalRows: 1,
+        layout: { headerRow: 1 },
+      }),
     );
     await meanwhile(id);
     return { id };

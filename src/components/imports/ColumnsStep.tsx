@@ -30,8 +30,8 @@ export function ColumnsStep({ steps, layout, context }: Props): ReactElement {
     label: `${letter} · ${header || sample}`,
     detail: sample,
   }));
-  const unread = options.filter(
-    ({ value }) => !Object.values(matches).includes(value),
+  const unread = layout.found.filter(
+    ({ letter }) => !Object.values(matches).includes(letter),
   );
 
   return (
@@ -63,7 +63,9 @@ export function ColumnsStep({ steps, layout, context }: Props): ReactElement {
       {unread.length > 0 && (
         <Note tone="waiting">
           {t('imports.columns.unread', {
-            names: unread.map(({ label }) => label).join(', '),
+            names: unread
+              .map(({ header, letter }) => header || letter)
+              .join(', '),
           })}
         </Note>
       )}

@@ -19,6 +19,7 @@ export function ReportScreen({
   const { number } = useFormat();
   const { groups, shown, show, items, cutAt } = useFindings(report);
   const waiting = report.dryRun ? 'checking' : 'importing';
+  const previewStep = report.layout ? 'review' : 'file';
   const state = report.status === 'running' ? waiting : 'upToDate';
 
   return (
@@ -38,7 +39,7 @@ export function ReportScreen({
         message: t(`imports.${state}.message`),
       }}
     >
-      <StepBar step={report.dryRun ? 'review' : 'outcome'} />
+      <StepBar step={report.dryRun ? previewStep : 'outcome'} />
       <ImportCard summary={report} />
       {children}
       {shown && (
