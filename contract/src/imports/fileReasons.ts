@@ -3,8 +3,8 @@ import { defineReason, type InBothLanguages } from '../core';
 /** Why a file, or one of its cells, cannot be read. */
 export const fileReasons = {
   not_utf8: defineReason(400, {
-    en: 'This file is neither xlsx nor text that can be read. Save it as "CSV UTF-8", or as .xlsx with no password',
-    es: 'Este archivo no es xlsx ni un texto que se pueda leer. Guárdalo como «CSV UTF-8», o como .xlsx sin contraseña',
+    en: 'This file is neither xlsx nor UTF-8 text. Save it as "CSV UTF-8", or as .xlsx with no password',
+    es: 'Este archivo no es xlsx ni texto UTF-8. Guárdalo como «CSV UTF-8», o como .xlsx sin contraseña',
   }),
   damaged_workbook: defineReason(400, {
     en: 'This workbook could not be read. Save it again as .xlsx, or as "CSV UTF-8"',

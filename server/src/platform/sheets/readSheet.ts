@@ -1,13 +1,13 @@
 import type { SheetColumn } from '@aulario/contract';
 import { CsvError, parse, type Info, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
+import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal } from '../refusal';
 import { unguardFormula } from './formulaGuard';
 import { matchColumns } from './matchColumns';
 import { isWorkbook, readWorkbook } from './readWorkbook';
-import { toUtf8 } from './toUtf8';
 
 export interface Line {
   /** As a spreadsheet numbers it. */
@@ -50,9 +50,12 @@ async function sourcesIn(content: Buffer): Promise<Source[]> {
   const sources = isWorkbook(content)
     ? (await readWorkbook(content)).map(({ name, text }, _place, all) => ({
         sheetName: all.length > 1 ? name : undefined,
-        content: toUtf8(Buffer.from(text)),
+        content: Buffer.from(text),
       }))
-    : [{ content: toUtf8(content) }];
+    : [{ content }];
+  if (sources.some(each => !isUtf8(each.content) || each.content.includes(0))) {
+    throw new Refusal({ code: 'not_utf8' });
+  }
   return sources.slice(0, HEAD.sheets);
 }
 
