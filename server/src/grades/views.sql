@@ -14,6 +14,7 @@ cross join lateral (
   select case when s.id in (select section_id from grade_reopenings) then
     (select g from grade_reopenings g where section_id = s.id)
   end as reopening
+  offset 0
 ) r
 where s.status <> 'draft' and s.cancelled_at is null and (
   (select app.has_role('registrar'))

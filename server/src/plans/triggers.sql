@@ -75,23 +75,26 @@ create trigger credit_range after insert or update of credits on courses
 
 create function internal.total_plan_credits() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
-declare
-  v_plan_id uuid;
-  v_total int;
 begin
-  for v_plan_id in select old.plan_id union select new.plan_id except select null loop
-    v_total :=
-      (select coalesce(sum(credits), 0) from courses where plan_id = v_plan_id and elective_group_id is null)
-      + (select coalesce(sum(required_credits), 0) from elective_groups where plan_id = v_plan_id);
-    update study_plans set total_credits = v_total where id = v_plan_id and total_credits <> v_total;
-  end loop;
+  update study_plans p set total_credits =
+    (select coalesce(sum(credits), 0) from courses where plan_id = p.id and elective_group_id is null)
+    + (select coalesce(sum(required_credits), 0) from elective_groups where plan_id = p.id)
+  where p.id = any (array(select distinct plan_id from changed));
   return null;
 end $$;
 
-create trigger total_credits after insert or update or delete on courses
-  for each row execute function internal.total_plan_credits();
-create trigger total_credits after insert or update or delete on elective_groups
-  for each row execute function internal.total_plan_credits();
+create trigger total_added after insert on courses referencing new table as changed
+  for each statement execute function internal.total_plan_credits();
+create trigger total_changed after update on courses referencing new table as changed
+  for each statement execute function internal.total_plan_credits();
+create trigger total_removed after delete on courses referencing old table as changed
+  for each statement execute function internal.total_plan_credits();
+create trigger total_added after insert on elective_groups referencing new table as changed
+  for each statement execute function internal.total_plan_credits();
+create trigger total_changed after update on elective_groups referencing new table as changed
+  for each statement execute function internal.total_plan_credits();
+create trigger total_removed after delete on elective_groups referencing old table as changed
+  for each statement execute function internal.total_plan_credits();
 
 -- The plan is claimed by now, so a link that was added at the same moment is in view.
 create function internal.check_requisite() returns trigger

@@ -7,9 +7,9 @@ select t.id, t.name as term_name, t.credit_limit, coalesce(t.turn_basis, 'credit
 from terms t;
 
 create view hold_details with (security_invoker) as
-select h.*, r.user_id as student_id, u.full_name, r.student_code, p.name as program_name
+select h.*, r.user_id as student_id, u.full_name, r.student_code,
+  (select name from programs where id = r.program_id) as program_name
 from holds h
 -- OFFSET keeps these lookups. As joins, they could read every record and person.
 cross join lateral (select * from student_records where id = h.record_id offset 0) r
-cross join lateral (select full_name from users where id = r.user_id offset 0) u
-join programs p on p.id = r.program_id;
+cross join lateral (select full_name from users where id = r.user_id offset 0) u;
