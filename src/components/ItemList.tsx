@@ -24,7 +24,7 @@ export interface ItemListProps<Item> extends Pick<
 > {
   list: PagedList<Item>;
   renderItem(item: Item): ReactElement;
-  /** About how tall the shorter items are, when that is more than a card of two lines. */
+  /** For tall items, about how far apart they stand, so that the first draw holds only those that show. */
   itemHeight?: number;
   empty: EmptyStateProps;
   search?: Search & { label: string };
@@ -114,7 +114,7 @@ export function ItemList<Item extends { id: string | number }>({
       keyboardShouldPersistTaps="handled"
       initialNumToRender={screenful}
       maxToRenderPerBatch={screenful}
-      windowSize={7}
+      windowSize={5}
       ListHeaderComponent={
         search || children ? (
           <Stack>

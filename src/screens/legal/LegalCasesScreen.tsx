@@ -25,6 +25,7 @@ export function LegalCasesScreen(): ReactElement {
     <ListScreen
       list={useLegalCases({ search: search.term, status, kind, mine })}
       search={{ ...search, label: t('legal.search') }}
+      itemHeight={180}
       renderItem={matter => (
         <LegalCaseCard
           matter={matter}

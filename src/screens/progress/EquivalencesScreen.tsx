@@ -67,6 +67,7 @@ export function EquivalencesScreen(): ReactElement {
     <ListScreen
       list={useEquivalences(search.term)}
       search={{ ...search, label: t('progress.searchCourse') }}
+      itemHeight={180}
       renderItem={equivalence => <EquivalenceCard {...equivalence} />}
       empty={{
         icon: 'compare-arrows',

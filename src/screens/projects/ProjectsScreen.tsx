@@ -42,6 +42,7 @@ export function ProjectsScreen(params: {
       list={useProjects(query)}
       search={{ ...search, label: t('projects.search') }}
       tool={<ExportButton kinds={['projects']} input={{ query }} />}
+      itemHeight={180}
       renderItem={project => (
         <ProjectCard
           project={project}

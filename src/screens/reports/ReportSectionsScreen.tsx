@@ -26,6 +26,7 @@ export function ReportSectionsScreen({
       title={title}
       context={view.context}
       list={useSectionReports(view, { courseCode, roomId })}
+      itemHeight={220}
       renderItem={section => <SectionReportCard section={section} />}
       empty={{ icon: 'event-note', message: t('reports.sections.empty') }}
     >

@@ -23,6 +23,7 @@ export function FilingsScreen(): ReactElement {
       context={choice.title}
       list={useFilings(choice, { search: search.term, status })}
       search={{ ...search, label: t('workPlans.search') }}
+      itemHeight={180}
       renderItem={filing => <FilingCard filing={filing} />}
       empty={{
         icon: 'pie-chart-outline',
