@@ -1,6 +1,9 @@
 import sharp from 'sharp';
 import { Refusal } from './refusal';
 
+// No photo is read twice, so a cache would only hold memory.
+sharp.cache(false);
+
 const MAX_MEGAPIXELS = 52;
 // Enough to read a document, and it bounds what the database holds.
 const MAX_STORED_SIDE = 2560;

@@ -6,6 +6,9 @@ const RESTART_DELAY_MS = 1000;
 // Under a larger limit, V8 lets the heap grow to four times what is in use before it collects.
 const HEAP_LIMIT = '--max-old-space-size=1024';
 
+// Or glibc keeps, for each thread, the memory that a photo took.
+const MALLOC_LIMIT = { MALLOC_ARENA_MAX: 2 };
+
 /** In the form of the workers' own lines. */
 function logError(msg: string): void {
   console.log(
@@ -46,7 +49,7 @@ export async function superviseWorkers(
   async function keepRunning(number: number): Promise<void> {
     let hasListened = false;
     while (!isStopping) {
-      const worker = cluster.fork({ AULARIO_WORKER: number });
+      const worker = cluster.fork({ ...MALLOC_LIMIT, AULARIO_WORKER: number });
       worker.once('listening', () => (hasListened = true));
       // A message to a dying worker fails, and its exit is reported below.
       worker.on('error', () => {});
