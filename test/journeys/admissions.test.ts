@@ -152,7 +152,7 @@ test('a graduate withdraws while the director admits many, and the rest are matr
   await phone.tap(/^Ecology/);
   await phone.tap('Withdraw application');
   await phone.dialog().tap('Withdraw application');
-  await phone.sees('You withdrew this application.');
+  await phone.sees(/^This application was withdrawn/);
   expect(await graduate.api.admissions.getDraft()).toEqual({ draft: null });
 
   await director.tap('Admit');

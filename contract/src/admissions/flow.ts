@@ -75,6 +75,25 @@ export const applicationFlow = defineFlow({
         done: 'Inscripción admitida',
       },
     },
+    lapse: {
+      from: ['admitted'],
+      to: 'withdrawn',
+      by: ['approver'],
+      comment: 'optional',
+      irreversible: true,
+      en: {
+        label: 'Release the place',
+        summary:
+          'For an applicant who did not come to matriculate. The application is withdrawn, and they are told, with your comment.',
+        done: 'Place released',
+      },
+      es: {
+        label: 'Liberar el cupo',
+        summary:
+          'Para quien no se presentó a la matrícula. La inscripción queda retirada y se le avisará, con tu comentario.',
+        done: 'Cupo liberado',
+      },
+    },
     matriculate: {
       from: ['admitted'],
       to: 'matriculated',

@@ -124,6 +124,22 @@ describe('matriculating', () => {
     );
   });
 
+  it('the registrar releases the place of one who never comes', async () => {
+    const person = await applicant();
+    const application = await admitted(person);
+    expect(await outcomeOf(move(person, 'lapse', application))).toBe(
+      'self_approval',
+    );
+    expect(await move(registrar, 'lapse', application)).toMatchObject({
+      status: 'admitted',
+      state: 'withdrawn',
+      moves: [],
+    });
+    expect(await apply(person, program, term)).toMatchObject({
+      state: 'submitted',
+    });
+  });
+
   it('many at once adopts a record made by hand, and reports a program without a plan', async () => {
     const early = await applicant();
     const ready = await admitted(early);

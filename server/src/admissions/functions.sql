@@ -65,6 +65,8 @@ begin
   case p_move
     when 'withdraw' then
       update applications set withdrawn_at = now(), moved_at = now() where id = p_id;
+    when 'lapse' then
+      update applications set withdrawn_at = now(), note = coalesce(p_comment, ''), moved_at = now() where id = p_id;
     when 'matriculate' then
       update applications a set student_record_id = internal.matriculate_applicant(a), moved_at = now()
       where id = p_id;

@@ -64,7 +64,8 @@ export const admissions = {
     matriculated: 'You are now a student of this program.',
     rejected:
       'You were not admitted this time. You can apply again while admissions are open.',
-    withdrawn: 'You withdrew this application.',
+    withdrawn:
+      'This application was withdrawn. You can apply again while admissions are open.',
   },
   queue: {
     title: 'Admissions',

@@ -66,7 +66,8 @@ export const admissions: typeof en = {
     matriculated: 'Ya eres estudiante de este programa.',
     rejected:
       'Esta vez no obtuviste el cupo. Puedes inscribirte de nuevo mientras las admisiones estén abiertas.',
-    withdrawn: 'Retiraste esta inscripción.',
+    withdrawn:
+      'Esta inscripción quedó retirada. Puedes inscribirte de nuevo mientras las admisiones estén abiertas.',
   },
   queue: {
     title: 'Admisiones',
