@@ -1,5 +1,5 @@
 import type { Assessment, GradeBook } from '@aulario/contract';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
@@ -12,7 +12,10 @@ import {
 import { isGradable, studentsWithBlanks } from '../../hooks/grades/scoreEdits';
 import { useReleaseToggle } from '../../hooks/grades/useGradeBooks';
 import { useGradeWording } from '../../hooks/grades/useGradeWording';
-import { useOpenSheet } from '../../hooks/grades/useScoreSheet';
+import {
+  useOpenSheet,
+  type ScoreSheet,
+} from '../../hooks/grades/useScoreSheet';
 import { useFormat } from '../../hooks/useFormat';
 import { isToday } from '../../services/format';
 
@@ -68,9 +71,11 @@ interface Props {
   assessment: Assessment | undefined;
 }
 
-/** How far one assessment, or the final scores, have come, and who sees them. */
-export function ColumnCard({ book, assessment }: Props): ReactElement {
-  const sheet = useOpenSheet();
+function Tally({
+  book,
+  assessment,
+  sheet,
+}: Props & { sheet: ScoreSheet }): ReactElement {
   const { t } = useTranslation();
   const words = useGradeWording();
   const badge = useSaveBadge(book, sheet.unsavedCount);
@@ -101,4 +106,11 @@ export function ColumnCard({ book, assessment }: Props): ReactElement {
       )}
     </Card>
   );
+}
+
+const MemoisedTally = memo(Tally);
+
+/** How far one assessment, or the final scores, have come, and who sees them. It follows once the typed digit shows. */
+export function ColumnCard(props: Props): ReactElement {
+  return <MemoisedTally {...props} sheet={useDeferredValue(useOpenSheet())} />;
 }

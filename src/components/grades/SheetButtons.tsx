@@ -13,23 +13,19 @@ import {
 } from '..';
 import { tones } from '../../config/theme';
 import { useGradeWording } from '../../hooks/grades/useGradeWording';
-import type { ScoreSheet } from '../../hooks/grades/useScoreSheet';
+import { useOpenSheet } from '../../hooks/grades/useScoreSheet';
 import { useSheetActions } from '../../hooks/grades/useSheetActions';
 import { NewerScoresDialog } from './NewerScoresDialog';
 
 interface Props {
   book: GradeBook;
-  sheet: ScoreSheet;
   onSubmitted(): void;
 }
 
-export function SheetButtons({
-  book,
-  sheet,
-  onSubmitted,
-}: Props): ReactElement {
+export function SheetButtons({ book, onSubmitted }: Props): ReactElement {
   const { t } = useTranslation();
   const words = useGradeWording();
+  const sheet = useOpenSheet();
   const actions = useSheetActions(book, sheet, onSubmitted);
   // With the keyboard open, a long list of names leaves little room for the roster.
   const close = (

@@ -5,13 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Chips,
-  FailureNote,
   layout,
-  LeaveGuard,
   RecordScreen,
   ScreenFrame,
 } from '../../components';
 import { GradeBookMenu } from '../../components/grades/GradeBookMenu';
+import { OpenSheet, SaveFailure } from '../../components/grades/OpenSheet';
 import { Roster } from '../../components/grades/Roster';
 import { SheetButtons } from '../../components/grades/SheetButtons';
 import { space } from '../../config/theme';
@@ -20,10 +19,6 @@ import { isGradable } from '../../hooks/grades/scoreEdits';
 import { useColumnChoice } from '../../hooks/grades/useColumnChoice';
 import { useGradeBook } from '../../hooks/grades/useGradeBooks';
 import { useGradeWording } from '../../hooks/grades/useGradeWording';
-import {
-  ScoreSheetContext,
-  useScoreSheet,
-} from '../../hooks/grades/useScoreSheet';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 function OpenGradeBook({ book }: { book: GradeBook }): ReactElement {
@@ -31,21 +26,15 @@ function OpenGradeBook({ book }: { book: GradeBook }): ReactElement {
   const words = useGradeWording();
   const { navigate } = useAppNavigation();
   const { roles } = useAccount();
-  const sheet = useScoreSheet(book);
   const { assessment, chips, showFinals } = useColumnChoice(book);
   const hasAssessments = book.assessments.length > 0;
+  const takesScores = book.teaches && isGradable(book);
 
   function footer(): ReactNode {
-    if (book.teaches && isGradable(book)) {
+    if (takesScores) {
       return (
-        hasAssessments && (
-          <SheetButtons book={book} sheet={sheet} onSubmitted={showFinals} />
-        )
+        hasAssessments && <SheetButtons book={book} onSubmitted={showFinals} />
       );
-    }
-    // The book was locked while scores were being typed.
-    if (sheet.error) {
-      return <FailureNote error={sheet.error} />;
     }
     return (
       roles.includes('registrar') && (
@@ -70,10 +59,8 @@ function OpenGradeBook({ book }: { book: GradeBook }): ReactElement {
           <Chips label={t('grades.assessments.title')} {...chips} />
         </View>
       )}
-      <ScoreSheetContext value={sheet}>
-        <Roster book={book} assessment={assessment} />
-      </ScoreSheetContext>
-      <LeaveGuard isDirty={sheet.unsavedCount > 0} />
+      <Roster book={book} assessment={assessment} />
+      {!takesScores && <SaveFailure />}
     </ScreenFrame>
   );
 }
@@ -81,7 +68,11 @@ function OpenGradeBook({ book }: { book: GradeBook }): ReactElement {
 export function GradeBookScreen({ id }: { id: string }): ReactElement {
   return (
     <RecordScreen query={useGradeBook(id)}>
-      {book => <OpenGradeBook key={id} book={book} />}
+      {book => (
+        <OpenSheet key={id} book={book}>
+          <OpenGradeBook book={book} />
+        </OpenSheet>
+      )}
     </RecordScreen>
   );
 }
