@@ -34,7 +34,8 @@ create table record_standings (
   complete boolean not null
 );
 
--- The records whose row above is out of date. It has no key, so its writers never wait for each other.
+-- The records whose row above, or whose low averages, are out of date. It has no key, so its writers
+-- never wait for each other.
 create table stale_standings (record_id uuid not null);
 
 create index passes_by_course on course_results (course_code, record_id) where passed;

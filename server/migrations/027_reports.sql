@@ -16,7 +16,3 @@ create table low_averages (
   unique nulls not distinct (record_id, term_id)
 );
 create index low_averages_by_term on low_averages (term_id) include (record_id, average);
-
--- The records whose rows above are out of date. It has no key, so those who write results never wait
--- for each other here, however many students they share.
-create table stale_averages (record_id uuid not null);

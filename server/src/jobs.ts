@@ -4,13 +4,11 @@ import { mailNotification } from './inbox/mailNotification';
 import { releaseAbandoned, type Job } from './platform/jobs';
 import { refreshStandings } from './progress/refreshStandings';
 import { sendReminders } from './reminders/sendReminders';
-import { refreshAverages } from './reports/refreshAverages';
 
 export const jobs: Record<string, Job> = {
   clear_expired: clearExpired,
   clear_imports: clearImports,
   mail_notification: mailNotification,
-  refresh_averages: refreshAverages,
   refresh_standings: refreshStandings,
   release_abandoned: releaseAbandoned,
   send_reminders: sendReminders,

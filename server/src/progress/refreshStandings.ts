@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Job } from '../platform/jobs';
 
-/** What reads standings is right without it. It keeps them quick. */
+/** What reads standings or low averages is right without it. It keeps them quick. */
 export const refreshStandings: Job = {
   schedule: '* * * * *',
   run: async (_payload, { db }) => {

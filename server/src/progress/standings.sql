@@ -30,6 +30,7 @@ begin
 
   delete from record_standings where record_id in (select unnest(v_record_ids));
   insert into record_standings select fresh.* from unnest(v_record_ids) id, internal.standing_of(id) fresh;
+  perform internal.refresh_low_averages(v_record_ids);
 end $$;
 
 create function internal.cumulative_average(p_record_id uuid) returns numeric

@@ -9,25 +9,19 @@ language sql stable as $$
   where average < 3.0
 $$;
 
--- A result that commits meanwhile leaves a mark that this has not seen, so it is not missed.
-create function internal.refresh_low_averages() returns void
-language plpgsql set jit = off as $$
-declare
-  v_record_ids uuid[];
+-- Part of internal.refresh_standings, which finds the records and holds the lock.
+create function internal.refresh_low_averages(p_record_ids uuid[]) returns void
+language plpgsql as $$
 begin
-  lock table low_averages in exclusive mode;
-  with taken as (delete from stale_averages returning record_id)
-  select array_agg(distinct record_id) into v_record_ids from taken;
-
-  delete from low_averages where record_id in (select unnest(v_record_ids));
-  insert into low_averages select id, low.* from unnest(v_record_ids) id, internal.low_averages_of(id) low;
+  delete from low_averages where record_id in (select unnest(p_record_ids));
+  insert into low_averages select id, low.* from unnest(p_record_ids) id, internal.low_averages_of(id) low;
 end $$;
 
 -- Exact at any moment: what is out of date is worked out afresh. A null term means cumulative.
 create function internal.low_averages_in(p_term_id uuid, p_programs uuid[])
 returns table (id uuid, user_id uuid, program_id uuid, student_code text, average numeric)
 language sql stable as $$
-  with stale as materialized (select distinct record_id from stale_averages),
+  with stale as materialized (select distinct record_id from stale_standings),
   records as not materialized (
     select id, user_id, program_id, student_code from student_records
     where program_id = any (p_programs) and (p_term_id is not null or status in ('active', 'on_leave'))

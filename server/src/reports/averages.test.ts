@@ -1,10 +1,10 @@
 import { sharedWorld } from '../../../test/server';
 import { givenRecords, tablesOf } from '../../../test/server/given';
-import { refreshAverages } from './refreshAverages';
+import { refreshStandings } from '../progress/refreshStandings';
 
 const world = sharedWorld();
 
-const refresh = () => refreshAverages.run(null, { db: world.owner });
+const refresh = () => refreshStandings.run(null, { db: world.owner });
 
 async function givenProgram() {
   const { given } = world;

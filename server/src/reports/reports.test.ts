@@ -195,7 +195,7 @@ test("only the registrar and the program's director can read its figures in SQL"
   for (const other of role.options.filter(each => each !== 'registrar')) {
     expect(await counts(await given.person([other]))).toEqual([0, 0, 0, 0, 0]);
   }
-  for (const table of ['section_outcomes', 'low_averages', 'stale_averages']) {
+  for (const table of ['section_outcomes', 'low_averages', 'stale_standings']) {
     await expect(registrar.sql(`select from ${table}`)).rejects.toThrow(
       'permission denied',
     );

@@ -1,7 +1,6 @@
 create function internal.follow_results() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  insert into stale_averages select distinct record_id from changed;
   perform internal.count_outcomes(array(
     select distinct (select section_id from enrollments e where e.id = enrollment_id)
     from changed where enrollment_id is not null
