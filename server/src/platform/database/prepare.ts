@@ -35,6 +35,8 @@ async function ensureRequestRole(
     ${existing ? 'alter' : 'create'} role ${role} login password ${escapeLiteral(password)};
     alter role ${role} set jit = off;
     alter role ${role} set max_parallel_workers_per_gather = 0;
+    -- The default is for spinning disks, and has years of rows scanned where an index would do.
+    alter role ${role} set random_page_cost = 1.1;
     alter role ${role} set datestyle = iso;
     alter role ${role} set statement_timeout = '20s';
     alter role ${role} set tcp_keepalives_idle = 60;
