@@ -1,5 +1,5 @@
 import type { Language } from '@aulario/contract';
-import { create as createQr } from 'qrcode';
+import { create as createQr, type BitMatrix } from 'qrcode';
 import { colors } from '../brand';
 import { wording } from '../wording';
 import { drawRule, LEFT, styled, WIDTH, type Pdf } from './paper';
@@ -14,13 +14,19 @@ export interface Seal {
 const QR_SIDE = 76;
 const GAP = 14;
 
-/** The dark modules as one outline, so that no viewer shows seams between them. */
-function qrOutline(text: string): { path: string; size: number } {
-  const { size, data } = createQr(text).modules;
-  const squares = [...data].map((isDark, index) =>
-    isDark ? `M${index % size} ${Math.floor(index / size)}h1v1h-1Z` : '',
-  );
-  return { size, path: squares.join('') };
+/** Each row's runs of dark modules are filled as one outline, so that no viewer shows seams between them. */
+function drawQr(pdf: Pdf, { size, data }: BitMatrix, top: number): void {
+  pdf
+    .save()
+    .translate(LEFT, top)
+    .scale(QR_SIDE / size);
+  for (let y = 0; y < size; y++) {
+    const row = data.subarray(y * size, (y + 1) * size).join('');
+    for (const run of row.matchAll(/1+/g)) {
+      pdf.rect(run.index, y, run[0].length, 1);
+    }
+  }
+  pdf.fill(colors.strong).restore();
 }
 
 /** Every page can be checked by itself, and says how many others belong with it. */
@@ -30,7 +36,7 @@ export function drawFooters(
 ): void {
   const words = wording[language];
   const link = `${checkUrl}?code=${code}&lang=${language}`;
-  const qr = qrOutline(link);
+  const { modules } = createQr(link);
   const { count } = pdf.bufferedPageRange();
   const x = LEFT + QR_SIDE + GAP;
   // Text that has a height of its own starts no new page below the margin.
@@ -40,13 +46,7 @@ export function drawFooters(
     pdf.switchToPage(page);
     const top = pdf.page.maxY() + 2 * GAP;
     drawRule(pdf, top - GAP);
-    pdf
-      .save()
-      .translate(LEFT, top)
-      .scale(QR_SIDE / qr.size)
-      .path(qr.path)
-      .fill(colors.strong)
-      .restore();
+    drawQr(pdf, modules, top);
     styled(pdf, 'small')
       .text(words.page(page + 1, count), x, top, { ...box, align: 'right' })
       .text(words.checkCode, x, top, box);
