@@ -149,7 +149,7 @@ test('a late drop is refused by the rules, withdrawn, and approved for another c
   await desk.dialog().tap('Approve');
   await desk.sees(/^Laboratory needs Physics as a corequisite/);
   await phone.tap('Refresh');
-  await phone.sees('Step approved');
+  await phone.sees('Approval recorded');
   await phone.decide('Withdraw');
   await phone.tap('Back');
 

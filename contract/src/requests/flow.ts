@@ -99,12 +99,12 @@ export const requestFlow = defineFlow({
       en: {
         label: 'Approve',
         summary: 'You approve this step, and the requester is told.',
-        done: 'Step approved',
+        done: 'Approval recorded',
       },
       es: {
         label: 'Aprobar',
         summary: 'Apruebas este paso y le avisamos a quien hizo la solicitud.',
-        done: 'Paso aprobado',
+        done: 'Aprobación registrada',
       },
     },
   },

@@ -90,6 +90,8 @@ export const processRequest = requestSummary.extend({
   /** An appeal's final score before the review, and once the grades came back. */
   appealedScore: z.number().nullable(),
   reviewedScore: z.number().nullable(),
+  /** Grading closed again before the teacher reviewed an approved appeal. */
+  reviewLapsed: z.boolean(),
   /** The section as it is now, while an extra seat waits for a decision. */
   seats: z
     .object({

@@ -26,7 +26,8 @@ beforeAll(async () => {
     $$;
     create or replace function internal.flow_definition(p_subject text) returns jsonb language sql immutable
     return ${sql.lit(JSON.stringify({ memo: MEMO }))}::jsonb -> p_subject;
-    call internal.unite_views('flow')`.execute(world.owner);
+    call internal.unite_views('flow');
+    call internal.write_flow_record()`.execute(world.owner);
   registrar = await world.given.person(['registrar']);
   lawyer = await world.given.person(['legal_officer']);
   officer = await world.given.person(['research_officer']);

@@ -47,7 +47,7 @@ returns table (subject text, id uuid, since timestamptz, words text)
 language sql stable as $$
   select subject, id, since,
     case when internal.has_search_text(subject) then search_text else fold(concat_ws(' ', name, detail)) end
-  from internal.flow_parties
+  from internal.flow_standings f, internal.parts_in(f, p_id, p_roles)
   where is_approver and state = any (internal.pending_states(subject)) and (
     approver_role = any (p_roles) and (approver_id = p_id or approver_id is null)
     or 'registrar' = any (p_roles) and case

@@ -24,14 +24,19 @@ begin
   return v_section;
 end $$;
 
+create function internal.grading_state_of(s sections) returns table (state text)
+language sql stable as $$
+  select app.grading_state(
+    s.grades_submitted_at,
+    (select until from grade_reopenings where section_id = s.id),
+    (select grades_open from terms where id = s.term_id)
+  )
+$$;
+
 create function internal.require_grading_open(p_section sections) returns void
 language plpgsql as $$
 declare
-  v_state text := app.grading_state(
-    p_section.grades_submitted_at,
-    (select until from grade_reopenings where section_id = p_section.id),
-    (select grades_open from terms where id = p_section.term_id)
-  );
+  v_state text := (select state from internal.grading_state_of(p_section));
 begin
   if v_state = 'submitted' then
     perform app.refuse('grades_locked');

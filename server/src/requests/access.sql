@@ -17,13 +17,16 @@ $$;
 
 -- What a request's readers see of records that may be closed to them.
 create function app.request_parties(p_id uuid)
-returns table (student_code text, decider_role text, decider_name text)
+returns table (student_code text, decider_role text, decider_name text, review_lapsed boolean)
 language plpgsql stable security definer set search_path = public, pg_temp rows 1 as $$
 begin
   return query
-    select s.student_code, f.decider_role, app.person_name(f.decider_id)
-    from requests r left join student_records s on s.id = r.record_id, internal.flow_standings f
-    where r.id = p_id and f.subject = 'request' and f.id = p_id and app.reads_request(p_id);
+    select s.student_code, f.decider_role, app.person_name(f.decider_id),
+      r.status = 'approved' and r.effect is not distinct from 'grade_appeal' and r.reviewed_score is null and exists (
+        select from sections g, internal.grading_state_of(g) book where g.id = r.section_id and book.state = 'closed'
+      )
+    from requests r left join student_records s on s.id = r.record_id, internal.flow_record('request', p_id) f
+    where r.id = p_id and app.reads_request(p_id);
 end $$;
 
 create function app.search_decided_requests(

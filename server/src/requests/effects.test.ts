@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { REOPENING_DAYS } from '@aulario/contract';
 import { daysFromToday, outcomeOf, sharedWorld } from '../../../test/server';
 import {
@@ -142,6 +143,28 @@ it('tells a student how their approved appeal ended, once', async () => {
     ['Your final score in A was corrected'],
     [],
   ]);
+});
+
+it('says so when grading closes before an approved appeal is reviewed', async () => {
+  const group = await givenClass(world, { names: ['Ana'] });
+  const { teacher, section, students } = group;
+  await group.fill([[2, 3]]);
+  await group.submit();
+  const appeal = await ask(students[0], 'grade_appeal', section);
+  await finish(await moveRequest(teacher, 'approve', appeal));
+  const hasLapsed = async () =>
+    (await readRequest(students[0], appeal)).reviewLapsed;
+
+  await sql`update terms set grades_open = false where id = ${section.termId}`.execute(
+    world.owner,
+  );
+  expect(await hasLapsed()).toBe(false);
+  await sql`update grade_reopenings set until = app.today() - 1 where section_id = ${section.id}`.execute(
+    world.owner,
+  );
+  expect(await hasLapsed()).toBe(true);
+  await group.reopen();
+  expect(await hasLapsed()).toBe(false);
 });
 
 it('drops a course late, unless the rules object', async () => {

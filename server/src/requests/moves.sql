@@ -90,5 +90,5 @@ end $$;
 create function internal.request_decider(p_id uuid) returns text
 language plpgsql stable as $$
 begin
-  return (select decider_role from internal.flow_standings where subject = 'request' and id = p_id);
+  return (select decider_role from internal.flow_record('request', p_id));
 end $$;

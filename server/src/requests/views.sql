@@ -57,7 +57,7 @@ from requests r
 left join process_versions v using (process_id, version)
 left join users u on u.id = r.requester_id
 left join programs p on p.id = r.program_id
-left join sections s on s.id = r.section_id;
+left join sections s on s.id = case r.approver_role when 'teacher' then r.section_id end;
 
 create view internal.request_flow as
 select id, state, name, names, detail, name as own_name, reference as own_detail,

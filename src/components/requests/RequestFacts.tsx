@@ -9,7 +9,7 @@ interface Props {
 }
 
 function AppealFacts({
-  request: { status, appealedScore, reviewedScore },
+  request: { status, appealedScore, reviewedScore, reviewLapsed },
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { number } = useFormat();
@@ -23,7 +23,7 @@ function AppealFacts({
         {status === 'approved' &&
           (reviewedScore === null ? (
             <Note tone="waiting" icon="hourglass-top">
-              {t('requests.appeal.pending')}
+              {t(`requests.appeal.${reviewLapsed ? 'lapsed' : 'pending'}`)}
             </Note>
           ) : (
             <Note tone="info">

@@ -38,6 +38,8 @@ export const requests = {
   appeal: {
     score: 'Score before the review: {{score}}',
     pending: 'The teacher has yet to review it and submit the grades again.',
+    lapsed:
+      'The time for the review ran out, so the score has not changed. Ask the registrar to reopen the grades.',
     stands: 'After the review, the score stays at {{score}}.',
     changed: 'After the review, the score is {{score}}.',
   },

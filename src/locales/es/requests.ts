@@ -38,6 +38,8 @@ export const requests: typeof en = {
   appeal: {
     score: 'Nota antes de la revisión: {{score}}',
     pending: 'Falta que el docente la revise y entregue las notas de nuevo.',
+    lapsed:
+      'El plazo de la revisión venció y la nota no cambió. Pide a Registro Académico que reabra las notas.',
     stands: 'Tras la revisión, la nota se mantiene en {{score}}.',
     changed: 'Tras la revisión, la nota quedó en {{score}}.',
   },
