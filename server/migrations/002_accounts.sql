@@ -22,6 +22,8 @@ create table users (
 );
 create index users_by_name on users (search_text, id);
 create index users_by_text on users using gin (search_text gin_trgm_ops, left(search_text, 2));
+-- For finding today's teachers and students, among many more who applied or left.
+create index members_by_text on users using gin (search_text gin_trgm_ops) where roles && '{teacher,student}';
 create index users_by_document on users (document_key(doc_number));
 create index users_by_role on users using gin (roles);
 

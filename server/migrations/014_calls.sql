@@ -12,7 +12,8 @@ create table teaching_calls (
 );
 create index teaching_calls_by_age on teaching_calls (created_at, id);
 create index teaching_calls_by_program on teaching_calls (program_id, created_at, id);
-create index open_teaching_calls on teaching_calls (deadline) where status = 'open';
+create index teaching_calls_by_text on teaching_calls using gin (search_text gin_trgm_ops);
+create index open_teaching_calls on teaching_calls (program_id, deadline) where status = 'open';
 
 create table call_applications (
   id uuid primary key default gen_random_uuid(),

@@ -10,7 +10,7 @@ create index section_outcomes_by_term on section_outcomes (term_id);
 
 create table low_averages (
   record_id uuid not null,
-  -- Null for the cumulative average.
+  -- Null for the cumulative average, which only current students have.
   term_id uuid,
   average numeric(3, 2) not null,
   unique nulls not distinct (record_id, term_id)

@@ -10,13 +10,17 @@ import {
 import { moveHandlers, moveTo } from '../flows/moveHandlers';
 import type { Database } from '../platform/database/connections';
 import { callFunction } from '../platform/database/functions';
-import { readFunctionPage } from '../platform/database/pages';
+import { readFunctionPage, searchWith } from '../platform/database/pages';
 import { readFound, readRecord } from '../platform/database/records';
 import type { Handlers } from '../platform/http/handler';
 import { recordHandlers } from '../platform/http/recordHandlers';
-import { findCalls } from './findCalls';
 
 const CALLS = 'teachingCallDetails';
+
+const searchCalls = searchWith<typeof callsRoutes.listCalls.query>(
+  'search_calls',
+  ['search', 'status', 'accepting', 'applied', 'mine'],
+);
 
 const calls = recordHandlers<'teachingCalls', TeachingCall>(
   'teachingCalls',
@@ -36,11 +40,11 @@ export const callsHandlers: Handlers<typeof callsRoutes> = {
   ),
   ...moveHandlers(callApplicationFlow, readApplication),
 
-  listCalls: async ({ db, caller, query }) =>
+  listCalls: async ({ db, query }) =>
     readFound<CallSummary>(
       db,
       'teachingCallSummaries',
-      await findCalls(db, caller.id, query),
+      await searchCalls(db, query),
     ),
   getCall: calls.get,
   createCall: ({ db, body }) =>

@@ -179,9 +179,10 @@ it("lists a teacher's sections, and those with students for whoever oversees the
   expect(await labels(all, { submitted: false })).toEqual(['10']);
   expect(await labels(all, { search: 'ines pena' })).toEqual(['10']);
   expect(
-    await world.anonymous.sql("select app.sections_matching($1, 'ines')", [
-      term.id,
-    ]),
+    await world.anonymous.sql(
+      "select app.search_grade_books($1, 'ines', null, null, null, 10)",
+      [term.id],
+    ),
   ).toEqual([]);
   expect(await labels(all, { cursor: nextCursor })).toEqual(['10']);
 });

@@ -10,12 +10,12 @@ import { rowsOfFunction } from '../platform/database/functions';
 import { readRecord, selectView } from '../platform/database/records';
 import type { DB } from '../platform/database/tables';
 
-const VIEW = 'gradeBookDetails';
+export const GRADE_BOOKS = 'gradeBookDetails';
 
 export function selectGradeBooks(
   db: Database,
 ): ReturnType<typeof selectView<GradeBookSummary>> {
-  return selectView<GradeBookSummary>(db, VIEW);
+  return selectView<GradeBookSummary>(db, GRADE_BOOKS);
 }
 
 export function selectAssessments(
@@ -41,7 +41,7 @@ export async function readGradeBook(
   sectionId: string,
 ): Promise<GradeBook> {
   return {
-    ...(await readRecord<GradeBookSummary>(db, VIEW, sectionId)),
+    ...(await readRecord<GradeBookSummary>(db, GRADE_BOOKS, sectionId)),
     assessments: await readAssessments(db, sectionId),
     roster: await rowsOfFunction(db, 'grade_roster', sectionId),
   };

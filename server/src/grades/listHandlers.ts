@@ -1,19 +1,16 @@
 import type { gradesRoutes } from '@aulario/contract';
 import { sql, type SqlBool } from 'kysely';
-import type { Database } from '../platform/database/connections';
-import { readPage, singlePage } from '../platform/database/pages';
+import { searchWith, singlePage } from '../platform/database/pages';
+import { readFound } from '../platform/database/records';
 import type { Handlers } from '../platform/http/handler';
-import { selectGradeBooks } from './gradeBooks';
+import { GRADE_BOOKS, selectGradeBooks } from './gradeBooks';
 
-// The padding puts group 2 before group 10.
-export const BY_COURSE = sql`(fold(course_name) || lpad(group_label, 30)) collate "C"`;
+export const BY_COURSE = sql`section_order(course_name, group_label) collate "C"`;
 
-/** A section without students has nothing to submit. */
-const selectDue = (
-  db: Database,
-  termId: string,
-): ReturnType<typeof selectGradeBooks> =>
-  selectGradeBooks(db).where('termId', '=', termId).where('enrolled', '>', 0);
+const searchGradeBooks = searchWith<typeof gradesRoutes.listGradeBooks.query>(
+  'search_grade_books',
+  ['termId', 'search', 'submitted'],
+);
 
 export const listHandlers = {
   listMyGradeBooks: async ({ db, query }) =>
@@ -29,23 +26,14 @@ export const listHandlers = {
         .execute(),
     ),
 
-  listGradeBooks: ({ db, query }) =>
-    readPage(
-      selectDue(db, query.termId)
-        .$if(Boolean(query.search), books =>
-          books.where(
-            sql<SqlBool>`id = any (array(select app.sections_matching(${query.termId}, ${query.search})))`,
-          ),
-        )
-        .$if(query.submitted !== undefined, books =>
-          books.where('state', query.submitted ? '=' : '<>', 'submitted'),
-        ),
-      query,
-      { by: BY_COURSE },
-    ),
+  listGradeBooks: async ({ db, query }) =>
+    readFound(db, GRADE_BOOKS, await searchGradeBooks(db, query)),
 
+  // A section without students has nothing to submit.
   countSubmissions: ({ db, params }) =>
-    selectDue(db, params.id)
+    selectGradeBooks(db)
+      .where('termId', '=', params.id)
+      .where('enrolled', '>', 0)
       .clearSelect()
       .select(({ fn }) => {
         const count = fn.countAll<number>();

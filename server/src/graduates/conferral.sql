@@ -62,10 +62,10 @@ begin
     perform app.refuse('broken_reference');
   end if;
 
-  insert into graduates (user_id, program_id, record_id, conferred_on, full_name)
+  insert into graduates (user_id, program_id, record_id, conferred_on, full_name, occupation)
   values (
     p_user_id, p_program_id, v_record.id, coalesce(p_conferred_on, app.today()),
-    internal.registered_name(p_user_id)
+    internal.registered_name(p_user_id), (select occupation from graduate_profiles where id = p_user_id for share)
   )
   returning * into v_degree;
   insert into graduate_profiles (id, contact_email) values (p_user_id, v_user.email) on conflict do nothing;

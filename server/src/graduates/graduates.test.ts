@@ -139,4 +139,15 @@ it('a second degree shares the details of the first', async () => {
     [beto.program.id, 'EPM'],
     [angela.program.id, 'EPM'],
   ]);
+  const employment = await beto.program.director.api.graduates.getEmployment({
+    query: {},
+  });
+  expect(employment.items.reduce((sum, year) => sum + year.working, 0)).toBe(1);
+});
+
+it("keeps a graduate's occupation from other staff", async () => {
+  const teacher = await world.given.person(['teacher']);
+  await expect(teacher.sql('select occupation from graduates')).rejects.toThrow(
+    'permission denied',
+  );
 });

@@ -54,9 +54,9 @@ declare
   v_since date := date_trunc('year', app.today() - interval '9 years');
 begin
   return query
-    select date_part('year', g.conferred_on)::int, count(*), count(p.occupation),
-      count(*) filter (where p.occupation in ('employed', 'self_employed'))
-    from graduates g join graduate_profiles p on p.id = g.user_id
+    select date_part('year', g.conferred_on)::int, count(*), count(g.occupation),
+      count(*) filter (where g.occupation in ('employed', 'self_employed'))
+    from graduates g
     where g.conferred_on >= v_since
       and (v_everyone or g.program_id = any (v_programs))
       and (p_program_id is null or g.program_id = p_program_id)

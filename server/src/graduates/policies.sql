@@ -1,4 +1,5 @@
-grant select, update (conferred_on) on graduates to :requests;
+grant select (id, user_id, program_id, record_id, conferred_on, full_name), update (conferred_on)
+  on graduates to :requests;
 create policy read on graduates for select
   using ((select app.reads_graduates()) or user_id = (select app.caller_id()));
 create policy correct on graduates for update using ((select app.has_role('registrar')));

@@ -42,3 +42,13 @@ end $$;
 
 create trigger dated before update on graduate_profiles
   for each row execute function internal.date_graduate_profile();
+
+create function internal.copy_occupation() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update graduates set occupation = new.occupation where user_id = new.id;
+  return null;
+end $$;
+
+create trigger occupation after update of occupation on graduate_profiles
+  for each row when (new.occupation is distinct from old.occupation) execute function internal.copy_occupation();

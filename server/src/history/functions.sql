@@ -46,3 +46,14 @@ begin
     internal.changed_fields(to_jsonb(old), v_new, tg_argv[2:]));
   return null;
 end $$;
+
+-- The same for a whole statement's new rows, named `added`, in tables that imports fill by the thousand.
+create function internal.log_added() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  insert into change_log (actor_id, subject, subject_id, subject_name, changes)
+  select (select id from internal.caller()), tg_argv[0], (fields ->> 'id')::uuid, fields ->> tg_argv[1],
+    internal.changed_fields(null, fields, tg_argv[2:])
+  from added, to_jsonb(added) fields;
+  return null;
+end $$;

@@ -160,10 +160,10 @@ language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform internal.lock_timetable(new.id);
   perform app.refuse('term_dates_needed', internal.group_facts(s))
-  from sections s
-  where s.term_id = new.id and s.status <> 'draft' and s.cancelled_at is null
-    -- Not a join, which would read the slots of every term.
-    and (select bool_or(internal.outside_term(t, new)) from slots t where t.section_id = s.id);
+  from slots t join sections s on s.id = t.section_id
+  -- A published section's own dates lay within the term until now.
+  where coalesce(t.start_date, t.end_date) between old.start and old."end" and internal.outside_term(t, new)
+    and s.term_id = new.id and s.status <> 'draft' and s.cancelled_at is null;
   return null;
 end $$;
 

@@ -66,13 +66,12 @@ begin
   from sections s where s.id = any (v_ids);
 
   -- One message for each teacher, however many sections they are given.
-  perform internal.notify(
-    array[teacher], 'teaching_assigned',
-    internal.group_facts((array_agg(s order by s.course_name, s.group_label))[1])
-      || jsonb_build_object('others', count(*) - 1),
-    p_by_mail => true
-  )
-  from sections s, internal.announced_teachers(s) teacher
-  where s.id = any (v_ids) group by teacher;
+  perform internal.notify_each(array_agg(teacher), 'teaching_assigned', array_agg(facts), p_by_mail => true)
+  from (
+    select teacher, internal.group_facts((array_agg(s order by s.course_name, s.group_label))[1])
+      || jsonb_build_object('others', count(*) - 1) as facts
+    from sections s, internal.announced_teachers(s) teacher
+    where s.id = any (v_ids) group by teacher
+  ) notices;
   return json_build_object('done', cardinality(v_ids), 'skipped', cardinality(v_clashing));
 end $$;

@@ -56,5 +56,7 @@ end $$;
 create trigger announce_access_change after update of roles, disabled on users
   for each row execute function internal.announce_access_change();
 
-create trigger log after insert or update on users
+create trigger log_added after insert on users referencing new table as added
+  for each statement execute function internal.log_added('user', 'email', 'full_name', 'doc_number', 'roles', 'disabled');
+create trigger log after update on users
   for each row execute function internal.log_fields('user', 'email', 'full_name', 'doc_number', 'roles', 'disabled');

@@ -1,22 +1,25 @@
 -- A chain counts from end to end. UNION ends the walk round a cycle, whose courses all count as each other.
+-- Only the chains that led to the changed link can differ.
 create function internal.derive_equivalence_chains() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  v_starts text[] := array[old.from_code, new.from_code]
+    || array(select from_code from equivalence_chains where to_code in (old.from_code, new.from_code));
 begin
   with recursive chains as (
-    select from_code, to_code from equivalences
+    select from_code, to_code from equivalences where from_code = any (v_starts)
     union
     select c.from_code, e.to_code from chains c join equivalences e on e.from_code = c.to_code
   ), broken as (
     delete from equivalence_chains kept
-    where not exists (select from chains where from_code = kept.from_code and to_code = kept.to_code)
+    where from_code = any (v_starts) and (from_code, to_code) not in (select * from chains)
   )
-  insert into equivalence_chains
-  select * from chains where from_code <> to_code except select * from equivalence_chains;
+  insert into equivalence_chains select * from chains where from_code <> to_code on conflict do nothing;
   return null;
 end $$;
 
 create trigger chains after insert or update or delete on equivalences
-  for each statement execute function internal.derive_equivalence_chains();
+  for each row execute function internal.derive_equivalence_chains();
 
 -- A standing rests on the record's plan and status, on its results, and on what they count as.
 create function internal.outdate_by_record() returns trigger

@@ -1,10 +1,11 @@
 -- These are definer functions, because row-level security keeps the indexes from being used.
 
 -- The indexed text also holds the e-mail address, which a search must not let anyone probe.
-create function internal.people_named(p_patterns text[]) returns setof users
+create function internal.members_named(p_patterns text[]) returns setof users
 language sql stable as $$
   select * from users
-  where search_text like p_patterns[1] and left(search_text, -length(email)) like all (p_patterns)
+  where roles && '{teacher,student}' and search_text like p_patterns[1]
+    and left(search_text, -length(email)) like all (p_patterns)
 $$;
 
 -- A few matches and no further pages, so that it cannot be read as a directory.
@@ -23,9 +24,9 @@ begin
       order by r.created_at desc limit 1
     )
     from (
-      select u.id, u.full_name, u.roles @> '{teacher}' as teaches from internal.people_named(v_patterns) u
+      select u.id, u.full_name, u.roles @> '{teacher}' as teaches from internal.members_named(v_patterns) u
       where length(replace(p_search, ' ', '')) >= 3
-        and u.roles && '{teacher,student}' and not u.disabled and u.id <> v_leader
+        and not u.disabled and u.id <> v_leader
       order by teaches desc, u.search_text
       limit 20
     ) person;
@@ -42,7 +43,7 @@ declare
   v_oversees boolean := p_mine is not true and app.has_role('research_officer');
   v_patterns text[] := app.search_patterns(p_search);
   v_leaders uuid[] := array(
-    select u.id from internal.people_named(v_patterns) u where p_search is not null and u.roles @> '{teacher}'
+    select u.id from internal.members_named(v_patterns) u where p_search is not null and u.roles @> '{teacher}'
   );
 begin
   return query

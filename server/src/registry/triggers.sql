@@ -43,6 +43,8 @@ create trigger log after insert or update on terms
   );
 create trigger log after insert or update on rooms
   for each row execute function internal.log_fields('room', 'name', 'name', 'capacity');
+create trigger log_added after insert on student_records referencing new table as added
+  for each statement execute function internal.log_added('student_record', 'student_code', 'student_code', 'status');
 -- A later change of status is logged with its reason, by internal.set_student_status.
-create trigger log after insert or update of student_code on student_records
+create trigger log after update of student_code on student_records
   for each row execute function internal.log_fields('student_record', 'student_code', 'student_code', 'status');

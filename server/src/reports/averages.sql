@@ -1,4 +1,4 @@
--- As the transcript shows them, so 2.996 is 3.00 and not low.
+-- As the transcript shows them, so 2.996 is 3.00 and not low. Someone who has left has no cumulative one.
 create function internal.low_averages_of(p_record_id uuid) returns table (term_id uuid, average numeric)
 language sql stable as $$
   select * from (
@@ -6,7 +6,9 @@ language sql stable as $$
     from course_results where record_id = p_record_id and final_score is not null
     group by rollup (term_id)
   ) averages
-  where average < 3.0
+  where average < 3.0 and (term_id is not null or exists (
+    select from student_records where id = p_record_id and status in ('active', 'on_leave')
+  ))
 $$;
 
 -- Part of internal.refresh_standings, which finds the records and holds the lock.
@@ -23,8 +25,7 @@ returns table (id uuid, user_id uuid, program_id uuid, student_code text, averag
 language sql stable as $$
   with stale as materialized (select distinct record_id from stale_standings),
   records as not materialized (
-    select id, user_id, program_id, student_code from student_records
-    where program_id = any (p_programs) and (p_term_id is not null or status in ('active', 'on_leave'))
+    select id, user_id, program_id, student_code from student_records where program_id = any (p_programs)
   )
   select r.*, low.average from low_averages low join records r on r.id = low.record_id
   where (low.term_id = p_term_id or low.term_id is null and p_term_id is null)

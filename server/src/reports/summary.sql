@@ -13,16 +13,11 @@ begin
     select json_build_object(
       'funnel', (
         select json_build_object(
-          'received', coalesce(sum(count), 0),
-          'decided', coalesce(sum(count) filter (where status in ('admitted', 'rejected')), 0),
-          'admitted', coalesce(sum(count) filter (where status = 'admitted'), 0),
-          'matriculated', coalesce(sum(count) filter (where state = 'matriculated'), 0)
+          'received', count(*), 'decided', count(*) filter (where status in ('admitted', 'rejected')),
+          'admitted', count(*) filter (where status = 'admitted'),
+          'matriculated', count(*) filter (where state = 'matriculated')
         )
-        -- In the order of an index, which is all that it reads.
-        from (
-          select state, status, count(*) from applications where term_id = p_term_id
-          group by program_id, state, status having program_id = any (v_programs)
-        ) tallies
+        from applications where term_id = p_term_id and program_id = any (v_programs)
       ),
       'classes', (
         select json_build_object(
