@@ -1,5 +1,6 @@
 import {
   startTransition,
+  useDeferredValue,
   useState,
   type ReactElement,
   type ReactNode,
@@ -26,6 +27,8 @@ export interface ItemListProps<Item> extends Pick<
   renderItem(item: Item): ReactElement;
   /** For tall items, about how far apart they stand, so that the first draw holds only those that show. */
   itemHeight?: number;
+  /** For a list that the phone filters. When it changes, the items that show are drawn before the rest. */
+  view?: string;
   empty: EmptyStateProps;
   search?: Search & { label: string };
   /** A control for the whole list, beside its search box. */
@@ -79,6 +82,7 @@ export function ItemList<Item extends { id: string | number }>({
   list,
   renderItem,
   itemHeight = SHORT_CARD_HEIGHT,
+  view,
   empty,
   search,
   tool,
@@ -91,6 +95,7 @@ export function ItemList<Item extends { id: string | number }>({
   const screenful = Math.ceil(
     (useWindowDimensions().height - HEADER_HEIGHT) / itemHeight,
   );
+  const isNewView = useDeferredValue(view) !== view;
   const noMatches = {
     icon: 'search-off',
     title: t('common.noMatches'),
@@ -100,7 +105,7 @@ export function ItemList<Item extends { id: string | number }>({
   return (
     <FlatList
       tabIndex={0}
-      data={items}
+      data={isNewView ? items?.slice(0, screenful) : items}
       keyExtractor={item => String(item.id)}
       renderItem={({ item }) => renderItem(item)}
       onEndReached={() =>

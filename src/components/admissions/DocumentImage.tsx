@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, type ImageProps } from 'react-native';
 import { colors, radii } from '../../config/theme';
@@ -10,11 +10,13 @@ export function DocumentImage({
   style = styles.preview,
 }: { uri: string; label?: string } & Pick<ImageProps, 'style'>): ReactElement {
   const { t } = useTranslation();
+  // The rest of the screen does not wait for megabytes to be taken in.
+  const isReady = useDeferredValue(true, false);
   return (
     <Image
       accessible
       aria-label={label ?? t('admissions.fields.photo')}
-      source={{ uri }}
+      source={isReady ? { uri } : undefined}
       resizeMode="contain"
       style={style}
     />

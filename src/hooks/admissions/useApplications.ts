@@ -1,13 +1,9 @@
-import {
-  dataAddress,
-  routes,
-  type Application,
-  type Term,
-} from '@aulario/contract';
+import { routes, type Application, type Term } from '@aulario/contract';
 import type { Loadable, PagedList } from '../../types/loadable';
 import { mapLoadable } from '../loadable';
 import { useTerms } from '../registry/useTerms';
 import { useApiList, useApiQuery } from '../useApiQuery';
+import { useDataAddress } from '../useDataAddress';
 
 const { listMyApplications, getApplication, getPhoto } = routes.admissions;
 
@@ -19,11 +15,9 @@ export function useApplication(id: string): Loadable<Application> {
   return useApiQuery(getApplication, { params: { id } });
 }
 
-/** As a `data:` address, so that an identity document is never written to the phone. */
 export function useDocumentPhoto(id: string): Loadable<string> {
-  return mapLoadable(
+  return useDataAddress(
     useApiQuery(getPhoto, { params: { id } }, { unchanging: true }),
-    dataAddress,
   );
 }
 

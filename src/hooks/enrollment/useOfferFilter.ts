@@ -15,6 +15,8 @@ type Filter = 'open' | 'enrolled' | 'waiting' | 'passed' | number | undefined;
 
 interface OfferFilter {
   shown: Loadable<OfferedSection[]>;
+  /** Differs for each term, record, filter and search. */
+  view: string;
   search: Search;
   /** Keeps a tapped section listed, whatever the answer. */
   keep(section: OfferedSection): void;
@@ -73,13 +75,19 @@ export function useOfferFilter({
   const filters = useMemo(() => filtersFor(sections.data), [sections.data]);
   // Another term or record may lack the chosen semester.
   const value = filters.find(filter => filter === chosen);
+  const view = [
+    termChoice.term?.id,
+    recordChoice.record?.id,
+    value,
+    search.term,
+  ].join();
   const { data, keep } = useKeptSections(
     sections.data,
     useCallback(
       section => fits(section, value, search.term),
       [value, search.term],
     ),
-    [termChoice.term?.id, recordChoice.record?.id, value, search.term].join(),
+    view,
   );
   const options = filters.map(filter => ({
     value: filter,
@@ -90,6 +98,7 @@ export function useOfferFilter({
   }));
   return {
     shown: { ...sections, data },
+    view,
     search,
     keep,
     chips: { options, value, onChange },

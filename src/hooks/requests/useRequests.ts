@@ -1,6 +1,5 @@
 import {
   approverRole,
-  dataAddress,
   routes,
   type ProcessEffect,
   type ProcessRequest,
@@ -10,8 +9,8 @@ import {
 } from '@aulario/contract';
 import type { Loadable, PagedList } from '../../types/loadable';
 import { useAccount } from '../accounts/useAccount';
-import { mapLoadable } from '../loadable';
 import { useApiList, useApiQuery } from '../useApiQuery';
+import { useDataAddress } from '../useDataAddress';
 
 const {
   listMyRequests,
@@ -68,10 +67,8 @@ export function useSectionChoices(
   });
 }
 
-/** As a `data:` address, so that it is never written to the phone. */
 export function useAttachedImage(id: string): Loadable<string> {
-  return mapLoadable(
+  return useDataAddress(
     useApiQuery(getAttachment, { params: { id } }, { unchanging: true }),
-    dataAddress,
   );
 }

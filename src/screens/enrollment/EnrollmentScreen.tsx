@@ -23,7 +23,7 @@ export function EnrollmentScreen(params: OfferParams): ReactElement {
   const { openLink } = useShell();
   const offer = useMyOffer(params);
   const { termChoice, recordChoice, sections, totals } = offer;
-  const { shown, search, chips, keep } = useOfferFilter(offer);
+  const { shown, view, search, chips, keep } = useOfferFilter(offer);
   const { term } = termChoice;
   const { record } = recordChoice;
   const { creditLimit: limit, bars } = useRestrictions(term?.id, record?.id);
@@ -53,6 +53,7 @@ export function EnrollmentScreen(params: OfferParams): ReactElement {
           : t('enrollment.termCredits', { count: totals.credits }))
       }
       list={shown}
+      view={view}
       search={{ ...search, label: t('enrollment.search') }}
       itemHeight={240}
       renderItem={section => (
