@@ -6,7 +6,7 @@ import {
   type ImportReport,
   type ImportSummary,
 } from '@aulario/contract';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import type { Loadable, PagedList } from '../../types/loadable';
 import { useAccount } from '../accounts/useAccount';
 import { useApiList, useApiQuery } from '../useApiQuery';
@@ -49,11 +49,14 @@ export function useImportReport(
     }
   }, [isRunning, refetch]);
 
+  // One that had ended before it was opened changes nothing on other screens.
+  const wasRunning = useRef(false);
   useEffect(() => {
-    if (hasSaved) {
+    if (hasSaved && wasRunning.current) {
       void queryClient.invalidateQueries();
     }
-  }, [hasSaved, queryClient]);
+    wasRunning.current = isRunning;
+  }, [hasSaved, isRunning, queryClient]);
 
   return { data, error, isPaused };
 }

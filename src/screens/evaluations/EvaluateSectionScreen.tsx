@@ -2,6 +2,7 @@ import type { Questionnaire, SectionToEvaluate } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  BelowFold,
   Card,
   EmptyState,
   LeaveGuard,
@@ -56,14 +57,16 @@ function Answers({
       <EvaluatedSectionCard section={section} />
       <Card>
         <Stack gap="lg">
-          {questions.items.map((question, index) => (
-            <RatingField
-              key={index}
-              form={form}
-              index={index}
-              question={question[language]}
-            />
-          ))}
+          <BelowFold inSight={4}>
+            {questions.items.map((question, index) => (
+              <RatingField
+                key={index}
+                form={form}
+                index={index}
+                question={question[language]}
+              />
+            ))}
+          </BelowFold>
         </Stack>
       </Card>
       <Text variant="caption">{`${t('evaluations.privacy')} ${t('evaluations.final')}`}</Text>

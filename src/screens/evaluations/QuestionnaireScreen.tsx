@@ -2,6 +2,7 @@ import { MAX_QUESTIONS, type Questionnaire } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  BelowFold,
   Button,
   Card,
   LeaveGuard,
@@ -34,9 +35,11 @@ function QuestionsEditor({ termId, context, questions }: Props): ReactElement {
       footer={<SubmitButton form={form} label={t('common.save')} />}
     >
       <Note tone="info">{t('evaluations.questions.hint')}</Note>
-      {fields.map(({ id }, index) => (
-        <QuestionCard key={id} form={form} index={index} />
-      ))}
+      <BelowFold inSight={2}>
+        {fields.map(({ id }, index) => (
+          <QuestionCard key={id} form={form} index={index} />
+        ))}
+      </BelowFold>
       <Button
         variant="outline"
         icon="add"

@@ -2,6 +2,7 @@ import { MAX_PLANNED_COURSES } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  BelowFold,
   Card,
   EmptyState,
   LeaveGuard,
@@ -64,7 +65,9 @@ function PlanEditor({ choice, planning }: Props): ReactElement {
         />
       )}
       <CoursesCard form={form} />
-      <PreferencesCard control={form.control} />
+      <BelowFold>
+        <PreferencesCard control={form.control} />
+      </BelowFold>
       <LeaveGuard isDirty={form.isDirty} isLeaving={form.isLeaving} />
     </Screen>
   );

@@ -7,6 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  BelowFold,
   ChipsField,
   FormScreen,
   NumberField,
@@ -88,22 +89,24 @@ function CourseForm({
           }))}
         />
       )}
-      {others.length > 0 &&
-        requisiteKind.options.map(kind => (
-          <RequisitesField
-            key={kind}
-            control={control}
-            kind={kind}
-            others={others}
-          />
-        ))}
-      <NumberField
-        optional
-        control={control}
-        name="minCredits"
-        label={t('plans.course.minCredits')}
-        hint={t('plans.course.minCreditsHint')}
-      />
+      <BelowFold>
+        {others.length > 0 &&
+          requisiteKind.options.map(kind => (
+            <RequisitesField
+              key={kind}
+              control={control}
+              kind={kind}
+              others={others}
+            />
+          ))}
+        <NumberField
+          optional
+          control={control}
+          name="minCredits"
+          label={t('plans.course.minCredits')}
+          hint={t('plans.course.minCreditsHint')}
+        />
+      </BelowFold>
     </FormScreen>
   );
 }

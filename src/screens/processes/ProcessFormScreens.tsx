@@ -2,6 +2,7 @@ import type { ManagedProcess } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  BelowFold,
   ChipsField,
   FormScreen,
   RecordScreen,
@@ -36,10 +37,10 @@ function ProcessEditor({
     <FormScreen
       form={form}
       below={
-        <>
+        <BelowFold>
           <QuestionCards form={form} />
           <StepCards form={form} />
-        </>
+        </BelowFold>
       }
     >
       <TextField

@@ -6,6 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  BelowFold,
   Button,
   ChipsField,
   FormScreen,
@@ -30,9 +31,11 @@ function Turns({ form }: { form: RulesForm }): ReactElement {
       {form.sizes.error && (
         <Note tone="waiting">{t('registration.turns.uncounted')}</Note>
       )}
-      {form.rows.map(({ id }, index) => (
-        <TurnFields key={id} form={form} index={index} />
-      ))}
+      <BelowFold inSight={1}>
+        {form.rows.map(({ id }, index) => (
+          <TurnFields key={id} form={form} index={index} />
+        ))}
+      </BelowFold>
       <Text variant="caption">
         {form.rows.length > 0
           ? t('registration.turns.hint', { zone })

@@ -1,7 +1,7 @@
 import type { ReportScope } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryView, Screen } from '../../components';
+import { BelowFold, EmptyState, QueryView, Screen } from '../../components';
 import { ReportFilters } from '../../components/reports/ReportFilters';
 import {
   AveragesCard,
@@ -26,13 +26,13 @@ export function ReportsScreen(initial: Partial<ReportScope>): ReactElement {
       ) : (
         <QueryView query={query}>
           {summary => (
-            <>
+            <BelowFold inSight={3}>
               <CoursesCard view={view} summary={summary} measure="seats" />
               <CoursesCard view={view} summary={summary} measure="passes" />
               <AveragesCard view={view} summary={summary} />
               <FunnelCard view={view} summary={summary} />
               <RoomsCard view={view} />
-            </>
+            </BelowFold>
           )}
         </QueryView>
       )}
