@@ -25,6 +25,7 @@ create table enrollments (
 );
 create unique index one_seat_per_course on enrollments (student_id, term_id, course_code)
   where status = 'active';
-create index enrollments_by_section on enrollments (section_id);
+-- Without the status, a planner that lacks statistics would rather read all of one_seat_per_course.
+create index enrollments_by_section on enrollments (section_id, status);
 -- With one_seat_per_course it finds all of a student's rows, and costs enrolling nothing.
 create index drops_by_student on enrollments (student_id) where status = 'dropped';
