@@ -2,7 +2,6 @@ import type { Questionnaire, SectionToEvaluate } from '@aulario/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  BelowFold,
   Card,
   EmptyState,
   LeaveGuard,
@@ -57,16 +56,14 @@ function Answers({
       <EvaluatedSectionCard section={section} />
       <Card>
         <Stack gap="lg">
-          <BelowFold inSight={4}>
-            {questions.items.map((question, index) => (
-              <RatingField
-                key={index}
-                form={form}
-                index={index}
-                question={question[language]}
-              />
-            ))}
-          </BelowFold>
+          {questions.items.map((question, index) => (
+            <RatingField
+              key={index}
+              form={form}
+              index={index}
+              question={question[language]}
+            />
+          ))}
         </Stack>
       </Card>
       <Text variant="caption">{`${t('evaluations.privacy')} ${t('evaluations.final')}`}</Text>

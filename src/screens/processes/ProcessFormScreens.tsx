@@ -37,7 +37,7 @@ function ProcessEditor({
     <FormScreen
       form={form}
       below={
-        <BelowFold>
+        <BelowFold inSight={1}>
           <QuestionCards form={form} />
           <StepCards form={form} />
         </BelowFold>

@@ -31,7 +31,7 @@ function Turns({ form }: { form: RulesForm }): ReactElement {
       {form.sizes.error && (
         <Note tone="waiting">{t('registration.turns.uncounted')}</Note>
       )}
-      <BelowFold inSight={1}>
+      <BelowFold inSight={2}>
         {form.rows.map(({ id }, index) => (
           <TurnFields key={id} form={form} index={index} />
         ))}

@@ -26,7 +26,7 @@ export function ReportsScreen(initial: Partial<ReportScope>): ReactElement {
       ) : (
         <QueryView query={query}>
           {summary => (
-            <BelowFold inSight={3}>
+            <BelowFold inSight={2}>
               <CoursesCard view={view} summary={summary} measure="seats" />
               <CoursesCard view={view} summary={summary} measure="passes" />
               <AveragesCard view={view} summary={summary} />
