@@ -31,7 +31,12 @@ export async function startServer(
   const app = await createHttpServer(settings);
   const warn = (error: Error): void => app.log.warn(error);
   const pool = openPool(
-    { ...requestLogin(settings), max: settings.DATABASE_POOL_SIZE },
+    {
+      ...requestLogin(settings),
+      max: settings.DATABASE_POOL_SIZE,
+      // A new connection has planned nothing, so its first requests take several times as long.
+      idleTimeoutMillis: 0,
+    },
     warn,
   );
   const jobPool = openPool(

@@ -131,6 +131,23 @@ it('only the graduate and the registrar can change the details', async () => {
   ).toEqual([]);
 });
 
+it('takes edits by the graduate and the registrar at the same moment', async () => {
+  const { params, student } = await graduated('Dora Gil', lastYear - 5, {});
+  const edit = ({ api }, body) =>
+    outcomeOf(api.graduates.updateGraduate({ params, body }));
+  for (let day = 10; day < 22; day++) {
+    expect(
+      await Promise.all([
+        edit(registrar, {
+          conferredOn: `${lastYear - 5}-12-${day}`,
+          city: 'Cali',
+        }),
+        edit(student, { occupation: day % 2 ? 'studying' : 'seeking' }),
+      ]),
+    ).toEqual(['ok', 'ok']);
+  }
+});
+
 it('a second degree shares the details of the first', async () => {
   await beto.confer({ userId: angela.student.id, reason: 'Book 7' });
   const { items } = await angela.student.api.graduates.listMyDegrees();

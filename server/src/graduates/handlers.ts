@@ -92,13 +92,14 @@ export const graduatesHandlers: Handlers<typeof graduatesRoutes> = {
   updateGraduate: async ({ db, caller, params: { id }, body }) => {
     const { conferredOn, ...profile } = body;
     const before = await readRecord<Graduate>(db, VIEW, id);
-    if (conferredOn && conferredOn !== before.conferredOn) {
-      if (!caller.roles.includes('registrar')) {
-        throw new Refusal({ code: 'forbidden', field: 'conferredOn' });
-      }
-      await patchRecord(db, 'graduates', id, { conferredOn });
+    const isRedated = conferredOn && conferredOn !== before.conferredOn;
+    if (isRedated && !caller.roles.includes('registrar')) {
+      throw new Refusal({ code: 'forbidden', field: 'conferredOn' });
     }
     await saveProfile(db, before.userId, profile);
+    if (isRedated) {
+      await patchRecord(db, 'graduates', id, { conferredOn });
+    }
     return readRecord(db, VIEW, id);
   },
 };

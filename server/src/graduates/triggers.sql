@@ -43,6 +43,7 @@ end $$;
 create trigger dated before update on graduate_profiles
   for each row execute function internal.date_graduate_profile();
 
+-- This locks degrees after their profile, so whatever changes both must change the profile first.
 create function internal.copy_occupation() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin

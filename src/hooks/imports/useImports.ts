@@ -6,7 +6,7 @@ import {
   type ImportReport,
   type ImportSummary,
 } from '@aulario/contract';
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 import type { Loadable, PagedList } from '../../types/loadable';
 import { useAccount } from '../accounts/useAccount';
 import { useApiList, useApiQuery } from '../useApiQuery';
@@ -49,14 +49,13 @@ export function useImportReport(
     }
   }, [isRunning, refetch]);
 
-  // One that had ended before it was opened changes nothing on other screens.
-  const wasRunning = useRef(false);
+  // One that was already known to have ended changes nothing on other screens.
+  const [wasKnown] = useState(hasSaved);
   useEffect(() => {
-    if (hasSaved && wasRunning.current) {
+    if (hasSaved && !wasKnown) {
       void queryClient.invalidateQueries();
     }
-    wasRunning.current = isRunning;
-  }, [hasSaved, isRunning, queryClient]);
+  }, [hasSaved, wasKnown, queryClient]);
 
   return { data, error, isPaused };
 }

@@ -96,9 +96,6 @@ export const graduates = defineKind({
       select count(app.confer_degree(${userId}, "programId", "conferredOn", ${reason}))
       from ${degrees} where given.id is null`.execute(db);
     await sql`
-      update graduates g set conferred_on = given."conferredOn"
-      from ${degrees} where g.id = given.id`.execute(db);
-    await sql`
       update graduate_profiles p
       set contact_email = coalesce(given."contactEmail", p.contact_email),
         phone = coalesce(given.phone, p.phone), city = coalesce(given.city, p.city),
@@ -109,5 +106,8 @@ export const graduates = defineKind({
         PROFILE_COLUMNS,
       )}
       where p.id = ${userId}`.execute(db);
+    await sql`
+      update graduates g set conferred_on = given."conferredOn"
+      from ${degrees} where g.id = given.id`.execute(db);
   },
 });

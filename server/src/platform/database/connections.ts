@@ -50,8 +50,6 @@ export function openPool(
     ...login,
     types: apiTypes,
     connectionTimeoutMillis: 15_000,
-    // A new connection has planned nothing, so its first requests take several times as long.
-    idleTimeoutMillis: 0,
   });
   // The pool listens only to idle clients; one in use would crash the process.
   pool.on('connect', client => client.on('error', onError));
