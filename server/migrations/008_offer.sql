@@ -24,6 +24,8 @@ create table sections (
   source_id uuid,
   -- The members of the section's JSON, all but `enrolled`, which triggers keep true.
   json_members text not null default '',
+  -- The course's code and name, and the teacher's name. The same triggers keep it.
+  search_text text not null default '',
   unique (term_id, course_code, id)
 -- Spare room in each page keeps the seat counter's updates out of the indexes.
 ) with (fillfactor = 70);

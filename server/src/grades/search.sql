@@ -9,14 +9,15 @@ declare
   v_patterns text[] := app.search_patterns(p_search);
 begin
   return query
-    select b.id, sorted.key
-    from grade_book_details b, lateral (select section_order(course_name, group_label) collate "C") sorted (key)
+    select s.id, sorted.key
+    from sections s, lateral (select section_order(course_name, group_label) collate "C") sorted (key)
     where term_id = p_term_id and enrolled > 0
-      and (p_submitted is null or (state = 'submitted') = p_submitted)
-      and (p_after_id is null or (sorted.key, b.id) > (p_after_key, p_after_id))
-      and (p_search is null or fold(concat_ws(' ', course_code, course_name, (
-        select u.full_name from sections s join users u on u.id = s.teacher_id where s.id = b.id
-      ))) like all (v_patterns))
-    order by sorted.key, b.id
+      and (p_search is null or search_text like all (v_patterns))
+      and (p_after_id is null or (sorted.key, s.id) > (p_after_key, p_after_id))
+      and exists (
+        select from grade_book_details b
+        where b.id = s.id and (p_submitted is null or (state = 'submitted') = p_submitted)
+      )
+    order by sorted.key, s.id
     limit p_limit;
 end $$;

@@ -38,11 +38,9 @@ begin
           when p_show = 'teacherless' then internal.needs_teacher(s)
           else p_show is null or internal.section_state(s) = p_show
         end
-        and (p_search is null or fold(concat_ws(
-          ' ', s.course_code, s.course_name,
-          (select u.full_name from users u where u.id = s.teacher_id),
-          (select r.name from rooms r where r.id = s.room_id)
-        )) like all (v_patterns))
+        and (p_search is null or concat_ws(
+          ' ', s.search_text, (select fold(r.name) from rooms r where r.id = s.room_id)
+        ) like all (v_patterns))
     ), page as (
       select * from matches m
       where p_after_id is null or (m.sort_key, m.id) > (p_after_key, p_after_id)

@@ -2,6 +2,9 @@ create function internal.store_section_json() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   new.json_members := internal.section_members(new);
+  new.search_text := fold(concat_ws(
+    ' ', new.course_code, new.course_name, (select full_name from users where id = new.teacher_id)
+  ));
   return new;
 end $$;
 

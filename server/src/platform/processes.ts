@@ -3,8 +3,8 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 const RESTART_DELAY_MS = 1000;
 
-// Under a larger limit, V8 lets the heap grow to four times what is in use before it collects.
-const HEAP_LIMIT = '--max-old-space-size=1024';
+// Under larger limits, V8 lets the heap grow to four times what is in use before it collects.
+const HEAP_LIMITS = ['--max-old-space-size=1024', '--max-semi-space-size=8'];
 
 // Or glibc keeps, for each thread, the memory that a photo took.
 const MALLOC_LIMIT = { MALLOC_ARENA_MAX: 2 };
@@ -75,7 +75,7 @@ export async function superviseWorkers(
   const flags = process.execArgv.filter(flag => !flag.startsWith('--env-file'));
   cluster.setupPrimary({
     exec: entry,
-    execArgv: [HEAP_LIMIT, ...flags],
+    execArgv: [...HEAP_LIMITS, ...flags],
   });
   stopRequested().then(stop);
   await Promise.all([...Array(count).keys()].map(keepRunning));
