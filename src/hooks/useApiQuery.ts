@@ -21,15 +21,13 @@ export function queryKeyOf<R extends Route>(
 
 function useSharedOptions(traits: QueryTraits): {
   meta: QueryTraits;
-  subscribed: boolean;
+  enabled(): boolean;
   gcTime?: number;
   staleTime?: 'static';
 } {
-  // A covered screen fetches nothing, and catches up when it shows again.
-  const subscribed = useContext(ScreenFocusContext);
   return {
     meta: traits,
-    subscribed,
+    enabled: useContext(ScreenFocusContext),
     ...(traits.offline && { gcTime: Infinity }),
     ...(traits.unchanging && { staleTime: 'static' }),
   };

@@ -22,5 +22,5 @@ export const [ScreenEntryContext, useScreenEntry] = requiredContext<
   ScreenEntry & { isTopLevel: boolean }
 >('Screen');
 
-/** False in a screen that another one covers. */
-export const ScreenFocusContext = createContext(true);
+/** Answers false in a screen that another one covers. As a value, it would redraw that screen. */
+export const ScreenFocusContext = createContext<() => boolean>(() => true);

@@ -1,11 +1,5 @@
-import { useIsFocused, useRoute } from '@react-navigation/native';
-import {
-  useDeferredValue,
-  useMemo,
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { screenTable } from '../config/screens';
 import { useAccount } from '../hooks/accounts/useAccount';
@@ -15,15 +9,7 @@ import { NotAvailableScreen } from '../screens/home/NotAvailableScreen';
 import type { ScreenEntry, ScreenName } from '../types/screens';
 import { isOpenTo } from './links';
 import { isMenuRoute } from './menuRoutes';
-
-/** A change redraws whatever reads data, so it waits until the screen on top has been drawn. */
-function FocusProvider({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ScreenFocusContext value={useDeferredValue(useIsFocused())}>
-      {children}
-    </ScreenFocusContext>
-  );
-}
+import { useScreenFocus } from './useScreenFocus';
 
 /** Draws a screen of the table for those whose roles it lists, and for nobody else. */
 export function GuardedScreen(): ReactElement {
@@ -37,11 +23,11 @@ export function GuardedScreen(): ReactElement {
 
   return (
     <ScreenEntryContext value={placed}>
-      <FocusProvider>
+      <ScreenFocusContext value={useScreenFocus()}>
         <CrashBoundary Fallback={CrashedScreen}>
           <Content {...route.params} />
         </CrashBoundary>
-      </FocusProvider>
+      </ScreenFocusContext>
     </ScreenEntryContext>
   );
 }

@@ -31,6 +31,9 @@ export interface QueryCache {
 
 export const CACHE_KEY = 'aulario.cache';
 
+/** A screen that opens within this time of a reply does not ask again. */
+export const FRESH_MS = 5000;
+
 const isKept = (query: Query): boolean =>
   query.meta?.offline === true && query.state.data !== undefined;
 
@@ -52,7 +55,7 @@ function withoutFailures(stored: PersistedClient): PersistedClient {
 export function createQueryCache(storage: DeviceStorage): QueryCache {
   const client = new QueryClient({
     defaultOptions: {
-      queries: { retry: false, staleTime: 5000 },
+      queries: { retry: false, staleTime: FRESH_MS },
       // A write is never queued: without a network it fails where the person sees it.
       mutations: { networkMode: 'always', gcTime: 0 },
       hydrate: { queries: { gcTime: Infinity } },

@@ -125,3 +125,27 @@ it('redraws no screen when the side menu opens', async () => {
   await tap('Menu');
   expect(drawHome).not.toHaveBeenCalled();
 });
+
+it('leaves a covered screen alone, and reads its data again when it shows', async () => {
+  const drawHome = jest.spyOn(screenTable.Home, 'component');
+  const world = fakeWorld();
+  const { student } = await givenTerm(world);
+  const phone = await phoneOf(world, student);
+  await phone.start();
+  // The first link also stores the role in use.
+  await tap('Enrollment');
+  await tap('Back');
+  let reads = 0;
+  phone.interference = request => {
+    reads += Number(request.path.startsWith('/me/schedule'));
+  };
+
+  drawHome.mockClear();
+  await tap('Enrollment');
+  await tap('Refresh');
+  expect(drawHome).not.toHaveBeenCalled();
+  expect(reads).toBe(0);
+
+  await tap('Back');
+  expect(reads).toBe(1);
+});

@@ -63,7 +63,8 @@ function PlanEditor({ plan }: { plan: StudyPlan }): ReactElement {
         action={<HistoryAction id={plan.id} />}
         footer={plan.mine && actions}
         list={loaded(outline.parts)}
-        itemHeight={400}
+        // Under the plan's card, one semester fills the screen.
+        itemHeight={700}
         renderItem={part => (
           <PlanPartCard
             plan={plan}
