@@ -13,6 +13,7 @@ create table low_averages (
   -- Null for the cumulative average, which only current students have.
   term_id uuid,
   average numeric(3, 2) not null,
+  program_id uuid not null,
   unique nulls not distinct (record_id, term_id)
 );
-create index low_averages_by_term on low_averages (term_id) include (record_id, average);
+create index low_averages_by_term on low_averages (term_id, program_id) include (record_id, average);
