@@ -1,10 +1,5 @@
 create type section_status as enum ('draft', 'published', 'closed');
 
--- The padding puts group 2 before group 10.
-create function section_order(p_course_name text, p_group_label text) returns text
-language sql immutable parallel safe
-return public.fold(p_course_name) || lpad(p_group_label, 30);
-
 create table sections (
   id uuid primary key default gen_random_uuid(),
   course_id uuid not null references courses,
@@ -31,7 +26,6 @@ create table sections (
 ) with (fillfactor = 70);
 create unique index group_label_taken on sections (term_id, course_code, fold(group_label));
 create unique index one_copy_per_term on sections (source_id, term_id) where source_id is not null;
-create index sections_by_name on sections (term_id, section_order(course_name, group_label) collate "C", id);
 create index sections_by_course on sections (course_id);
 create index sections_by_program on sections (program_id, term_id);
 create index sections_by_teacher on sections (teacher_id, term_id);

@@ -44,20 +44,11 @@ select c.id, c.status as state, c.title as name, p.name as detail, c.moved_at as
 from teaching_calls c
 join programs p on p.id = c.program_id;
 
-create view internal.call_application_standing as
+create view internal.call_application_flow as
 select a.id, a.state, u.full_name as name, c.title as detail, c.title as own_name,
   u.search_text || ' ' || c.search_text collate "default" as search_text,
-  a.moved_at as since, a.teacher_id as owner_id, p.director_id, c.status as call_status
+  a.moved_at as since, a.teacher_id as owner_id, 'director' as approver_role, p.director_id as approver_id
 from call_applications a
 join teaching_calls c on c.id = a.call_id
 join programs p on p.id = c.program_id
 left join users u on u.id = a.teacher_id;
-
--- Nobody waits on a closed call. As two selects, a director's queue passes over their past calls.
-create view internal.call_application_flow as
-select id, state, name, detail, own_name, search_text, since, owner_id,
-  'director' as approver_role, director_id as approver_id
-from internal.call_application_standing where state in ('applied', 'shortlisted') and call_status = 'open'
-union all
-select id, state, name, detail, own_name, search_text, since, owner_id, 'director', director_id
-from internal.call_application_standing where state in ('selected', 'rejected', 'withdrawn');

@@ -5,7 +5,7 @@ import { readFound } from '../platform/database/records';
 import type { Handlers } from '../platform/http/handler';
 import { GRADE_BOOKS, selectGradeBooks } from './gradeBooks';
 
-export const BY_COURSE = sql`section_order(course_name, group_label) collate "C"`;
+export const BY_COURSE = sql`app.section_order(course_name, group_label) collate "C"`;
 
 const searchGradeBooks = searchWith<typeof gradesRoutes.listGradeBooks.query>(
   'search_grade_books',
