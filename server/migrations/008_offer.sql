@@ -25,7 +25,8 @@ create table sections (
 -- Spare room in each page keeps the seat counter's updates out of the indexes.
 ) with (fillfactor = 70);
 create unique index group_label_taken on sections (term_id, course_code, fold(group_label));
-create unique index one_copy_per_term on sections (source_id, term_id) where source_id is not null;
+-- Not partial, or a lookup of no ids may read all of it.
+create unique index one_copy_per_term on sections (source_id, term_id);
 create index sections_by_course on sections (course_id);
 create index sections_by_program on sections (program_id, term_id);
 create index sections_by_teacher on sections (teacher_id, term_id);
